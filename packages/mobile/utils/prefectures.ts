@@ -1,0 +1,27 @@
+import catalogue from '@hanewa/shared/prefectures.json';
+
+export type PrefectureEntry = (typeof catalogue)[number];
+
+const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+
+/** Folds width, case, katakana, separators and the romanisations of a long "o". */
+function normalizeSpelling(spelling: string): string {
+  return spelling
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s-]/g, '')
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET))
+    .replace(/[ōô]|o[ouh]/g, 'o');
+}
+
+/** Lists the prefectures whose name starts with `text`, or that `text` names with a suffix. */
+export function searchPrefectures(text: string): PrefectureEntry[] {
+  const query = normalizeSpelling(text);
+  return catalogue.filter((entry) =>
+    [entry.name, entry.reading, entry.key].some((spelling) => spelling.startsWith(query) || query.startsWith(spelling)),
+  );
+}
+
+export function findPrefecture(key: string): PrefectureEntry | undefined {
+  return catalogue.find((entry) => entry.key === key);
+}
