@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { layout, spacing } from '../../constants/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** `tab` has a large title and no back button; `hero` is `tab` on the teal ground. */
+  variant?: 'stack' | 'tab' | 'hero';
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+/** A screen opened by a link on a cold start has no history, and returns to Home. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  variant = 'stack',
+  actions,
+  onBack = navigateBack,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isStack = variant === 'stack';
+  const isHero = variant === 'hero';
+
+  return (
+    <View style={[styles.header, isStack && styles.stackHeader]}>
+      {isStack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
+      <View style={styles.titles}>
+        {title ? (
+          <Text
+            role="heading"
+            variant={isStack ? 'subheading' : 'title'}
+            color={isHero ? 'onHero' : 'text'}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+        ) : null}
+        {subtitle !== undefined && (
+          <Text
+            variant="caption"
+            color={isHero ? 'onHeroSecondary' : 'textSecondary'}
+            numberOfLines={1}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: layout.rowHeight,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  stackHeader: { paddingLeft: spacing.xxs },
+  titles: { flex: 1, marginRight: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, maxWidth: '58%' },
+});

@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { layout, radius, shadows, spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import type { ToastAction, ToastType } from '../../utils/toast';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction } | undefined>;
+
+interface ToastCardProps {
+  type: ToastType;
+  params: ToastParams;
+}
+
+const iconColors = { success: 'success', error: 'danger', info: 'primary' } as const;
+
+function ToastCard({ type, params }: ToastCardProps): ReactElement | null {
+  const { colors } = useTheme();
+  const { text1: message, isVisible, hide } = params;
+  const action = params.props?.action;
+
+  useEffect(() => {
+    if (isVisible && message) AccessibilityInfo.announceForAccessibility(message);
+  }, [isVisible, message]);
+
+  if (!message) return null;
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}
+    >
+      <Icon name={type} color={iconColors[type]} />
+      <Text variant="labelBold" style={styles.message}>
+        {message}
+      </Text>
+      {action && isVisible && (
+        <Button
+          label={action.label}
+          variant="text"
+          size="small"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  success: (params: ToastParams) => <ToastCard type="success" params={params} />,
+  error: (params: ToastParams) => <ToastCard type="error" params={params} />,
+  info: (params: ToastParams) => <ToastCard type="info" params={params} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    width: '92%',
+    maxWidth: layout.contentMaxWidth,
+    minHeight: layout.controlHeight,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

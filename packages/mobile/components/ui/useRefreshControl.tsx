@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+
+/** An offline refetch stays pending until the connection returns, so the spinner has a limit. */
+const SPINNER_TIMEOUT_MS = 10_000;
+
+/** Spins only after a pull, never during a background refetch. */
+export function useRefreshControl(
+  onRefresh?: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const handleRefresh = (): void => {
+    setIsRefreshing(true);
+    const timeoutId = setTimeout(() => setIsRefreshing(false), SPINNER_TIMEOUT_MS);
+    void onRefresh().finally(() => {
+      clearTimeout(timeoutId);
+      setIsRefreshing(false);
+    });
+  };
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}

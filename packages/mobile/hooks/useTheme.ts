@@ -1,0 +1,15 @@
+import { useColorScheme } from 'react-native';
+
+import { darkColors, lightColors, type Colors } from '../constants/colors';
+
+interface Theme {
+  colors: Colors;
+  isDark: boolean;
+}
+
+const lightTheme: Theme = { colors: lightColors, isDark: false };
+const darkTheme: Theme = { colors: darkColors, isDark: true };
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}

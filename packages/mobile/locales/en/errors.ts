@@ -1,0 +1,17 @@
+export const errors = {
+  unknown: 'Something went wrong. Please try again in a moment.',
+  offline: 'You are offline. Try again once you have a connection.',
+  server_unreachable: 'Cannot reach the server. Please try again in a moment.',
+  timeout: 'The server is busy. Please try again in a moment.',
+  unauthorized: 'Please sign in again.',
+  forbidden: 'You do not have permission to do this.',
+  not_found: 'We could not find this. It may have been deleted.',
+  rate_limited: 'Too many attempts. Wait a little and try again.',
+  payload_too_large: 'That is too much to send at once. Shorten it and try again.',
+  validation_failed: 'Please check what you entered.',
+  required: 'This is required',
+  too_long: 'This is too long',
+  too_small: 'This is too small',
+  too_large: 'This is too large',
+  invalid: 'This is not valid',
+};
