@@ -1,7 +1,14 @@
 import type { Coordinates } from '@hanewa/mobile/adapters/location';
 import type { SessionMapProps } from '@hanewa/mobile/adapters/map';
 import { VectorArt } from '@hanewa/mobile/components/ui/VectorArt';
-import { fillPath, outlinePath, strokePath, traceCircle, transformShapes, WHITE } from '@hanewa/mobile/constants/artwork/shapes';
+import {
+  fillPath,
+  outlinePath,
+  strokePath,
+  traceCircle,
+  transformShapes,
+  WHITE,
+} from '@hanewa/mobile/constants/artwork/shapes';
 import { drawShuttle } from '@hanewa/mobile/constants/artwork/shuttle';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -15,10 +22,19 @@ const PIN_EMBLEM = transformShapes('translate(12 7.5) scale(0.2)', drawShuttle(W
 const POSITION_COLOR = '#2563EB';
 
 /** Plots the markers at their true relative positions, over terrain that is only decoration. */
-export function SchematicMap({ region, markers, searchArea, isDark, onMarkerPress }: SessionMapProps): ReactElement {
+export function SchematicMap({
+  region,
+  markers,
+  searchArea,
+  isDark,
+  onMarkerPress,
+}: SessionMapProps): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const longitudeScale = Math.cos((region.latitude * Math.PI) / 180);
-  const pointsPerDegree = Math.min(height / region.latitudeDelta, width / (region.longitudeDelta * longitudeScale));
+  const pointsPerDegree = Math.min(
+    height / region.latitudeDelta,
+    width / (region.longitudeDelta * longitudeScale),
+  );
   const projectCoordinates = ({ latitude, longitude }: Coordinates): { x: number; y: number } => ({
     x: width / 2 + (longitude - region.longitude) * longitudeScale * pointsPerDegree,
     y: height / 2 - (latitude - region.latitude) * pointsPerDegree,

@@ -25,7 +25,10 @@ const POSITION_TIMEOUT_MS = 15_000;
 /** `getCurrentPositionAsync` has no timeout of its own, and may never get a fix inside a gym. */
 function getFreshPosition(): Promise<Location.LocationObject> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)), POSITION_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
     Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low })
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);
@@ -42,8 +45,12 @@ export const deviceLocation: LocationAdapter = {
     if (!granted) return { status: 'denied' };
     try {
       const { coords } =
-        (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ?? (await getFreshPosition());
-      return { status: 'located', coordinates: { latitude: coords.latitude, longitude: coords.longitude } };
+        (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+        (await getFreshPosition());
+      return {
+        status: 'located',
+        coordinates: { latitude: coords.latitude, longitude: coords.longitude },
+      };
     } catch {
       // expo-location rejects when location services are switched off.
       return { status: 'unavailable' };

@@ -27,7 +27,13 @@ export interface SessionMapProps {
 
 const METERS_PER_KM = 1000;
 
-function NativeMap({ region, markers, searchArea, isDark, onMarkerPress }: SessionMapProps): ReactElement {
+function NativeMap({
+  region,
+  markers,
+  searchArea,
+  isDark,
+  onMarkerPress,
+}: SessionMapProps): ReactElement {
   return (
     <MapView
       style={StyleSheet.absoluteFill}
@@ -40,7 +46,11 @@ function NativeMap({ region, markers, searchArea, isDark, onMarkerPress }: Sessi
       pitchEnabled={false}
     >
       {searchArea && (
-        <Circle center={searchArea.center} radius={searchArea.radiusKm * METERS_PER_KM} strokeColor={searchArea.color} />
+        <Circle
+          center={searchArea.center}
+          radius={searchArea.radiusKm * METERS_PER_KM}
+          strokeColor={searchArea.color}
+        />
       )}
       {markers.map((marker) => (
         <Marker

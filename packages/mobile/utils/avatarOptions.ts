@@ -12,21 +12,33 @@ export interface AvatarOption {
 
 export const AVATAR_OPTIONS: Record<AvatarCategory, AvatarOption[]> = catalogue;
 
+export const AVATAR_CATEGORIES = Object.keys(AVATAR_OPTIONS) as AvatarCategory[];
+
 const ACCESSORY_PROBABILITY = 0.5;
 
-export function isOptionSelected(avatar: AvatarKeys, category: AvatarCategory, key: string): boolean {
+export function isOptionSelected(
+  avatar: AvatarKeys,
+  category: AvatarCategory,
+  key: string,
+): boolean {
   return category === 'parts' ? avatar.parts.includes(key) : avatar[category] === key;
 }
 
 /** An accessory replaces the one that occupies its slot. */
 export function applyOption(avatar: AvatarKeys, category: AvatarCategory, key: string): AvatarKeys {
   if (category !== 'parts') return { ...avatar, [category]: key };
-  const otherParts = avatar.parts.filter((part) => ACCESSORIES[part]?.slot !== ACCESSORIES[key]?.slot);
+  const otherParts = avatar.parts.filter(
+    (part) => ACCESSORIES[part]?.slot !== ACCESSORIES[key]?.slot,
+  );
   return { ...avatar, parts: [...otherParts, key] };
 }
 
 /** Only accessories can be deselected. */
-export function toggleOption(avatar: AvatarKeys, category: AvatarCategory, key: string): AvatarKeys {
+export function toggleOption(
+  avatar: AvatarKeys,
+  category: AvatarCategory,
+  key: string,
+): AvatarKeys {
   return category === 'parts' && avatar.parts.includes(key)
     ? { ...avatar, parts: avatar.parts.filter((part) => part !== key) }
     : applyOption(avatar, category, key);

@@ -10,7 +10,9 @@ function normalizeSpelling(spelling: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s-]/g, '')
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET))
+    .replace(/[ァ-ヶ]/g, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
+    )
     .replace(/[ōô]|o[ouh]/g, 'o');
 }
 
@@ -18,7 +20,9 @@ function normalizeSpelling(spelling: string): string {
 export function searchPrefectures(text: string): PrefectureEntry[] {
   const query = normalizeSpelling(text);
   return catalogue.filter((entry) =>
-    [entry.name, entry.reading, entry.key].some((spelling) => spelling.startsWith(query) || query.startsWith(spelling)),
+    [entry.name, entry.reading, entry.key].some(
+      (spelling) => spelling.startsWith(query) || query.startsWith(spelling),
+    ),
   );
 }
 

@@ -11,7 +11,12 @@ interface VectorArtProps {
 }
 
 /** Draws a decorative picture, which screen readers skip. */
-export function VectorArt({ shapes, width, height = width, viewBox = '0 0 100 100' }: VectorArtProps): ReactElement {
+export function VectorArt({
+  shapes,
+  width,
+  height = width,
+  viewBox = '0 0 100 100',
+}: VectorArtProps): ReactElement {
   return (
     <Svg width={width} height={height} viewBox={viewBox} aria-hidden>
       {shapes.map((shape, index) => (

@@ -2,7 +2,16 @@ import { ACCESSORIES, type AccessorySlot } from './avatarAccessories';
 import { HAIR_COLORS, SKIN_TONES } from './avatarColors';
 import { FRINGE_UNDER_CAP, HAIRSTYLES } from './avatarHair';
 import { OUTFITS } from './avatarOutfits';
-import { BLACK, fillPath, INK, strokePath, traceCircle, traceEllipse, WHITE, type Shape } from './shapes';
+import {
+  BLACK,
+  fillPath,
+  INK,
+  strokePath,
+  traceCircle,
+  traceEllipse,
+  WHITE,
+  type Shape,
+} from './shapes';
 
 export interface AvatarKeys {
   hair: string;

@@ -1,4 +1,15 @@
-import { fillPath, GOLD, outlinePath, strokePath, traceBox, traceCircle, traceEllipse, traceSparkle, transformShapes, type Shape } from './shapes';
+import {
+  fillPath,
+  GOLD,
+  outlinePath,
+  strokePath,
+  traceBox,
+  traceCircle,
+  traceEllipse,
+  traceSparkle,
+  transformShapes,
+  type Shape,
+} from './shapes';
 import { drawShuttle } from './shuttle';
 
 export interface ScenePalette {
@@ -42,10 +53,17 @@ export const DARK_SCENE_PALETTE: ScenePalette = {
 
 export function drawBackdrop(palette: ScenePalette): Shape[] {
   return [
-    fillPath('M22 84C18 44 52 10 100 10C146 10 182 36 180 80C178 122 146 144 100 144C56 144 25 122 22 84Z', palette.backdrop),
+    fillPath(
+      'M22 84C18 44 52 10 100 10C146 10 182 36 180 80C178 122 146 144 100 144C56 144 25 122 22 84Z',
+      palette.backdrop,
+    ),
     fillPath(traceEllipse(100, 129, 54, 5), palette.shadow),
     fillPath(traceSparkle(24, 38, 7) + traceSparkle(182, 112, 5), GOLD),
-    fillPath(traceCircle(14, 62, 2.5) + traceCircle(188, 92, 2) + traceCircle(40, 20, 2), palette.accent, 0.6),
+    fillPath(
+      traceCircle(14, 62, 2.5) + traceCircle(188, 92, 2) + traceCircle(40, 20, 2),
+      palette.accent,
+      0.6,
+    ),
   ];
 }
 
@@ -54,13 +72,22 @@ export function drawPaper(palette: ScenePalette, d: string): Shape {
 }
 
 /** Draws a shuttlecock of height `size`, centred on (`x`, `y`) and rotated by `angle` degrees. */
-export function drawFlyingShuttle(palette: ScenePalette, x: number, y: number, size: number, angle: number): Shape[] {
+export function drawFlyingShuttle(
+  palette: ScenePalette,
+  x: number,
+  y: number,
+  size: number,
+  angle: number,
+): Shape[] {
   const shapes = drawShuttle('#FFFFFF', palette.deepAccent, '#FDE9C8').map((shape) => ({
     ...shape,
     stroke: '#8FA0B5',
     strokeWidth: 110 / size,
   }));
-  return transformShapes(`translate(${x} ${y}) rotate(${angle}) scale(${size / 100}) translate(-50 -50)`, shapes);
+  return transformShapes(
+    `translate(${x} ${y}) rotate(${angle}) scale(${size / 100}) translate(-50 -50)`,
+    shapes,
+  );
 }
 
 export function drawTrail(d: string, color: string): Shape {
@@ -68,11 +95,21 @@ export function drawTrail(d: string, color: string): Shape {
 }
 
 /** Draws a racket whose head is centred on (`x`, `y`), rotated by `angle` degrees. */
-export function drawRacket(palette: ScenePalette, x: number, y: number, angle: number, color: string): Shape[] {
+export function drawRacket(
+  palette: ScenePalette,
+  x: number,
+  y: number,
+  angle: number,
+  color: string,
+): Shape[] {
   const head = traceEllipse(0, 0, 17, 22);
   return transformShapes(`translate(${x} ${y}) rotate(${angle})`, [
     fillPath(head, palette.paper),
-    strokePath('M-10-17V17M-3.5-21V21M3.5-21V21M10-17V17M-13-14H13M-16-7H16M-17 0H17M-16 7H16M-13 14H13', palette.outline, 0.9),
+    strokePath(
+      'M-10-17V17M-3.5-21V21M3.5-21V21M10-17V17M-13-14H13M-16-7H16M-17 0H17M-16 7H16M-13 14H13',
+      palette.outline,
+      0.9,
+    ),
     strokePath(`${head}M0 22V56`, color, 3),
     fillPath(traceBox(-3.5, 52, 7, 24, 3), color),
   ]);

@@ -1,11 +1,33 @@
-import { drawBackdrop, drawFlyingShuttle, drawPaper, drawRacket, drawTrail, type ScenePalette } from './sceneProps';
-import { DARK_GOLD, fillPath, GOLD, outlinePath, strokePath, traceBox, traceCircle, traceEllipse, traceStar, transformShapes, WHITE, type Shape } from './shapes';
+import {
+  drawBackdrop,
+  drawFlyingShuttle,
+  drawPaper,
+  drawRacket,
+  drawTrail,
+  type ScenePalette,
+} from './sceneProps';
+import {
+  DARK_GOLD,
+  fillPath,
+  GOLD,
+  outlinePath,
+  strokePath,
+  traceBox,
+  traceCircle,
+  traceEllipse,
+  traceStar,
+  transformShapes,
+  WHITE,
+  type Shape,
+} from './shapes';
 
 export const SCENE_WIDTH = 200;
 export const SCENE_HEIGHT = 150;
 
 function traceCalendarDays(): string {
-  return [68, 86, 104].flatMap((y) => [66, 84, 102, 120].map((x) => traceBox(x - 5, y - 5, 11, 10, 3))).join('');
+  return [68, 86, 104]
+    .flatMap((y) => [66, 84, 102, 120].map((x) => traceBox(x - 5, y - 5, 11, 10, 3)))
+    .join('');
 }
 
 function drawCoin(x: number, y: number): Shape[] {
@@ -29,7 +51,12 @@ function drawPerson(x: number, y: number, shirt: string, skin: string, hair: str
 const SCENES = {
   calendar: (palette) => [
     drawPaper(palette, traceBox(50, 32, 88, 90, 11)),
-    outlinePath('M50 54V43A11 11 0 0 1 61 32H127A11 11 0 0 1 138 43V54Z', palette.deepAccent, palette.deepAccent, 1.5),
+    outlinePath(
+      'M50 54V43A11 11 0 0 1 61 32H127A11 11 0 0 1 138 43V54Z',
+      palette.deepAccent,
+      palette.deepAccent,
+      1.5,
+    ),
     strokePath('M72 26V39M116 26V39', palette.accent, 5),
     fillPath(traceCalendarDays(), palette.muted),
     fillPath(traceCircle(102.5, 86, 10), palette.accent),
@@ -40,15 +67,27 @@ const SCENES = {
     ...drawRacket(palette, 36, 62, -10, palette.coral),
     ...drawPerson(62, 88, palette.violet, '#FEE8D6', '#8A5232'),
     ...drawPerson(138, 88, '#F59E0B', '#D9A074', '#3F2A20'),
-    ...transformShapes('translate(100 80) scale(1.25)', drawPerson(0, 0, palette.deepAccent, '#FCD9BD', '#5B3A29')),
+    ...transformShapes(
+      'translate(100 80) scale(1.25)',
+      drawPerson(0, 0, palette.deepAccent, '#FCD9BD', '#5B3A29'),
+    ),
     drawTrail('M76 42Q100 16 128 30', palette.accent),
     ...drawFlyingShuttle(palette, 146, 42, 36, -50),
   ],
   court: (palette) => [
     outlinePath('M58 72H142L170 124H30Z', palette.deepAccent, palette.deepAccent, 6),
-    strokePath('M61 75H139L164 121H36ZM68 75L47 121M132 75L153 121M56 84H144M44 106H156M100 75V84M100 106V121', WHITE, 1.2, 0.8),
+    strokePath(
+      'M61 75H139L164 121H36ZM68 75L47 121M132 75L153 121M56 84H144M44 106H156M100 75V84M100 106V121',
+      WHITE,
+      1.2,
+      0.8,
+    ),
     fillPath('M46 62H154V80H46Z', palette.paper, 0.6),
-    strokePath('M46 68H154M46 74H154M46 80H154M58 62V80M70 62V80M82 62V80M94 62V80M106 62V80M118 62V80M130 62V80M142 62V80', palette.outline, 0.8),
+    strokePath(
+      'M46 68H154M46 74H154M46 80H154M58 62V80M70 62V80M82 62V80M94 62V80M106 62V80M118 62V80M130 62V80M142 62V80',
+      palette.outline,
+      0.8,
+    ),
     strokePath('M46 62H154', WHITE, 3),
     strokePath('M46 60V96M154 60V96', GOLD, 3.5),
     drawTrail('M60 52Q80 14 112 26', palette.accent),
@@ -67,10 +106,16 @@ const SCENES = {
     strokePath('M62 82L56 84M140 62L147 63M64 32L62 26', palette.violet, 3.5),
   ],
   fees: (palette) => [
-    drawPaper(palette, 'M58 32Q58 24 66 24H118Q126 24 126 32V124L117.5 118L109 124L100.5 118L92 124L83.5 118L75 124L66.5 118L58 124Z'),
+    drawPaper(
+      palette,
+      'M58 32Q58 24 66 24H118Q126 24 126 32V124L117.5 118L109 124L100.5 118L92 124L83.5 118L75 124L66.5 118L58 124Z',
+    ),
     strokePath('M72 41H100', palette.deepAccent, 5),
     strokePath('M88 61H113M88 79H113M88 97H106', palette.muted, 5),
-    fillPath(traceCircle(75, 61, 6) + traceCircle(75, 79, 6) + traceCircle(75, 97, 6), palette.accent),
+    fillPath(
+      traceCircle(75, 61, 6) + traceCircle(75, 79, 6) + traceCircle(75, 97, 6),
+      palette.accent,
+    ),
     strokePath('M72.3 61l2 2l3.5-4M72.3 79l2 2l3.5-4M72.3 97l2 2l3.5-4', WHITE, 1.6),
     ...drawCoin(148, 88),
     ...drawCoin(132, 112),
@@ -89,17 +134,33 @@ const SCENES = {
     outlinePath('M52 70L100 42L148 70V116H52Z', palette.deepAccent, palette.deepAccent, 4),
     drawPaper(palette, traceBox(64, 36, 72, 70, 7)),
     ...drawFlyingShuttle(palette, 100, 62, 36, 20),
-    outlinePath('M52 72L100 100L148 72V118Q148 124 142 124H58Q52 124 52 118Z', palette.accent, palette.accent, 4),
+    outlinePath(
+      'M52 72L100 100L148 72V118Q148 124 142 124H58Q52 124 52 118Z',
+      palette.accent,
+      palette.accent,
+      4,
+    ),
     strokePath('M56 120L86 96M144 120L114 96', palette.deepAccent, 1.5, 0.5),
     fillPath(traceCircle(142, 38, 14), GOLD),
-    fillPath('M134.5 42C137 39 135.5 30.5 142 30.5S147 39 149.5 42ZM139.5 43.5H144.5A2.5 2.5 0 0 1 139.5 43.5Z', WHITE),
+    fillPath(
+      'M134.5 42C137 39 135.5 30.5 142 30.5S147 39 149.5 42ZM139.5 43.5H144.5A2.5 2.5 0 0 1 139.5 43.5Z',
+      WHITE,
+    ),
   ],
   chart: (palette) => [
     drawPaper(palette, traceBox(42, 38, 112, 86, 11)),
-    fillPath(traceBox(56, 96, 15, 17, 4) + traceBox(79, 84, 15, 29, 4) + traceBox(102, 90, 15, 23, 4), palette.softAccent),
+    fillPath(
+      traceBox(56, 96, 15, 17, 4) + traceBox(79, 84, 15, 29, 4) + traceBox(102, 90, 15, 23, 4),
+      palette.softAccent,
+    ),
     fillPath(traceBox(125, 70, 15, 43, 4), palette.accent),
     strokePath('M63 80L86 65L109 72L134 48', palette.violet, 3),
-    outlinePath(traceCircle(63, 80, 3.5) + traceCircle(86, 65, 3.5) + traceCircle(109, 72, 3.5), palette.paper, palette.violet, 2.4),
+    outlinePath(
+      traceCircle(63, 80, 3.5) + traceCircle(86, 65, 3.5) + traceCircle(109, 72, 3.5),
+      palette.paper,
+      palette.violet,
+      2.4,
+    ),
     ...drawFlyingShuttle(palette, 148, 35, 40, -133),
   ],
   offline: (palette) => [
@@ -112,7 +173,11 @@ const SCENES = {
   ],
   error: (palette) => [
     fillPath('M40 62H160V100H40Z', palette.paper, 0.7),
-    strokePath('M40 72H160M40 81H160M40 91H160M40 100H160M52 62V100M64 62V100M76 62V100M88 62V100M100 62V100M112 62V100M124 62V100M136 62V100M148 62V100', palette.outline, 1),
+    strokePath(
+      'M40 72H160M40 81H160M40 91H160M40 100H160M52 62V100M64 62V100M76 62V100M88 62V100M100 62V100M112 62V100M124 62V100M136 62V100M148 62V100',
+      palette.outline,
+      1,
+    ),
     drawPaper(palette, traceBox(40, 57, 120, 7, 2)),
     strokePath('M40 56V126M160 56V126', palette.deepAccent, 5),
     ...drawFlyingShuttle(palette, 88, 76, 54, -62),

@@ -47,7 +47,13 @@ export function traceCircle(x: number, y: number, radius: number): string {
   return traceEllipse(x, y, radius, radius);
 }
 
-export function traceBox(x: number, y: number, width: number, height: number, radius: number): string {
+export function traceBox(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius: number,
+): string {
   const arc = `a${radius} ${radius} 0 0 1`;
   const innerWidth = width - 2 * radius;
   const innerHeight = height - 2 * radius;
@@ -67,7 +73,13 @@ export function traceSparkle(x: number, y: number, radius: number): string {
 }
 
 /** Joins `pointCount` evenly spaced tips, alternating with notches at `innerRadius`. */
-export function traceStar(x: number, y: number, radius: number, innerRadius = radius / 2, pointCount = 5): string {
+export function traceStar(
+  x: number,
+  y: number,
+  radius: number,
+  innerRadius = radius / 2,
+  pointCount = 5,
+): string {
   const vertices = Array.from({ length: 2 * pointCount }, (_, index) => {
     const angle = (index * Math.PI) / pointCount;
     const distance = index % 2 === 0 ? radius : innerRadius;

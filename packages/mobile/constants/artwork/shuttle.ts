@@ -12,17 +12,26 @@ const BAND_COLOR = '#FBBF24';
 /** Draws an upright shuttlecock in a 100 × 100 box. Gaps separate its pieces, so one colour is enough. */
 export function drawShuttle(color: string, bandColor = color, corkColor = color): Shape[] {
   return [
-    ...FEATHER_ANGLES.flatMap((angle) => transformShapes(`rotate(${angle} 50 96)`, [fillPath(FEATHER, color)])),
+    ...FEATHER_ANGLES.flatMap((angle) =>
+      transformShapes(`rotate(${angle} 50 96)`, [fillPath(FEATHER, color)]),
+    ),
     fillPath(BAND, bandColor),
     fillPath(CORK, corkColor),
   ];
 }
 
 /** Draws the Hanewa mark, a shuttle (hane) in a ring (wa), in a 100 × 100 box without a background. */
-export function drawLogoMark(color = WHITE, ringColor = RING_COLOR, bandColor = BAND_COLOR): Shape[] {
+export function drawLogoMark(
+  color = WHITE,
+  ringColor = RING_COLOR,
+  bandColor = BAND_COLOR,
+): Shape[] {
   return [
     strokePath('M40.7 15.2A36 36 0 1 0 84.8 59.3', ringColor, 5.5),
-    ...transformShapes('translate(55 45) rotate(45) scale(0.66) translate(-50 -50)', drawShuttle(color, bandColor)),
+    ...transformShapes(
+      'translate(55 45) rotate(45) scale(0.66) translate(-50 -50)',
+      drawShuttle(color, bandColor),
+    ),
   ];
 }
 

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AVATAR_VIEW_BOX, drawAvatar, type AvatarKeys } from '../../constants/artwork/avatar';
+import { radius, spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  applyOption,
+  isOptionSelected,
+  type AvatarCategory,
+  type AvatarOption,
+} from '../../utils/avatarOptions';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { VectorArt } from '../ui/VectorArt';
+
+interface AvatarOptionTileProps {
+  avatar: AvatarKeys;
+  category: AvatarCategory;
+  option: AvatarOption;
+  isLocked: boolean;
+  onPress: () => void;
+}
+
+const THUMBNAIL_SIZE = 64;
+const OUTFIT_VIEW_BOX = '20 40 60 60';
+
+export function AvatarOptionTile({
+  avatar,
+  category,
+  option,
+  isLocked,
+  onPress,
+}: AvatarOptionTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const names: Record<string, string> = t(`avatar.options.${category}`, { returnObjects: true });
+  const name = names[option.key];
+  const isSelected = isOptionSelected(avatar, category, option.key);
+  // Accessories would hide the option that the thumbnail is meant to show.
+  const thumbnail = applyOption({ ...avatar, parts: [] }, category, option.key);
+
+  return (
+    <Touchable
+      role={category === 'parts' ? 'checkbox' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={isLocked ? t('avatar.lockedOption', { name }) : name}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={[styles.frame, isSelected && { borderColor: colors.primary }]}>
+        <View style={styles.thumbnail}>
+          <VectorArt
+            shapes={drawAvatar(thumbnail)}
+            width={THUMBNAIL_SIZE}
+            viewBox={category === 'outfit' ? OUTFIT_VIEW_BOX : AVATAR_VIEW_BOX}
+          />
+        </View>
+        {(isSelected || option.isPro) && (
+          <View
+            style={[styles.badge, { backgroundColor: isSelected ? colors.primary : colors.violet }]}
+          >
+            <Icon
+              name={isSelected ? 'check' : isLocked ? 'lock' : 'pro'}
+              size="xs"
+              color="onFill"
+            />
+          </View>
+        )}
+      </View>
+      <Text
+        variant={isSelected ? 'captionBold' : 'caption'}
+        color={isSelected ? 'primary' : 'textSecondary'}
+        align="center"
+        numberOfLines={2}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: '25%', alignItems: 'center', gap: spacing.xxs },
+  frame: {
+    padding: spacing.xxs,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.sheet,
+  },
+  thumbnail: { borderRadius: radius.card, overflow: 'hidden' },
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radius.full,
+  },
+});
