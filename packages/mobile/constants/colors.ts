@@ -12,7 +12,6 @@ export const lightColors = {
   divider: '#EEF2F6',
   track: '#E6EBF2',
   thumb: '#FFFFFF',
-  scrim: '#020617',
 
   text: '#1E293B',
   textSecondary: '#5F6F86',
@@ -99,15 +98,7 @@ export const lightColors = {
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 export type Tone =
-  | 'primary'
-  | 'neutral'
-  | 'success'
-  | 'warning'
-  | 'danger'
-  | 'violet'
-  | 'blue'
-  | 'rose'
-  | 'orange';
+  'primary' | 'neutral' | 'success' | 'warning' | 'danger' | 'violet' | 'blue' | 'rose' | 'orange';
 
 export const darkColors: Colors = {
   ...lightColors,

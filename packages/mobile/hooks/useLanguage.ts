@@ -14,7 +14,8 @@ export function useLanguage(): Language {
 export function useLanguageSync(): void {
   const preference = useLanguageStore((state) => state.preference);
   const [deviceLocale] = useLocales();
-  const language = preference === 'system' ? resolveLanguage(deviceLocale.languageCode) : preference;
+  const language =
+    preference === 'system' ? resolveLanguage(deviceLocale.languageCode) : preference;
 
   useEffect(() => {
     void i18n.changeLanguage(language);

@@ -12,7 +12,11 @@ export interface ToastAction {
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
-export function showToast(message: string, type: ToastType = 'success', action?: ToastAction): void {
+export function showToast(
+  message: string,
+  type: ToastType = 'success',
+  action?: ToastAction,
+): void {
   Toast.show({
     type,
     text1: message,

@@ -9,19 +9,19 @@ import {
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Name extends FieldPathByValue<Values, string>>
-  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> {
+interface FormTextFieldProps<
+  Values extends FieldValues,
+  Name extends FieldPathByValue<Values, string>,
+> extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> {
   control: Control<Values>;
   name: Name;
   rules?: UseControllerProps<Values, Name>['rules'];
 }
 
-export function FormTextField<Values extends FieldValues, Name extends FieldPathByValue<Values, string>>({
-  control,
-  name,
-  rules,
-  ...props
-}: FormTextFieldProps<Values, Name>): ReactElement {
+export function FormTextField<
+  Values extends FieldValues,
+  Name extends FieldPathByValue<Values, string>,
+>({ control, name, rules, ...props }: FormTextFieldProps<Values, Name>): ReactElement {
   return (
     <Controller
       control={control}

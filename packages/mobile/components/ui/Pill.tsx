@@ -29,10 +29,11 @@ export function Pill({
   style,
 }: PillProps): ReactElement {
   const { colors } = useTheme();
+  const background = filled ? tone : (`${tone}Tint` as const);
   const content = filled ? 'onFill' : tone;
 
   return (
-    <View style={[styles.pill, { backgroundColor: colors[filled ? tone : `${tone}Tint`] }, style]}>
+    <View style={[styles.pill, { backgroundColor: colors[background] }, style]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[content] }]} />}
       {icon && <Icon name={icon} size="xs" color={content} />}
       <Text

@@ -35,7 +35,9 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[styles.bar, { height, backgroundColor: colors[trackColor] }]}
     >
-      <View style={[styles.bar, { height, width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View
+        style={[styles.bar, { height, width: `${percent}%`, backgroundColor: colors[color] }]}
+      />
     </View>
   );
 }

@@ -14,7 +14,12 @@ interface SectionHeaderProps {
 }
 
 /** Its top margin raises the screen's gap between cards to the gap between sections. */
-export function SectionHeader({ title, count, action, trailing }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  count,
+  action,
+  trailing,
+}: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="bodyBold" style={styles.title}>

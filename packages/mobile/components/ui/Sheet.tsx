@@ -1,18 +1,11 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetFooter,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetFooterProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { layout, radius, spacing } from '../../constants/theme';
+import { layout, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -27,20 +20,14 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
-  );
-}
-
-export function Sheet({ visible, onClose, title, subtitle, footer, children }: SheetProps): ReactElement {
+export function Sheet({
+  visible,
+  onClose,
+  title,
+  subtitle,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -72,35 +59,28 @@ export function Sheet({ visible, onClose, title, subtitle, footer, children }: S
     if (wasDismissedByUser) onClose();
   }
 
-  function renderFooter(props: BottomSheetFooterProps): ReactElement {
-    return (
-      <BottomSheetFooter {...props}>
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { backgroundColor: colors.card, paddingBottom: bottomPadding }]}
-        >
-          {footer}
-        </View>
-      </BottomSheetFooter>
-    );
-  }
-
   return (
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.xxl}
       onDismiss={handleDismiss}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
       backdropComponent={SheetBackdrop}
-      footerComponent={footer ? renderFooter : undefined}
       style={{ marginHorizontal: Math.max(0, (width - layout.contentMaxWidth) / 2) }}
-      backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
-      handleIndicatorStyle={{ backgroundColor: colors.borderStrong }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding }]}>
+        <View
+          style={[
+            styles.content,
+            { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding },
+          ]}
+        >
           {title !== undefined && (
             <View style={styles.titles}>
               <Text role="heading" variant="heading">
@@ -116,12 +96,27 @@ export function Sheet({ visible, onClose, title, subtitle, footer, children }: S
           {children}
         </View>
       </BottomSheetScrollView>
+      {/* The sheet takes its height from the scroll content, which reserves the footer's space. */}
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            {
+              backgroundColor: colors.card,
+              marginTop: -footerHeight,
+              paddingBottom: bottomPadding,
+            },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
     </BottomSheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radius.sheet },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
   titles: { gap: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },

@@ -10,7 +10,14 @@ interface StackProps extends ViewProps {
   wrap?: boolean;
 }
 
-export function Column({ gap = 'md', align, justify, wrap, style, ...props }: StackProps): ReactElement {
+export function Column({
+  gap = 'md',
+  align,
+  justify,
+  wrap,
+  style,
+  ...props
+}: StackProps): ReactElement {
   const alignment = { gap: spacing[gap], alignItems: align, justifyContent: justify };
   return <View style={[alignment, wrap && styles.wrap, style]} {...props} />;
 }

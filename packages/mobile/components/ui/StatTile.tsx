@@ -32,7 +32,11 @@ export function StatTile({
 
   return (
     <View accessible style={[styles.tile, { backgroundColor: colors[`${tone ?? 'neutral'}Wash`] }]}>
-      <Text variant={tone ? 'captionBold' : 'caption'} color={tone ?? 'textSecondary'} align="center">
+      <Text
+        variant={tone ? 'captionBold' : 'caption'}
+        color={tone ?? 'textSecondary'}
+        align="center"
+      >
         {label}
       </Text>
       <View style={styles.valueRow}>

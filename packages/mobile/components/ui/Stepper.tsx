@@ -16,7 +16,14 @@ interface StepperProps {
 }
 
 /** A row with `label` on the left and the value between two buttons on the right. */
-export function Stepper({ label, value, onChange, min, max, step = 1 }: StepperProps): ReactElement {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -1,3 +1,4 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -7,8 +8,7 @@ import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
 
 export interface TextFieldProps
-  extends Omit<TextInputProps, 'style'>,
-    Omit<FieldProps, 'children'> {
+  extends Omit<TextInputProps, 'style'>, Omit<FieldProps, 'children'> {
   prefix?: string;
   suffix?: string;
   variant?: TextVariant;
@@ -29,6 +29,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
+  const sheet = useBottomSheetInternal(true);
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = typography[variant];
   const validBorder = isFocused ? colors.primary : colors.border;
@@ -48,6 +49,9 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primaryGraphic}
           onFocus={(event) => {
+            // A sheet rises above the keyboard only once it knows which of its inputs has focus.
+            const { target } = event.nativeEvent;
+            sheet?.animatedKeyboardState.set({ ...sheet.animatedKeyboardState.get(), target });
             setIsFocused(true);
             onFocus?.(event);
           }}

@@ -16,7 +16,12 @@ export function TimeField({ value, onChange, ...field }: TimeFieldProps): ReactE
 
   return (
     <>
-      <PickerField {...field} icon="time" value={formatTime(value)} onPress={() => setIsOpen(true)} />
+      <PickerField
+        {...field}
+        icon="time"
+        value={formatTime(value)}
+        onPress={() => setIsOpen(true)}
+      />
       <TimePickerSheet
         visible={isOpen}
         onClose={() => setIsOpen(false)}

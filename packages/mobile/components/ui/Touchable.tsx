@@ -16,8 +16,10 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 const SPRING = { damping: 24, stiffness: 420, mass: 0.6 };
 
-interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'> {
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
+> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

@@ -1,3 +1,36 @@
 export const auth = {
-  errors: {},
+  tagline: 'Replies, pairings and fees.\nYour badminton club in one place.',
+  email: {
+    label: 'Email address',
+    hint: 'We will send you an 8-digit code. No password needed.',
+    invalid: 'Enter a valid email address',
+    submit: 'Sign in with email',
+    consent: 'By continuing you agree to the terms of use and the privacy policy.',
+  },
+  code: {
+    title: 'Check your email',
+    sentTo: 'We sent an 8-digit code to {{email}}. It is valid for 10 minutes.',
+    label: 'Sign-in code',
+    hint: 'Nothing there? Check your spam folder.',
+    invalid: 'Enter the 8 digits',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'We sent you a new code',
+  },
+  welcome: {
+    title: 'Welcome to Hanewa',
+    message: 'This is how your clubmates will see you. You can change it later.',
+    name: 'Display name',
+    namePlaceholder: 'e.g. Misaki',
+    genderHint: 'Used for mixed and split pairings, and for rankings.',
+    shuffle: 'Shuffle',
+    customize: 'Customise avatar',
+    submit: 'Get started',
+    switchAccount: 'Use another account',
+  },
+  errors: {
+    invalid_code: 'That code is wrong or has expired.',
+    email_invalid: 'Enter a valid email address',
+  },
 };

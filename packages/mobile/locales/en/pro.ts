@@ -1,3 +1,81 @@
 export const pro = {
-  errors: {},
+  badge: 'PRO',
+  title: 'Hanewa PRO',
+  tagline: 'See your progress. Spend less time on admin.',
+  freeForever: 'Attendance, the waitlist, pairing, scores and fees stay free for good.',
+  activeUntil: 'Active until {{date}}',
+  lapsed: 'Your PRO ended on {{date}}',
+  lapsedDetail: 'All your records are kept, and come back when you renew.',
+  lock: {
+    seePlans: 'See PRO',
+    chooseClub: 'Choose your PRO club',
+    needsProClub: 'Make this your PRO club to use it.',
+  },
+  groups: { personal: 'For your game', organiser: 'For one club you organise' },
+  benefits: {
+    statistics: {
+      title: 'Detailed statistics',
+      detail: 'Rating history and win rates by event, opponent and partner',
+    },
+    goals: {
+      title: 'Goals and your year',
+      detail: 'The stake of each game, a monthly goal and a yearly summary',
+    },
+    avatar: {
+      title: 'Avatar parts and a title',
+      detail: 'PRO parts, and a title beside your name',
+    },
+    schedule: {
+      title: 'Weekly sessions, automatically',
+      detail: 'More templates, and sessions created 4 weeks ahead',
+    },
+    reminders: {
+      title: 'No more chasing',
+      detail: 'Reminders for missing replies and unpaid fees',
+    },
+    accounts: {
+      title: 'Dues and totals',
+      detail: 'Monthly dues, attendance totals, an activity image and CSV export',
+    },
+    pairing: { title: 'Advanced pairing', detail: 'Favour partner variety or similar levels' },
+  },
+  plans: {
+    label: 'Plan',
+    monthly: 'Monthly',
+    yearly: 'Yearly',
+    period: { monthly: '/ month', yearly: '/ year' },
+    saving: 'Save {{percent}}',
+    subscribe: {
+      monthly: 'Subscribe for {{price}} a month',
+      yearly: 'Subscribe for {{price}} a year',
+    },
+    unavailable: 'Purchases are not available yet',
+    unavailableDetail: 'We are still setting up in-app purchases.',
+  },
+  renewalTerms:
+    'Payment is charged to your App Store or Google Play account. The subscription renews for the same period and price unless you cancel at least 24 hours before it ends. You can cancel at any time in the store’s subscription settings, and keep PRO until the end of the period. Your records stay after PRO ends.',
+  purchased: 'Welcome to PRO!',
+  restore: 'Restore purchases',
+  restored: 'Your purchase is restored',
+  nothingToRestore: 'No active purchase was found',
+  club: {
+    title: 'PRO club',
+    none: 'Not chosen',
+    description: 'Every organiser of the club you choose gets the PRO organiser tools.',
+    noClubs: 'You can choose one once you organise a club',
+    changeableOn: 'You can change it on {{date}}',
+    confirmTitle: 'Make {{name}} your PRO club?',
+    confirmMessage: 'You will not be able to change it for 30 days.',
+    confirm: 'Choose this club',
+    chosen: 'Your PRO club is set',
+  },
+  errors: {
+    pro_required: 'This needs PRO.',
+    pro_club_locked: 'You can change your PRO club once every 30 days.',
+    pro_club_not_organised: 'Your PRO club must be a club that you organise.',
+    billing_unavailable: 'Purchases are not available yet.',
+    store_failed: 'The store could not complete this. Please try again.',
+    invalid_receipt: 'We could not confirm your purchase. Try “Restore purchases”.',
+    receipt_in_use: 'This purchase belongs to another account.',
+  },
 };

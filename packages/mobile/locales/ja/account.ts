@@ -1,3 +1,31 @@
 export const account = {
-  errors: {},
+  title: 'アカウントを削除',
+  intro: '削除すると元に戻せません。次のことを確認してください。',
+  consequences: {
+    profile: {
+      title: 'プロフィールが消えます',
+      detail: 'メールアドレス、名前、アバター、お知らせを削除します。',
+    },
+    clubs: {
+      title: 'すべてのクラブから退会します',
+      detail: '予定している練習の枠は、キャンセル待ちの人にゆずられます。',
+    },
+    history: {
+      title: '試合と支払いの記録は匿名で残ります',
+      detail: 'ほかの人のレートは変わりません。',
+    },
+    subscription: {
+      title: 'PROは自動では解約されません',
+      detail: 'ストアで購入した場合は、ストアの設定から解約してください。',
+    },
+  },
+  ownedClubs: '先にクラブの引き継ぎが必要です',
+  ownedClubsDetail: 'オーナーをほかのメンバーに引き継ぐか、クラブを削除してください。',
+  confirmTitle: '本当に削除しますか？',
+  confirmMessage: '{{email}} のアカウントを完全に削除します。この操作は取り消せません。',
+  confirm: '完全に削除する',
+  deleted: 'アカウントを削除しました',
+  errors: {
+    account_owns_clubs: '先にオーナーを引き継ぐか、クラブを削除してください。',
+  },
 };

@@ -1,0 +1,49 @@
+// These replace the library's default parts, which screen readers announce in English as sliders.
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.card }]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.indicator, { backgroundColor: colors.borderStrong }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
+  indicator: { width: 36, height: 4, borderRadius: radius.full },
+});
