@@ -24,11 +24,12 @@ CREATE TABLE auth_tokens (
     token_hash bytea PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     -- Kept on the credential, so that signing out also stops the pushes to that phone.
-    push_token text UNIQUE,
+    push_token text,
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON auth_tokens (user_id);
 CREATE INDEX ON auth_tokens (expires_at);
+CREATE INDEX ON auth_tokens (push_token) WHERE push_token IS NOT NULL;
 
 CREATE TABLE sign_in_codes (
     email text PRIMARY KEY,

@@ -9,7 +9,11 @@ use utoipa::ToSchema;
 const CATALOGUE_JSON: &str = include_str!("../../shared/prefectures.json");
 
 /// Each administrative suffix in kanji, hiragana and Latin letters.
-const SUFFIXES: [(char, &str, &str); 3] = [('都', "と", "to"), ('府', "ふ", "fu"), ('県', "けん", "ken")];
+const SUFFIXES: [(char, &str, &str); 3] = [
+    ('都', "と", "to"),
+    ('府', "ふ", "fu"),
+    ('県', "けん", "ken"),
+];
 const KATAKANA_TO_HIRAGANA_OFFSET: u32 = 0x60;
 
 /// A key of `prefectures.json`, such as `tokyo`. Requests may also spell it 東京, 東京都, とうきょう or Tokyo.
@@ -20,7 +24,9 @@ pub struct Prefecture(String);
 
 impl Prefecture {
     pub fn parse(spelling: &str) -> Option<Self> {
-        PREFECTURES_BY_SPELLING.get(&normalize_spelling(spelling)).cloned()
+        PREFECTURES_BY_SPELLING
+            .get(&normalize_spelling(spelling))
+            .cloned()
     }
 
     pub fn as_str(&self) -> &str {
@@ -59,10 +65,19 @@ fn parse_catalogue() -> Vec<CatalogueEntry> {
 }
 
 fn list_spellings(CatalogueEntry { key, name, reading }: &CatalogueEntry) -> Vec<String> {
-    let mut spellings = vec![name.clone(), reading.clone(), key.clone(), format!("{key} prefecture")];
+    let mut spellings = vec![
+        name.clone(),
+        reading.clone(),
+        key.clone(),
+        format!("{key} prefecture"),
+    ];
     for (kanji, hiragana, latin) in SUFFIXES {
         if let Some(short_name) = name.strip_suffix(kanji) {
-            spellings.extend([short_name.to_owned(), format!("{reading}{hiragana}"), format!("{key}{latin}")]);
+            spellings.extend([
+                short_name.to_owned(),
+                format!("{reading}{hiragana}"),
+                format!("{key}{latin}"),
+            ]);
         }
     }
     spellings
@@ -76,11 +91,16 @@ fn normalize_spelling(spelling: &str) -> String {
         .filter(|character| character.is_alphabetic())
         .map(|character| match character {
             'ō' | 'ô' => 'o',
-            'ァ'..='ヶ' => char::from_u32(u32::from(character) - KATAKANA_TO_HIRAGANA_OFFSET).unwrap_or(character),
+            'ァ'..='ヶ' => char::from_u32(u32::from(character) - KATAKANA_TO_HIRAGANA_OFFSET)
+                .unwrap_or(character),
             _ => character,
         })
         .collect();
-    folded.replace("ou", "o").replace("oo", "o").replace("oh", "o").replace("mm", "nm")
+    folded
+        .replace("ou", "o")
+        .replace("oo", "o")
+        .replace("oh", "o")
+        .replace("mm", "nm")
 }
 
 #[cfg(test)]
@@ -98,14 +118,29 @@ mod tests {
         assert_eq!(catalogue.len(), 47);
         for entry in catalogue {
             for spelling in list_spellings(&entry) {
-                assert_eq!(parse_key(&spelling).as_ref(), Some(&entry.key), "{spelling}");
+                assert_eq!(
+                    parse_key(&spelling).as_ref(),
+                    Some(&entry.key),
+                    "{spelling}"
+                );
             }
         }
     }
 
     #[test]
     fn accepts_any_script_width_and_romanisation() {
-        let spellings = ["東京", "東京都", "とうきょう", "トウキョウト", "ﾄｳｷｮｳ", "Tokyo", "ＴＯＫＹＯ", "Tōkyō-to", "toukyou", "　東京 "];
+        let spellings = [
+            "東京",
+            "東京都",
+            "とうきょう",
+            "トウキョウト",
+            "ﾄｳｷｮｳ",
+            "Tokyo",
+            "ＴＯＫＹＯ",
+            "Tōkyō-to",
+            "toukyou",
+            "　東京 ",
+        ];
 
         for spelling in spellings {
             assert_eq!(parse_key(spelling).as_deref(), Some("tokyo"), "{spelling}");

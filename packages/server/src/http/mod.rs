@@ -1,0 +1,68 @@
+//! The router, with the middleware that every route shares.
+
+mod health;
+mod logging;
+pub mod openapi;
+mod throttle;
+
+use std::time::Duration;
+
+use axum::Router;
+use axum::extract::{DefaultBodyLimit, Request};
+use axum::http::StatusCode;
+use axum::middleware::{Next, from_fn, from_fn_with_state};
+use axum::response::{IntoResponse, Response};
+use tower_http::catch_panic::CatchPanicLayer;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use crate::error::{AppError, AppResult};
+use crate::modules;
+use crate::state::AppState;
+
+pub const MAX_BODY_BYTES: usize = 256 * 1024;
+/// Below the app's own 10 seconds, so that the app gets an answer.
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(9);
+
+pub fn create_router(state: AppState) -> Router {
+    Router::from(create_api_router())
+        .merge(modules::create_page_router())
+        .fallback(async || AppError::not_found("not_found", "no route matches the path"))
+        .method_not_allowed_fallback(async || {
+            let message = "the route does not accept the method";
+            AppError::new(
+                StatusCode::METHOD_NOT_ALLOWED,
+                "method_not_allowed",
+                message,
+            )
+        })
+        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
+        .layer(CatchPanicLayer::custom(|_| {
+            AppError::Internal(anyhow::anyhow!("the handler panicked")).into_response()
+        }))
+        .layer(from_fn(enforce_timeout))
+        .layer(from_fn_with_state(
+            throttle::Throttle::new(&state),
+            throttle::limit_request_rate,
+        ))
+        .layer(from_fn(logging::log_request))
+        .with_state(state)
+}
+
+fn create_api_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().nest(
+        "/api/v1",
+        modules::create_api_router().routes(routes!(health::check_health)),
+    )
+}
+
+async fn enforce_timeout(request: Request, next: Next) -> AppResult<Response> {
+    tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
+        .await
+        .map_err(|_| {
+            AppError::unavailable(
+                "timeout",
+                format!("the request took more than {REQUEST_TIMEOUT:?}"),
+            )
+        })
+}

@@ -1,0 +1,49 @@
+//! Periodic work. Each job reads what is due from the database, so it catches up after downtime
+//! and runs once with several instances.
+
+mod cleanup;
+
+use std::sync::Arc;
+
+use tokio::sync::Mutex;
+use tokio_cron_scheduler::{Job, JobScheduler};
+
+use crate::error::AppResult;
+use crate::modules::notification;
+use crate::state::AppState;
+
+const EVERY_MINUTE: &str = "0 * * * * *";
+
+pub async fn start_scheduler(state: AppState) -> anyhow::Result<JobScheduler> {
+    let running = Arc::new(Mutex::new(()));
+    let job = Job::new_async(EVERY_MINUTE, move |_, _| {
+        let (state, running) = (state.clone(), running.clone());
+        Box::pin(async move {
+            // The scheduler lets runs overlap; a tick during a long run is skipped.
+            if let Ok(_guard) = running.try_lock() {
+                for (job, error) in run_due_jobs(&state).await {
+                    tracing::error!(job, %error, "job failed");
+                }
+            }
+        })
+    })?;
+    let scheduler = JobScheduler::new().await?;
+    scheduler.add(job).await?;
+    scheduler.start().await?;
+    Ok(scheduler)
+}
+
+/// Runs every job, also after one has failed, and returns the failures by job name.
+pub async fn run_due_jobs(state: &AppState) -> Vec<(&'static str, crate::error::AppError)> {
+    let results: Vec<(&str, AppResult<()>)> = vec![
+        (
+            "reminders",
+            notification::reminder::enqueue_due_reminders(state).await,
+        ),
+        ("cleanup", cleanup::delete_expired_rows(state).await),
+    ];
+    results
+        .into_iter()
+        .filter_map(|(job, result)| Some((job, result.err()?)))
+        .collect()
+}

@@ -1,0 +1,11 @@
+//! Builders and clients that the tests share. They work through the API, as the app does.
+
+mod app;
+mod club;
+mod socket;
+mod user;
+
+pub use app::{TestApp, parse_tokyo_time};
+pub use club::{TestClub, TestMember, TestSession};
+pub use socket::TestSocket;
+pub use user::{ResponseExt, TestUser, get_id};
