@@ -20,6 +20,7 @@ import { roster } from './roster';
 import { scoring } from './scoring';
 import { session } from './session';
 import { settings } from './settings';
+import { shell } from './shell';
 import { statistics } from './statistics';
 import { template } from './template';
 import { titles } from './titles';
@@ -48,6 +49,7 @@ export const en: typeof ja = {
   scoring,
   session,
   settings,
+  shell,
   statistics,
   template,
   titles,

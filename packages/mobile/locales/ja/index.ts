@@ -19,6 +19,7 @@ import { roster } from './roster';
 import { scoring } from './scoring';
 import { session } from './session';
 import { settings } from './settings';
+import { shell } from './shell';
 import { statistics } from './statistics';
 import { template } from './template';
 import { titles } from './titles';
@@ -46,6 +47,7 @@ export const ja = {
   scoring,
   session,
   settings,
+  shell,
   statistics,
   template,
   titles,

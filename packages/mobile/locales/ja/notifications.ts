@@ -1,3 +1,4 @@
 export const notifications = {
+  title: 'お知らせ',
   errors: {},
 };

@@ -1,0 +1,83 @@
+import * as Notifications from 'expo-notifications';
+
+import { i18n } from '../locales/i18n';
+
+/** After `denied`, only the system settings can grant the permission. */
+export type PushPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  sessionId: string | null;
+}
+
+export type PushListener = (message: PushMessage) => void;
+
+export interface Push {
+  /** Reads the permission without prompting. */
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  /** Resolves to null when this build or device cannot receive pushes. */
+  getToken(): Promise<string | null>;
+  /** Reports messages that arrive in the foreground. Returns the unsubscribe function. */
+  onReceive(listener: PushListener): () => void;
+  /** Reports tapped messages, including one that launched the app. Returns the unsubscribe function. */
+  onOpen(listener: PushListener): () => void;
+}
+
+function toPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undetermined' : 'denied';
+}
+
+function toMessage({ request: { content } }: Notifications.Notification): PushMessage {
+  const sessionId = content.data?.sessionId;
+  return {
+    title: content.title ?? '',
+    body: content.body ?? '',
+    sessionId: typeof sessionId === 'string' ? sessionId : null,
+  };
+}
+
+export const devicePush: Push = {
+  async getPermission() {
+    return toPermission(await Notifications.getPermissionsAsync());
+  },
+
+  async requestPermission() {
+    // Android 13 shows no prompt until a channel exists. On iOS this call does nothing.
+    await Notifications.setNotificationChannelAsync('default', {
+      name: i18n.t('notifications.title'),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    return toPermission(await Notifications.requestPermissionsAsync());
+  },
+
+  async getToken() {
+    try {
+      const { data } = await Notifications.getDevicePushTokenAsync();
+      return typeof data === 'string' ? data : null;
+    } catch {
+      // It rejects in a build without Firebase or APNs credentials. The server then sends email.
+      return null;
+    }
+  },
+
+  onReceive(listener) {
+    const subscription = Notifications.addNotificationReceivedListener((notification) =>
+      listener(toMessage(notification)),
+    );
+    return () => subscription.remove();
+  },
+
+  onOpen(listener) {
+    function handleResponse({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      listener(toMessage(notification));
+    }
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};

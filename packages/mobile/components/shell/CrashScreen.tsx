@@ -1,0 +1,35 @@
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { clearCache } from '../../services/persistedCache';
+import { EmptyState } from '../ui/EmptyState';
+import { Illustration } from '../ui/Illustration';
+
+/** Replaces the whole app after a rendering error, so it depends on none of the providers. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  // Cached data may be what caused the error. Unsent writes are stored separately and survive.
+  const restart = (): void => void clearCache().finally(retry);
+
+  return (
+    <ScrollView style={{ backgroundColor: colors.page }} contentContainerStyle={styles.content}>
+      <EmptyState
+        illustration={<Illustration name="error" />}
+        title={t('shell.crash.title')}
+        message={t('shell.crash.message')}
+        action={{ label: t('shell.crash.restart'), icon: 'refresh', onPress: restart }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
