@@ -7,12 +7,13 @@ const FILE_TYPES = {
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };
 
-export type SharedFile = { fileName: string } & (
+export type SharedFile = { fileName: string } &
   // Bytes, because decoding a CSV file as text would drop its byte order mark.
-  | { type: 'csv'; bytes: Uint8Array<ArrayBuffer> }
-  // `uri` is the result of react-native-view-shot's `captureRef`.
-  | { type: 'png'; uri: string }
-);
+  (
+    | { type: 'csv'; bytes: Uint8Array<ArrayBuffer> }
+    // `uri` is the result of react-native-view-shot's `captureRef`.
+    | { type: 'png'; uri: string }
+  );
 
 /** Both methods open the system share sheet, and resolve also when the user dismisses it. */
 export interface Sharing {

@@ -23,7 +23,9 @@ function useAccountWrites<List extends 'unsent' | 'acknowledged' | 'refused'>(
 ): (List extends 'refused' ? RefusedWrite : QueuedWrite)[] {
   const userId = useAuthStore((state) => state.credentials?.userId);
   return useWriteQueueStore(
-    useShallow((state) => state[list].filter((write) => write.userId === userId && predicate(write))),
+    useShallow((state) =>
+      state[list].filter((write) => write.userId === userId && predicate(write)),
+    ),
   ) as (List extends 'refused' ? RefusedWrite : QueuedWrite)[];
 }
 

@@ -14,7 +14,11 @@ interface LiveConnectionOptions {
 }
 
 /** Follows one session by WebSocket, and by polling while the socket is not ready. */
-export function openLiveConnection({ sessionId, token, onChange }: LiveConnectionOptions): () => void {
+export function openLiveConnection({
+  sessionId,
+  token,
+  onChange,
+}: LiveConnectionOptions): () => void {
   const url = `${SERVER_URL.replace(/^http/, 'ws')}/api/v1/sessions/${sessionId}/live`;
   let socket: WebSocket;
   let isReady = false;

@@ -24,7 +24,9 @@ function serializeCache(client: PersistedClient): string {
   if (client.buster !== getCacheOwner()) return 'null';
   const serialized = JSON.stringify(client);
   if (serialized.length > MAX_SERIALIZED_LENGTH) {
-    throw new RangeError(`Query cache length ${serialized.length} exceeds ${MAX_SERIALIZED_LENGTH}`);
+    throw new RangeError(
+      `Query cache length ${serialized.length} exceeds ${MAX_SERIALIZED_LENGTH}`,
+    );
   }
   return serialized;
 }

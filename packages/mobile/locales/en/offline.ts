@@ -10,7 +10,8 @@ export const offline = {
   refusedCount_other: '{{count}} entries could not be saved',
   title: 'Unsent changes',
   emptyTitle: 'Everything has been sent',
-  emptyMessage: 'Replies, scores and fees that you enter without signal wait here until they are sent.',
+  emptyMessage:
+    'Replies, scores and fees that you enter without signal wait here until they are sent.',
   unsentSection: 'Waiting to be sent',
   unsentHint: 'These are sent in order once you are connected. Closing the app does not lose them.',
   refusedSection: 'Could not be saved',

@@ -8,7 +8,10 @@ type QueueField = 'writeId' | 'queuedForMs';
 
 type JsonContent<Body> = { content: { 'application/json': Body } };
 
-type Operation<Path extends keyof paths, Method extends WriteMethod> = paths[Path][Lowercase<Method>];
+type Operation<
+  Path extends keyof paths,
+  Method extends WriteMethod,
+> = paths[Path][Lowercase<Method>];
 
 type RequestOf<Path extends keyof paths, Method extends WriteMethod> =
   Operation<Path, Method> extends {
@@ -54,6 +57,4 @@ export type RefusedWrite = QueuedWrite & { errorCode: string };
 
 /** The result of the first attempt. A `queued` write is retried until it is sent or refused. */
 export type WriteOutcome<Data = unknown> =
-  | { status: 'sent'; data: Data }
-  | { status: 'queued' }
-  | { status: 'refused'; error: ApiError };
+  { status: 'sent'; data: Data } | { status: 'queued' } | { status: 'refused'; error: ApiError };
