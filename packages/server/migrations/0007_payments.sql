@@ -9,11 +9,13 @@ CREATE TABLE payments (
     -- NULL while unpaid.
     paid_at timestamptz,
     method payment_method,
-    -- When the organiser made the edit, which decides the last write.
-    edited_at timestamptz,
+    -- When an organiser made each edit. The last write wins for status and amount separately.
+    status_edited_at timestamptz,
+    amount_edited_at timestamptz,
     PRIMARY KEY (session_id, membership_id)
 );
 CREATE INDEX ON payments (membership_id);
+CREATE INDEX ON payments (membership_id) WHERE paid_at IS NULL AND amount > 0;
 
 CREATE TABLE monthly_dues (
     club_id uuid NOT NULL REFERENCES clubs ON DELETE CASCADE,
@@ -23,6 +25,78 @@ CREATE TABLE monthly_dues (
     amount integer NOT NULL CHECK (amount BETWEEN 0 AND 100000),
     -- NULL while unpaid.
     paid_at timestamptz,
+    method payment_method,
     PRIMARY KEY (membership_id, month)
 );
 CREATE INDEX ON monthly_dues (club_id, month);
+
+-- The latest payment reminder of each member.
+CREATE TABLE payment_reminders (
+    membership_id uuid PRIMARY KEY REFERENCES memberships ON DELETE CASCADE,
+    sent_at timestamptz NOT NULL
+);
+
+-- Whether monthly dues replace the members' fees for a session that starts at `starts_at`: its
+-- month has dues, or is still to get them. Fees therefore resume when a PRO lapse stops the dues.
+CREATE FUNCTION is_covered_by_dues(club clubs, starts_at timestamptz) RETURNS boolean
+LANGUAGE sql STABLE AS $$
+    SELECT EXISTS (SELECT FROM monthly_dues WHERE club_id = club.id AND month = month_start)
+        OR (
+            club.monthly_due_amount > 0
+            AND NOT EXISTS (SELECT FROM monthly_dues WHERE club_id = club.id AND month > month_start)
+            AND EXISTS (
+                SELECT FROM club_entitlements
+                WHERE club_id = club.id AND expires_at > month_start AT TIME ZONE club.time_zone
+            )
+        )
+    FROM date_trunc('month', starts_at AT TIME ZONE club.time_zone) AS month_start
+$$;
+
+-- The standard fee of each session for each roster entry of its club.
+CREATE VIEW session_fees AS
+SELECT
+    s.id AS session_id,
+    m.id AS membership_id,
+    CASE
+        WHEN m.role = 'visitor' THEN coalesce(s.visitor_fee, s.fee)
+        WHEN NOT c.dues_replace_fees THEN s.fee
+        WHEN is_covered_by_dues(c, s.starts_at) THEN 0
+        ELSE s.fee
+    END AS amount
+FROM club_sessions s
+JOIN clubs c ON c.id = s.club_id
+JOIN memberships m ON m.club_id = s.club_id;
+
+CREATE VIEW billable_attendees AS
+SELECT r.session_id, r.membership_id
+FROM replies r
+JOIN club_sessions s ON s.id = r.session_id
+WHERE r.state = 'attending' AND s.status <> 'cancelled';
+
+-- What a session's fee panel lists: every paid row, and every attendee with or without a row.
+CREATE VIEW session_charges AS
+SELECT p.session_id, p.membership_id, p.amount, p.paid_at, p.method
+FROM payments p
+WHERE p.paid_at IS NOT NULL OR EXISTS (
+    SELECT FROM billable_attendees a
+    WHERE a.session_id = p.session_id AND a.membership_id = p.membership_id
+)
+UNION ALL
+SELECT a.session_id, a.membership_id, f.amount, NULL, NULL
+FROM billable_attendees a
+JOIN session_fees f USING (session_id, membership_id)
+WHERE NOT EXISTS (
+    SELECT FROM payments p WHERE p.session_id = a.session_id AND p.membership_id = a.membership_id
+);
+
+-- What people owe: the unpaid fees of closed sessions, and unpaid dues.
+CREATE VIEW debts AS
+SELECT p.membership_id, p.amount, p.session_id, s.starts_at, NULL::date AS month
+FROM payments p
+JOIN billable_attendees USING (session_id, membership_id)
+JOIN club_sessions s ON s.id = p.session_id
+WHERE p.paid_at IS NULL AND p.amount > 0 AND s.status = 'closed'
+UNION ALL
+SELECT membership_id, amount, NULL, NULL, month
+FROM monthly_dues
+WHERE paid_at IS NULL AND amount > 0;
