@@ -8,7 +8,7 @@ use std::sync::Arc;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::error::AppResult;
+use crate::error::{AppError, AppResult};
 use crate::modules::notification;
 use crate::state::AppState;
 
@@ -34,7 +34,7 @@ pub async fn start_scheduler(state: AppState) -> anyhow::Result<JobScheduler> {
 }
 
 /// Runs every job, also after one has failed, and returns the failures by job name.
-pub async fn run_due_jobs(state: &AppState) -> Vec<(&'static str, crate::error::AppError)> {
+pub async fn run_due_jobs(state: &AppState) -> Vec<(&'static str, AppError)> {
     let results: Vec<(&str, AppResult<()>)> = vec![
         (
             "reminders",

@@ -59,8 +59,7 @@ pub async fn enqueue_due_reminders(state: &AppState) -> AppResult<()> {
 /// Marks reminders as sent, and returns their sessions. The primary key of `sent_reminders` lets
 /// only one instance claim each.
 ///
-/// A reminder is due from its time until the next kind's time, so after downtime a user gets the
-/// latest one and not all of them:
+/// A reminder stays due until the session starts, so one that downtime delayed is sent late:
 ///
 /// | Kind           | From                                                      |
 /// | -------------- | --------------------------------------------------------- |
@@ -86,7 +85,7 @@ async fn claim_due_sessions(
          WHERE s.status = 'open' AND s.starts_at > $2 AND s.starts_at < $2 + interval '3 days'
            AND CASE $1
                WHEN 'morning_of' THEN $2 >= due.morning_at
-               WHEN 'evening_before' THEN $2 >= due.evening_at AND $2 < due.morning_at
+               WHEN 'evening_before' THEN $2 >= due.evening_at
                WHEN 'nudge' THEN $2 >= due.nudge_at AND s.created_at < due.nudge_at
                    AND EXISTS (SELECT FROM club_entitlements WHERE club_id = c.id AND expires_at > $2)
            END
@@ -109,6 +108,7 @@ struct Recipient {
     session_id: Uuid,
 }
 
+/// A late evening-before reminder skips those who have had the morning-of one, which runs first.
 async fn find_recipients(
     connection: &mut PgConnection,
     kind: ReminderKind,
@@ -123,8 +123,13 @@ async fn find_recipients(
          LEFT JOIN replies r ON r.session_id = s.id AND r.membership_id = m.id
          WHERE s.id = ANY ($2) AND CASE $1::reminder_kind
              WHEN 'nudge' THEN u.notify_nudge AND m.is_current_member AND r.state IS NULL
-             WHEN 'evening_before' THEN u.notify_evening_before AND r.state IN ('attending', 'undecided', 'waitlisted')
-             WHEN 'morning_of' THEN u.notify_morning_of AND r.state IN ('attending', 'undecided', 'waitlisted')
+             ELSE r.state IN ('attending', 'undecided', 'waitlisted') AND CASE $1
+                 WHEN 'morning_of' THEN u.notify_morning_of
+                 ELSE u.notify_evening_before AND NOT (u.notify_morning_of AND EXISTS (
+                     SELECT FROM sent_reminders
+                     WHERE session_id = s.id AND kind = 'morning_of' AND starts_at = s.starts_at
+                 ))
+             END
          END",
         kind as ReminderKind,
         session_ids,

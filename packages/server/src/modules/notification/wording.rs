@@ -38,7 +38,7 @@ pub fn format_title(content: &NotificationContent, language: Language) -> String
             "The time or venue has changed",
         ),
         Content::SessionCancelled => select("練習が中止になりました", "Session cancelled"),
-        Content::EveningBefore => select("明日は練習です", "You have a session tomorrow"),
+        Content::EveningBefore => select("練習日が近づいています", "Your session is coming up"),
         Content::MorningOf => select("今日は練習です", "You have a session today"),
         Content::Nudge => select("出欠がまだ未回答です", "Are you coming? Please reply"),
         Content::PaymentReminder { amount } => {
