@@ -27,6 +27,9 @@ pub struct Account {
     pub pro_expires_at: Option<DateTime<Utc>>,
     #[schema(required)]
     pub pro_club_id: Option<Uuid>,
+    /// Null when `proClubId` can change now.
+    #[schema(required)]
+    pub pro_club_changeable_at: Option<DateTime<Utc>>,
     pub notification_preferences: NotificationPreferences,
     pub unread_notification_count: i64,
 }

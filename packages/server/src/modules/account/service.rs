@@ -6,6 +6,7 @@ use crate::avatar::Avatar;
 use crate::enums::{Gender, Language};
 use crate::error::{AppError, AppResult};
 use crate::extractors::AuthUser;
+use crate::modules::billing::pro_club::{choose_pro_club, get_changeable_at};
 use crate::player::is_pro_active;
 use crate::state::AppState;
 use crate::token::AUTH_TOKEN_LIFETIME;
@@ -15,8 +16,8 @@ const TOKEN_RENEWAL_INTERVAL: TimeDelta = TimeDelta::days(1);
 pub async fn get_account(state: &AppState, user_id: Uuid) -> AppResult<Account> {
     let row = sqlx::query!(
         r#"SELECT email, display_name, gender, avatar, displayed_title_key, language, pro_expires_at,
-                  pro_club_id, notify_evening_before, notify_morning_of, notify_promotion,
-                  notify_nudge, notify_by_email,
+                  pro_club_id, pro_club_chosen_at, notify_evening_before, notify_morning_of,
+                  notify_promotion, notify_nudge, notify_by_email,
                   (SELECT count(*) FROM notifications WHERE user_id = $1 AND NOT is_read) AS "unread_count!"
            FROM users WHERE id = $1"#,
         user_id,
@@ -37,6 +38,11 @@ pub async fn get_account(state: &AppState, user_id: Uuid) -> AppResult<Account> 
         is_pro,
         pro_expires_at: row.pro_expires_at,
         pro_club_id: row.pro_club_id,
+        pro_club_changeable_at: get_changeable_at(
+            row.pro_club_id,
+            row.pro_club_chosen_at,
+            state.now(),
+        ),
         notification_preferences: NotificationPreferences {
             evening_before: row.notify_evening_before,
             morning_of: row.notify_morning_of,
@@ -72,6 +78,9 @@ pub(super) async fn update_account(
     let preferences = request.notification_preferences;
 
     let mut transaction = state.pool.begin().await?;
+    if let Some(club_id) = request.pro_club_id {
+        choose_pro_club(&mut transaction, user.user_id, club_id, state.now()).await?;
+    }
     sqlx::query!(
         "WITH updated AS (
              UPDATE users SET

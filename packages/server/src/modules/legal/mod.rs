@@ -1,1 +1,3 @@
+//! The terms of use and the privacy policy.
+
 pub mod page;
