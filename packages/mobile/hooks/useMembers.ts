@@ -1,0 +1,49 @@
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+
+import { api, unwrap } from '../services/api/client';
+import type { Schemas } from '../services/api/types';
+import { useRosterMutation } from './useRosterMutation';
+
+export type Member = Schemas['Member'];
+
+export interface MemberPath {
+  clubId: string;
+  membershipId: string;
+}
+
+export function useMembers(clubId: string): UseQueryResult<Member[]> {
+  return useQuery({
+    queryKey: ['clubs', clubId, 'members'],
+    queryFn: () =>
+      unwrap(api.GET('/api/v1/clubs/{clubId}/members', { params: { path: { clubId } } })),
+  });
+}
+
+export function useAddMember(
+  clubId: string,
+): UseMutationResult<Member, Error, Schemas['NewMember']> {
+  return useRosterMutation((body) =>
+    unwrap(api.POST('/api/v1/clubs/{clubId}/members', { params: { path: { clubId } }, body })),
+  );
+}
+
+export function useUpdateMember(
+  path: MemberPath,
+): UseMutationResult<Member, Error, Schemas['UpdateMemberRequest']> {
+  return useRosterMutation((body) =>
+    unwrap(api.PATCH('/api/v1/clubs/{clubId}/members/{membershipId}', { params: { path }, body })),
+  );
+}
+
+export function useSetMemberRole(
+  path: MemberPath,
+): UseMutationResult<unknown, Error, Schemas['AssignableRole']> {
+  return useRosterMutation((role) =>
+    unwrap(
+      api.PUT('/api/v1/clubs/{clubId}/members/{membershipId}/role', {
+        params: { path },
+        body: { role },
+      }),
+    ),
+  );
+}
