@@ -1,0 +1,75 @@
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::club_time::Schedule;
+use crate::enums::{MemberRole, ReplyState, SessionStatus};
+use crate::modules::reply::schema::Reply;
+use crate::player::Player;
+
+/// A session as the caller sees it in a list.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SessionSummary {
+    pub id: Uuid,
+    pub club_id: Uuid,
+    pub club_name: String,
+    #[serde(flatten)]
+    pub schedule: Schedule,
+    pub venue: String,
+    pub status: SessionStatus,
+    pub court_count: i32,
+    #[schema(required)]
+    pub capacity: Option<i32>,
+    pub fee: i32,
+    /// Null when visitors pay `fee`.
+    #[schema(required)]
+    pub visitor_fee: Option<i32>,
+    pub attending_count: i64,
+    pub waitlist_count: i64,
+    pub my_membership_id: Uuid,
+    pub my_role: MemberRole,
+    #[schema(required)]
+    pub my_reply: Option<Reply>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SessionDetail {
+    #[serde(flatten)]
+    pub summary: SessionSummary,
+    /// Empty for a visitor who is not approved.
+    pub notes: String,
+    pub target_points: i32,
+    pub has_deuce: bool,
+    /// Whether anyone is charged.
+    pub has_fees: bool,
+    /// The link to share.
+    pub url: String,
+    /// The waitlist in its order, the others by time of reply. Applications are not listed. An
+    /// approved visitor gets only the attendees, and any other visitor nobody.
+    pub replies: Vec<PlayerReply>,
+    /// Empty for a visitor.
+    pub unreplied_members: Vec<Player>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PlayerReply {
+    #[serde(flatten)]
+    pub player: Player,
+    pub state: ReplyState,
+    #[schema(required)]
+    pub wait_position: Option<i32>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CreatedSessions {
+    /// The earliest session.
+    pub id: Uuid,
+    /// The link to the earliest session.
+    pub url: String,
+    /// All of them, by date.
+    pub ids: Vec<Uuid>,
+}

@@ -1,0 +1,190 @@
+//! Publishing and editing sessions.
+
+use anyhow::Context;
+use chrono::{DateTime, Utc};
+use garde::Validate;
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::announcement::announce_session;
+use super::detail::build_session_url;
+use super::request::{CreateSessionRequest, UpdateSessionRequest};
+use super::schema::CreatedSessions;
+use super::settings::SessionSettings;
+use crate::club_time::Schedule;
+use crate::db::{LockedSession, lock_session};
+use crate::enums::SessionStatus;
+use crate::error::AppResult;
+use crate::events::EventKind;
+use crate::extractors::{ClubOrganiser, SessionOrganiser};
+use crate::modules::notification::content::NotificationContent;
+use crate::modules::payment::service::sync_unpaid_rows;
+use crate::modules::reply::service::require_open_session;
+use crate::modules::reply::waitlist::rebalance_waitlists;
+use crate::state::AppState;
+use crate::text::Text;
+
+/// Sessions with the same valid `settings`, on `schedules` in ascending order.
+pub struct SessionBatch<'a> {
+    pub club_id: Uuid,
+    pub schedules: &'a [Schedule],
+    pub settings: &'a SessionSettings,
+    pub template_id: Option<Uuid>,
+    /// The organiser who publishes them, and needs no notification.
+    pub organiser_id: Option<Uuid>,
+}
+
+pub(super) async fn publish_sessions(
+    state: &AppState,
+    organiser: &ClubOrganiser,
+    request: CreateSessionRequest,
+) -> AppResult<CreatedSessions> {
+    let (dates, settings) = request.into_parts();
+    settings.validate()?;
+    let schedules = dates
+        .into_iter()
+        .map(|date| settings.create_schedule(date, organiser.time_zone))
+        .collect::<AppResult<Vec<_>>>()?;
+    let batch = SessionBatch {
+        club_id: organiser.club_id,
+        schedules: &schedules,
+        settings: &settings,
+        template_id: None,
+        organiser_id: Some(organiser.membership_id),
+    };
+
+    let mut transaction = state.pool.begin().await?;
+    let ids = create_sessions(&mut transaction, batch, state.now()).await?;
+    transaction.commit().await?;
+    let id = *ids.first().context("no session was created")?;
+    let url = build_session_url(&state.config, id);
+    Ok(CreatedSessions { id, url, ids })
+}
+
+/// Returns the ids in the order of `batch.schedules`. Members get one notification for them all.
+pub async fn create_sessions(
+    connection: &mut PgConnection,
+    batch: SessionBatch<'_>,
+    now: DateTime<Utc>,
+) -> AppResult<Vec<Uuid>> {
+    let (settings, schedules) = (batch.settings, batch.schedules);
+    let ids: Vec<_> = schedules.iter().map(|_| Uuid::new_v4()).collect();
+    let starts: Vec<_> = schedules.iter().map(|item| item.starts_at).collect();
+    let ends: Vec<_> = schedules.iter().map(|item| item.ends_at).collect();
+    sqlx::query!(
+        "INSERT INTO club_sessions (id, starts_at, ends_at, club_id, template_id, venue, notes,
+             court_count, capacity, fee, visitor_fee, target_points, has_deuce, created_at)
+         SELECT item.*, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14
+         FROM unnest($1::uuid[], $2::timestamptz[], $3::timestamptz[]) AS item",
+        &ids,
+        &starts,
+        &ends,
+        batch.club_id,
+        batch.template_id,
+        settings.venue.as_str(),
+        settings.notes.as_str(),
+        settings.court_count,
+        settings.capacity,
+        settings.fee,
+        settings.visitor_fee,
+        settings.target_points,
+        settings.has_deuce,
+        now,
+    )
+    .execute(&mut *connection)
+    .await?;
+
+    let upcoming_ids = &ids[ends.partition_point(|&ends_at| ends_at <= now)..];
+    if let Some(&first_id) = upcoming_ids.first() {
+        let count = upcoming_ids.len();
+        let content = NotificationContent::SessionCreated { count };
+        announce_session(connection, first_id, batch.organiser_id, content, now).await?;
+    }
+    Ok(ids)
+}
+
+/// A closed session stays editable, so that a wrong fee can be corrected afterwards.
+pub(super) async fn update_session(
+    state: &AppState,
+    organiser: &SessionOrganiser,
+    request: UpdateSessionRequest,
+) -> AppResult<()> {
+    let now = state.now();
+    let mut transaction = state.pool.begin().await?;
+    let session = lock_session(&mut transaction, organiser.session_id).await?;
+    if session.status == SessionStatus::Cancelled {
+        require_open_session(&session)?;
+    }
+    let old_schedule = Schedule::new(session.starts_at, session.ends_at, organiser.time_zone);
+    let old_settings = read_settings(&mut transaction, &session, old_schedule).await?;
+    let date = request.date.unwrap_or(old_schedule.date);
+    let settings = request.apply_to(old_settings.clone());
+    settings.validate()?;
+    let schedule = settings.create_schedule(date, organiser.time_zone)?;
+
+    write_settings(&mut transaction, session.id, schedule, &settings).await?;
+    rebalance_waitlists(&mut transaction, &[session.id], now).await?;
+    sync_unpaid_rows(&mut transaction, session.id).await?;
+    let is_moved = (schedule.starts_at, schedule.ends_at) != (session.starts_at, session.ends_at)
+        || settings.venue != old_settings.venue;
+    if is_moved && session.status == SessionStatus::Open {
+        let (editor_id, content) = (organiser.membership_id, NotificationContent::SessionChanged);
+        announce_session(&mut transaction, session.id, Some(editor_id), content, now).await?;
+    }
+    transaction.commit().await?;
+    state.events.publish(session.id, EventKind::Session);
+    Ok(())
+}
+
+async fn read_settings(
+    connection: &mut PgConnection,
+    session: &LockedSession,
+    schedule: Schedule,
+) -> AppResult<SessionSettings> {
+    let row = sqlx::query!(
+        "SELECT venue, notes FROM club_sessions WHERE id = $1",
+        session.id
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok(SessionSettings {
+        start_time: schedule.start_time,
+        end_time: schedule.end_time,
+        venue: Text::try_from(row.venue).context("the stored venue is invalid")?,
+        court_count: session.court_count,
+        capacity: session.capacity,
+        fee: session.fee,
+        visitor_fee: session.visitor_fee,
+        notes: Text::try_from(row.notes).context("the stored notes are invalid")?,
+        target_points: session.target_points,
+        has_deuce: session.has_deuce,
+    })
+}
+
+async fn write_settings(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    schedule: Schedule,
+    settings: &SessionSettings,
+) -> AppResult<()> {
+    sqlx::query!(
+        "UPDATE club_sessions SET starts_at = $2, ends_at = $3, venue = $4, notes = $5,
+             court_count = $6, capacity = $7, fee = $8, visitor_fee = $9, target_points = $10,
+             has_deuce = $11
+         WHERE id = $1",
+        session_id,
+        schedule.starts_at,
+        schedule.ends_at,
+        settings.venue.as_str(),
+        settings.notes.as_str(),
+        settings.court_count,
+        settings.capacity,
+        settings.fee,
+        settings.visitor_fee,
+        settings.target_points,
+        settings.has_deuce,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
