@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { AppRoot } from '@hanewa/mobile/AppRoot';
+import { useAuthStore } from '@hanewa/mobile/store/authStore';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,11 @@ import { DevMenu } from './menu/DevMenu';
 
 const fakeAdapters = createFakeAdapters();
 const adapters = { ...fakeAdapters, sharing: previewSharing };
+
+// Each test login has its own store account.
+useAuthStore.subscribe(({ credentials }) => {
+  if (!credentials) fakeAdapters.billing.reset();
+});
 
 function DevApp(): ReactElement {
   return (

@@ -1,6 +1,6 @@
-import { unavailableBilling } from '@hanewa/mobile/adapters/billing';
 import type { Adapters } from '@hanewa/mobile/contexts/AdaptersContext';
 
+import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { createFakePush, type FakePush } from './fakePush';
 import { createFakeSharing, type FakeSharing } from './fakeSharing';
@@ -8,6 +8,7 @@ import { SchematicMap } from './SchematicMap';
 import { unencryptedTokenStorage } from './unencryptedTokenStorage';
 
 export interface FakeAdapters extends Adapters {
+  billing: FakeBilling;
   location: FakeLocation;
   push: FakePush;
   sharing: FakeSharing;
@@ -15,7 +16,7 @@ export interface FakeAdapters extends Adapters {
 
 export function createFakeAdapters(): FakeAdapters {
   return {
-    billing: unavailableBilling,
+    billing: createFakeBilling(),
     location: createFakeLocation(),
     MapView: SchematicMap,
     push: createFakePush(),

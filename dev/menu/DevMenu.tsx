@@ -10,7 +10,8 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 
 import type { FakeAdapters } from '../fakes/fakeAdapters';
-import { createMenuSections, type MenuAction } from './menuSections';
+import type { MenuAction } from './menuAction';
+import { createMenuSections } from './menuSections';
 
 interface DevMenuProps {
   adapters: FakeAdapters;

@@ -3,14 +3,9 @@ import { queryClient } from '@hanewa/mobile/services/queryClient';
 
 import type { FakeAdapters } from '../fakes/fakeAdapters';
 import { SHIBUYA_POSITION } from '../fakes/fakeLocation';
+import { createBillingActions } from './billingActions';
+import type { MenuAction } from './menuAction';
 import { signInAs } from './testLogins';
-
-export interface MenuAction {
-  title: string;
-  subtitle?: string;
-  icon: IconName;
-  run: () => Promise<void> | void;
-}
 
 interface MenuSection {
   title: string;
@@ -67,6 +62,7 @@ function createLocationActions({ location }: FakeAdapters): MenuAction[] {
 export function createMenuSections(adapters: FakeAdapters): MenuSection[] {
   return [
     { title: 'Test logins', actions: createLoginActions() },
+    { title: 'Billing', actions: createBillingActions(adapters) },
     { title: 'Push', actions: createPushActions(adapters) },
     { title: 'Location', actions: createLocationActions(adapters) },
   ];

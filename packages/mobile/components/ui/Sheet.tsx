@@ -1,9 +1,10 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '../../constants/theme';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTheme } from '../../hooks/useTheme';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { Text } from './Text';
@@ -44,14 +45,7 @@ export function Sheet({
     else modalRef.current?.dismiss();
   }, [visible]);
 
-  useEffect(() => {
-    if (!visible) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [visible]);
+  useBackHandler(visible, onClose);
 
   function handleDismiss(): void {
     const wasDismissedByUser = isPresentedRef.current;

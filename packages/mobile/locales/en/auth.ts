@@ -1,5 +1,10 @@
 export const auth = {
-  tagline: 'Replies, pairings and fees.\nYour badminton club in one place.',
+  tagline: 'Your badminton club in one place.',
+  features: {
+    replies: 'One-tap replies and an automatic waitlist',
+    pairing: 'Fair pairings, scores and ratings',
+    fees: 'Fees collected at a glance',
+  },
   email: {
     label: 'Email address',
     hint: 'We will send you an 8-digit code. No password needed.',
@@ -31,6 +36,7 @@ export const auth = {
   },
   errors: {
     invalid_code: 'That code is wrong or has expired.',
+    mail_unavailable: 'We could not send the email. Please try again in a moment.',
     email_invalid: 'Enter a valid email address',
   },
 };

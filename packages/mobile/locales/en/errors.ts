@@ -2,6 +2,7 @@ export const errors = {
   unknown: 'Something went wrong. Please try again in a moment.',
   offline: 'You are offline. Try again once you have a connection.',
   server_unreachable: 'Cannot reach the server. Please try again in a moment.',
+  unavailable: 'The service is unavailable right now. Please try again in a moment.',
   timeout: 'The server is busy. Please try again in a moment.',
   unauthorized: 'Please sign in again.',
   forbidden: 'You do not have permission to do this.',

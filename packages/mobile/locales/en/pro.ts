@@ -54,12 +54,15 @@ export const pro = {
   },
   renewalTerms:
     'Payment is charged to your App Store or Google Play account. The subscription renews for the same period and price unless you cancel at least 24 hours before it ends. You can cancel at any time in the store’s subscription settings, and keep PRO until the end of the period. Your records stay after PRO ends.',
+  renewalSummary: 'Renews automatically. Cancel any time.',
+  storeFailed: 'The store could not complete this. Please try again.',
   purchased: 'Welcome to PRO!',
   restore: 'Restore purchases',
   restored: 'Your purchase is restored',
   nothingToRestore: 'No active purchase was found',
   club: {
     title: 'PRO club',
+    current: 'PRO club: {{name}}',
     none: 'Not chosen',
     description: 'Every organiser of the club you choose gets the PRO organiser tools.',
     noClubs: 'You can choose one once you organise a club',
@@ -74,7 +77,6 @@ export const pro = {
     pro_club_locked: 'You can change your PRO club once every 30 days.',
     pro_club_not_organised: 'Your PRO club must be a club that you organise.',
     billing_unavailable: 'Purchases are not available yet.',
-    store_failed: 'The store could not complete this. Please try again.',
     invalid_receipt: 'We could not confirm your purchase. Try “Restore purchases”.',
     receipt_in_use: 'This purchase belongs to another account.',
   },

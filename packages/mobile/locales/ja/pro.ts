@@ -33,12 +33,15 @@ export const pro = {
   },
   renewalTerms:
     '料金はApp StoreまたはGoogle Playのアカウントに請求されます。期間終了の24時間前までに解約しない限り、同じ期間・料金で自動更新されます。解約はストアのサブスクリプション設定からいつでも行え、期間の終わりまで利用できます。PROが終了しても記録は残ります。',
+  renewalSummary: '自動更新です。いつでも解約できます。',
+  storeFailed: 'ストアでの手続きを完了できませんでした。もう一度お試しください。',
   purchased: 'PROへようこそ！',
   restore: '購入を復元',
   restored: '購入を復元しました',
   nothingToRestore: '有効な購入は見つかりませんでした',
   club: {
     title: 'PROクラブ',
+    current: 'PROクラブ：{{name}}',
     none: '未選択',
     description: '選んだクラブでは、運営メンバー全員がPROの運営機能を使えます。',
     noClubs: '運営しているクラブがあると選べます',
@@ -53,7 +56,6 @@ export const pro = {
     pro_club_locked: 'PROクラブを変更できるのは30日に1回です。',
     pro_club_not_organised: 'PROクラブに選べるのは、あなたが運営しているクラブだけです。',
     billing_unavailable: '購入はまだご利用いただけません。',
-    store_failed: 'ストアでの手続きを完了できませんでした。もう一度お試しください。',
     invalid_receipt: '購入を確認できませんでした。「購入を復元」をお試しください。',
     receipt_in_use: 'この購入は別のアカウントで使われています。',
   },

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { PaywallScreen } from '../components/pro/PaywallScreen';
+
+export default function ProRoute(): ReactElement {
+  return <PaywallScreen />;
+}

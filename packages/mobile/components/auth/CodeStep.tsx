@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
+import { normalizeCode } from '../../utils/text';
+import { showErrorToast, showToast } from '../../utils/toast';
+import { translateError } from '../../utils/translateError';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { IconTile } from '../ui/IconTile';
+import { Screen } from '../ui/Screen';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const CODE_PATTERN = /^\d{8}$/;
+const RESEND_DELAY_SECONDS = 30;
+
+interface CodeStepProps {
+  email: string;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { code: '' } });
+  const requestCode = useRequestCode();
+  const verifyCode = useVerifyCode();
+  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  useBackHandler(true, onBack);
+
+  const submitCode = form.handleSubmit(({ code }) => {
+    verifyCode.mutate(
+      { email, code: normalizeCode(code) },
+      { onError: (error) => form.setError('code', { message: translateError(error) }) },
+    );
+  });
+
+  function resendCode(): void {
+    requestCode.mutate(email, {
+      onSuccess: () => {
+        form.reset();
+        restart();
+        showToast(t('auth.code.resent'));
+      },
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <Screen
+      onBack={onBack}
+      footer={
+        <Button label={t('auth.code.submit')} loading={verifyCode.isPending} onPress={submitCode} />
+      }
+    >
+      <Column gap="xl">
+        <Column gap="sm">
+          <IconTile icon="email" size={56} />
+          <Text role="heading" variant="title">
+            {t('auth.code.title')}
+          </Text>
+          <Text color="textSecondary">{t('auth.code.sentTo', { email })}</Text>
+        </Column>
+        <FormTextField
+          control={form.control}
+          name="code"
+          rules={{
+            validate: (text) => CODE_PATTERN.test(normalizeCode(text)) || t('auth.code.invalid'),
+          }}
+          label={t('auth.code.label')}
+          hint={t('auth.code.hint')}
+          variant="figureDisplay"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          onSubmitEditing={submitCode}
+        />
+        <Button
+          label={
+            remainingSeconds > 0
+              ? t('auth.code.resendIn', { seconds: remainingSeconds })
+              : t('auth.code.resend')
+          }
+          variant="text"
+          size="small"
+          icon="refresh"
+          disabled={remainingSeconds > 0}
+          loading={requestCode.isPending}
+          onPress={resendCode}
+        />
+      </Column>
+    </Screen>
+  );
+}

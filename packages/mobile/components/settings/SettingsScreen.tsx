@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LEGAL_PAGES, useOpenLegalPage } from '../../hooks/useLegalPages';
+import { useMe } from '../../hooks/useMe';
+import { ProSettings } from '../pro/ProSettings';
+import { Icon } from '../ui/Icon';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { Screen } from '../ui/Screen';
+import { SectionHeader } from '../ui/SectionHeader';
+import { LanguageRow } from './LanguageRow';
+import { SignOutRow } from './SignOutRow';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: me, refetch } = useMe();
+  const openLegalPage = useOpenLegalPage();
+
+  return (
+    <Screen title={t('settings.title')} onRefresh={refetch}>
+      {me && <ProSettings me={me} />}
+
+      <SectionHeader title={t('settings.general')} />
+      <ListCard>
+        <LanguageRow />
+      </ListCard>
+
+      <SectionHeader title={t('settings.about')} />
+      <ListCard>
+        {LEGAL_PAGES.map((page) => (
+          <ListRow
+            key={page}
+            icon={page}
+            tone="neutral"
+            title={t(`settings.${page}`)}
+            trailing={<Icon name="externalLink" size="sm" color="neutralGraphic" />}
+            hasChevron={false}
+            onPress={() => openLegalPage(page)}
+          />
+        ))}
+      </ListCard>
+
+      <SectionHeader title={t('settings.account')} />
+      <ListCard>
+        <SignOutRow />
+        <ListRow
+          icon="delete"
+          tone="danger"
+          title={t('account.title')}
+          onPress={() => router.push('/delete-account')}
+        />
+      </ListCard>
+    </Screen>
+  );
+}
