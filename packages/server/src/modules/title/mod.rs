@@ -1,1 +1,8 @@
+//! The titles that players earn through their games.
+
+mod catalogue;
+mod progress;
+mod queries;
 pub mod router;
+pub mod schema;
+pub mod service;
