@@ -1,3 +1,26 @@
 export const ranking = {
-  errors: {},
+  title: 'ランキング',
+  filterLabel: 'ランキングの対象',
+  filters: { all: '全体', male: '男子', female: '女子' },
+  gameCount_one: '{{count}}試合',
+  gameCount_other: '{{count}}試合',
+  record: '{{winCount}}勝{{lossCount}}敗',
+  entryLabel: '{{rank}}位 {{name}}、レート{{rating}}、{{tier}}',
+  emptyTitle: 'まだ順位がありません',
+  emptyMessage: '試合のスコアを登録すると、ここに順位が並びます。',
+  emptyAction: '練習の予定を見る',
+  standings: {
+    title: 'この日の成績',
+    pointDifference: '得失点 {{difference}}',
+  },
+  visibility: {
+    title: 'レートとランキングの表示',
+    switchLabel: '{{club}}のレートを表示',
+    description:
+      'オフにすると、そのサークルの全員にレート・ランキング・予想勝率が表示されなくなります。組み合わせには引き続きレートを使います。',
+    shown: '表示',
+    hidden: '非表示',
+    organisersOnly: '幹事だけが変更できます',
+  },
+  errors: { ratings_hidden: 'このサークルはレートを非表示にしています。' },
 };

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTitles } from '../../hooks/useTitles';
+import { groupTitles, TITLE_COUNT, type TitleEntry } from '../../utils/titles';
+import { QueryFallback } from '../ui/QueryState';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Skeleton } from '../ui/Skeleton';
+import { MedalGrid, type MedalGridItem } from './MedalGrid';
+import { TitleSheet } from './TitleSheet';
+
+interface TitleShelfProps {
+  clubId: string;
+  membershipId: string;
+  /** The user's own shelf is one row that links to the full list. */
+  isOwn?: boolean;
+}
+
+const ROW_LENGTH = 4;
+
+export function TitleShelf({ clubId, membershipId, isOwn = false }: TitleShelfProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useTitles(clubId, membershipId);
+  const [selectedTitle, setSelectedTitle] = useState<TitleEntry | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  if (!query.data) {
+    return <QueryFallback query={query} skeleton={<Skeleton height={140} shape="card" />} />;
+  }
+
+  const { earned, inProgress, hiddenCount } = groupTitles(query.data.titles);
+  const items: MedalGridItem[] = [
+    ...earned.map((title) => ({
+      titleKey: title.key,
+      onPress: () => {
+        setSelectedTitle(title);
+        setIsSheetVisible(true);
+      },
+    })),
+    ...inProgress.map((title) => ({ titleKey: title.key, isLocked: true })),
+  ].slice(0, isOwn ? ROW_LENGTH : Math.max(ROW_LENGTH, earned.length));
+  if (isOwn && hiddenCount > 0) items[ROW_LENGTH - 1] = { titleKey: null };
+
+  const seeAllAction = {
+    label: t('common.seeAll'),
+    onPress: () => router.push({ pathname: '/titles', params: { clubId } }),
+  };
+
+  return (
+    <>
+      <SectionHeader
+        title={t('titles.title')}
+        count={`${earned.length}/${TITLE_COUNT}`}
+        action={isOwn ? seeAllAction : undefined}
+      />
+      <MedalGrid items={items} columnCount={ROW_LENGTH} />
+      <TitleSheet
+        title={selectedTitle}
+        displayedTitleKey={query.data.displayedTitleKey}
+        isOwn={isOwn}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
