@@ -1,0 +1,33 @@
+import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+
+import { getLaunchOptions, openPhone } from '../../support/browser';
+import type { TestUser } from '../../support/builders';
+
+interface Fixtures {
+  /** Opens the app at `path` on a phone of its own. Any console error there fails the test. */
+  openApp: (user: TestUser | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  launchOptions: [({}, provide) => provide(getLaunchOptions()), { scope: 'worker' }],
+
+  async openApp({ browser }, provide) {
+    const pages: Page[] = [];
+    const errors: string[] = [];
+
+    await provide(async (user, path = '/', options = {}) => {
+      const page = await openPhone(browser, user, options);
+      pages.push(page);
+      page.on('pageerror', (error) => errors.push(error.message));
+      page.on('console', (message) => {
+        if (message.type() === 'error')
+          errors.push(`${message.text()} (${message.location().url})`);
+      });
+      await page.goto(path);
+      return page;
+    });
+
+    expect(errors).toEqual([]);
+    await Promise.all(pages.map((page) => page.context().close()));
+  },
+});

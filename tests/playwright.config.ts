@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'browser',
+  outputDir: '../test-results',
+  globalSetup: './browser/support/globalSetup.ts',
+  reporter: 'list',
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: { actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,90 @@
+import type { Browser, Page, Request } from '@playwright/test';
+
+import { openPhone } from '../../support/browser';
+import type { Scene, SceneContext } from './scene';
+
+const ACTION_TIMEOUT_MS = 20_000;
+/** How long the page must have been without requests; it also lets sheets finish moving. */
+const IDLE_DURATION_MS = 600;
+
+export interface Variant {
+  language: string;
+  theme: 'light' | 'dark';
+  width: number;
+  state: 'full' | 'loading' | 'error' | 'offline';
+}
+
+/** Every API request except `GET /me`, which the app needs to choose a route. */
+function isScreenRequest({ pathname }: URL) {
+  return pathname.startsWith('/api/') && pathname !== '/api/v1/me';
+}
+
+function trackRequests(page: Page, isIgnored: (request: Request) => boolean) {
+  const pendingRequests = new Set<Request>();
+  let lastActivityAt = Date.now();
+  const finishRequest = (request: Request) => {
+    if (pendingRequests.delete(request)) lastActivityAt = Date.now();
+  };
+  page.on('request', (request) => isIgnored(request) || pendingRequests.add(request));
+  page.on('requestfinished', finishRequest).on('requestfailed', finishRequest);
+
+  return async function waitUntilIdle() {
+    lastActivityAt = Date.now();
+    while (pendingRequests.size > 0 || Date.now() - lastActivityAt < IDLE_DURATION_MS) {
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await page.waitForTimeout(100);
+    }
+  };
+}
+
+async function simulateServerState(page: Page, state: Variant['state']) {
+  // A handler that never answers leaves the request pending.
+  if (state === 'loading') await page.route(isScreenRequest, () => undefined);
+  if (state === 'error') {
+    const json = { code: 'internal', message: 'Simulated for a screenshot' };
+    await page.route(isScreenRequest, (route) => route.fulfill({ status: 500, json }));
+    await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  }
+}
+
+export async function captureScene(
+  browser: Browser,
+  scene: Scene,
+  { language, theme, width, state }: Variant,
+  context: SceneContext,
+  outputPath: string,
+) {
+  const { path, user = context.organiser } =
+    typeof scene.start === 'string' ? { path: scene.start } : await scene.start(context);
+  const page = await openPhone(browser, user, {
+    locale: language,
+    colorScheme: theme,
+    viewport: { width, height: scene.height ?? 844 },
+    deviceScaleFactor: 2,
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('pageerror', (error) => console.error(`${scene.name}: ${error.stack}`));
+  const waitUntilIdle = trackRequests(
+    page,
+    (request) => state === 'loading' && isScreenRequest(new URL(request.url())),
+  );
+
+  try {
+    await simulateServerState(page, state);
+    await page.goto(path);
+    await page.waitForFunction(() => document.body.innerText.trim() !== '');
+    await waitUntilIdle();
+    if (state === 'error')
+      await page
+        .getByRole('progressbar', { name: context.t('common.loading') })
+        .first()
+        .waitFor({ state: 'hidden' });
+    if (state === 'offline') await page.context().setOffline(true);
+    await scene.interact?.(page, context);
+    if (state === 'offline' || scene.interact) await waitUntilIdle();
+  } finally {
+    // A failed scene is captured too, to show where it stopped.
+    await page.screenshot({ path: outputPath });
+    await page.context().close();
+  }
+}
