@@ -9,7 +9,7 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::error::{AppError, AppResult};
-use crate::modules::notification;
+use crate::modules::{notification, session, template};
 use crate::state::AppState;
 
 const EVERY_MINUTE: &str = "0 * * * * *";
@@ -39,6 +39,14 @@ pub async fn run_due_jobs(state: &AppState) -> Vec<(&'static str, AppError)> {
         (
             "reminders",
             notification::reminder::enqueue_due_reminders(state).await,
+        ),
+        (
+            "auto_close",
+            session::job::close_ended_sessions(state).await,
+        ),
+        (
+            "weekly_sessions",
+            template::job::create_weekly_sessions(state).await,
         ),
         ("cleanup", cleanup::delete_expired_rows(state).await),
     ];

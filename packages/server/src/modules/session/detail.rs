@@ -1,8 +1,7 @@
 use uuid::Uuid;
 
-use super::schema::{PlayerReply, SessionDetail, SessionSummary};
+use super::schema::{PlayerReply, SessionDetail, SessionSummary, build_session_url};
 use crate::club_time::Schedule;
-use crate::config::Config;
 use crate::enums::{MemberRole, ReplyState};
 use crate::error::{AppError, AppResult};
 use crate::extractors::SessionViewer;
@@ -15,10 +14,6 @@ struct RosterRow {
     is_current_member: bool,
     state: Option<ReplyState>,
     wait_position: Option<i32>,
-}
-
-pub fn build_session_url(config: &Config, session_id: Uuid) -> String {
-    config.build_url(&format!("/sessions/{session_id}"))
 }
 
 pub async fn get_session_detail(

@@ -2,7 +2,7 @@
 
 mod announcement;
 pub mod calendar;
-pub mod detail;
+mod detail;
 pub mod job;
 mod lifecycle;
 mod request;

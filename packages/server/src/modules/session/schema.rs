@@ -3,6 +3,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::club_time::Schedule;
+use crate::config::Config;
 use crate::enums::{MemberRole, ReplyState, SessionStatus};
 use crate::modules::reply::schema::Reply;
 use crate::player::Player;
@@ -72,4 +73,16 @@ pub struct CreatedSessions {
     pub url: String,
     /// All of them, by date.
     pub ids: Vec<Uuid>,
+}
+
+impl CreatedSessions {
+    pub fn from_ids(config: &Config, ids: Vec<Uuid>) -> Option<Self> {
+        let id = *ids.first()?;
+        let url = build_session_url(config, id);
+        Some(Self { id, url, ids })
+    }
+}
+
+pub fn build_session_url(config: &Config, session_id: Uuid) -> String {
+    config.build_url(&format!("/sessions/{session_id}"))
 }

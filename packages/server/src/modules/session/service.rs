@@ -7,7 +7,6 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::announcement::announce_session;
-use super::detail::build_session_url;
 use super::request::{CreateSessionRequest, UpdateSessionRequest};
 use super::schema::CreatedSessions;
 use super::settings::SessionSettings;
@@ -56,9 +55,7 @@ pub(super) async fn publish_sessions(
     let mut transaction = state.pool.begin().await?;
     let ids = create_sessions(&mut transaction, batch, state.now()).await?;
     transaction.commit().await?;
-    let id = *ids.first().context("no session was created")?;
-    let url = build_session_url(&state.config, id);
-    Ok(CreatedSessions { id, url, ids })
+    Ok(CreatedSessions::from_ids(&state.config, ids).context("no session was created")?)
 }
 
 /// Returns the ids in the order of `batch.schedules`. Members get one notification for them all.
