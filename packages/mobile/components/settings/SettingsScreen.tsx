@@ -10,6 +10,7 @@ import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
+import { BlockedClubsRow } from '../visitors/BlockedClubsRow';
 import { LanguageRow } from './LanguageRow';
 import { SignOutRow } from './SignOutRow';
 
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
       <SectionHeader title={t('settings.general')} />
       <ListCard>
         <LanguageRow />
+        <BlockedClubsRow />
       </ListCard>
 
       <SectionHeader title={t('settings.about')} />

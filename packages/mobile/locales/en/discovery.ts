@@ -8,8 +8,6 @@ export const discovery = {
     choosePrefecture: 'Search by prefecture',
   },
   nearMe: 'Within 30 km',
-  showMap: 'Show map',
-  hideMap: 'Hide map',
   showAllClubs: 'Show all',
   markerLabel: 'Show sessions of {{names}}',
   empty: {
@@ -17,7 +15,7 @@ export const discovery = {
     message: 'Clubs add sessions all the time. You could also try another area.',
     action: 'Choose a prefecture',
   },
-  truncated: 'Showing the next {{count}} sessions',
+  truncated: 'Showing the next {{limit}} sessions',
   listing: {
     distance: '{{distance}} km',
     free: 'Free',

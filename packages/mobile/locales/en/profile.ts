@@ -3,6 +3,7 @@ export const profile = {
   settings: 'Settings',
   editAvatar: 'Edit avatar',
   edit: 'Edit profile',
+  editHint: 'Tap your name to edit it',
   displayName: 'Display name',
   displayNameHint: 'Shown in all your clubs.',
   genderHint: 'Used for mixed and split pairing, and for rankings.',

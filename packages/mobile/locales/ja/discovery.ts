@@ -8,8 +8,6 @@ export const discovery = {
     choosePrefecture: '都道府県からさがす',
   },
   nearMe: '現在地から30km',
-  showMap: '地図で見る',
-  hideMap: '地図を閉じる',
   showAllClubs: 'すべて表示',
   markerLabel: '{{names}}の練習を表示',
   empty: {
@@ -17,7 +15,7 @@ export const discovery = {
     message: '新しい練習は随時追加されます。ほかの地域もさがしてみましょう。',
     action: '都道府県を選ぶ',
   },
-  truncated: '日付の近い{{count}}件を表示しています',
+  truncated: '日付の近い{{limit}}件を表示しています',
   listing: {
     distance: '{{distance}} km',
     free: '無料',

@@ -3,6 +3,7 @@ export const profile = {
   settings: '設定',
   editAvatar: 'アバターを編集',
   edit: 'プロフィールを編集',
+  editHint: '名前をタップして編集できます',
   displayName: '表示名',
   displayNameHint: '参加しているすべてのクラブで表示されます。',
   genderHint: 'ミックスや男女別の組み合わせと、ランキングに使います。',

@@ -1,0 +1,1 @@
+export { EditAvatarScreen as default } from '../../components/profile/EditAvatarScreen';

@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { layout, radius, spacing } from '../../constants/theme';
+import type { Me } from '../../hooks/useMe';
+import { useTheme } from '../../hooks/useTheme';
+import type { Schemas } from '../../services/api/types';
+import { Avatar } from '../avatar/Avatar';
+import { PlayerName } from '../avatar/PlayerName';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { RatingSummary } from './RatingSummary';
+
+interface OwnProfileCardProps {
+  me: Me;
+  /** Undefined while it loads, and for a user without a club. */
+  card: Schemas['MemberCard'] | undefined;
+}
+
+const AVATAR_SIZE = 84;
+
+export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const displayName = me.displayName ?? '';
+
+  return (
+    <Card>
+      <Row gap="lg">
+        <Touchable
+          aria-label={t('profile.editAvatar')}
+          onPress={() => router.push('/profile/avatar')}
+        >
+          <Avatar avatar={me.avatar} displayName={displayName} size={AVATAR_SIZE} />
+          <View
+            style={[
+              styles.editBadge,
+              { backgroundColor: colors.primary, borderColor: colors.card },
+            ]}
+          >
+            <Icon name="edit" size="sm" color="onFill" />
+          </View>
+        </Touchable>
+        <View style={styles.fill}>
+          <Touchable
+            aria-label={`${displayName}, ${t('profile.edit')}`}
+            onPress={() => router.push('/profile/edit')}
+            style={styles.name}
+          >
+            <PlayerName
+              player={{ displayName, titleKey: card?.player.titleKey ?? null }}
+              variant="heading"
+            />
+            {me.isPro && <Pill label="PRO" tone="violet" filled figure />}
+            <Icon name="forward" color="neutralGraphic" />
+          </Touchable>
+          {card?.standing ? (
+            <RatingSummary standing={card.standing} />
+          ) : (
+            <Text variant="label" color="textSecondary">
+              {t('profile.editHint')}
+            </Text>
+          )}
+        </View>
+      </Row>
+      {card && <ClubProgress card={card} />}
+    </Card>
+  );
+}
+
+function ClubProgress({
+  card: { clubName, standing },
+}: {
+  card: Schemas['MemberCard'];
+}): ReactElement {
+  const { t } = useTranslation();
+  const nextTier = standing?.nextTier;
+  const nextTierText =
+    nextTier &&
+    t('profile.nextTier', {
+      tier: t(`profile.tiers.${nextTier.tier}`),
+      points: nextTier.remainingPoints,
+    });
+
+  return (
+    <Column gap="sm">
+      {nextTier && nextTierText && (
+        <ProgressBar progress={nextTier.progress} label={nextTierText} />
+      )}
+      <Row justify="space-between" wrap>
+        <Text variant="caption" color="textSecondary">
+          {standing?.rank ? t('profile.rank', { club: clubName, rank: standing.rank }) : clubName}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {nextTierText}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: layout.touchTarget,
+  },
+  editBadge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: spacing.xs + spacing.xxs,
+    borderWidth: 2,
+    borderRadius: radius.full,
+  },
+});

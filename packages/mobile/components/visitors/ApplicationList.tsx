@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApplications } from '../../hooks/useApplications';
+import { Banner } from '../ui/Banner';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Column } from '../ui/Stack';
+import { ApplicationCard } from './ApplicationCard';
+
+interface ApplicationListProps {
+  sessionId: string;
+  clubId: string;
+}
+
+/** For organisers. Most sessions have no application, so it takes no space while it loads. */
+export function ApplicationList({ sessionId, clubId }: ApplicationListProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: applications, isLoadingError, refetch } = useApplications(sessionId);
+
+  if (isLoadingError) {
+    return (
+      <Banner
+        tone="danger"
+        icon="error"
+        message={t('visitors.review.loadFailed')}
+        action={{ label: t('common.retry'), onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (!applications?.length) return null;
+
+  const pendingCount = applications.filter((application) => !application.isRejected).length;
+  return (
+    <Column>
+      <SectionHeader title={t('visitors.review.title')} count={pendingCount} />
+      {applications.map((application) => (
+        <ApplicationCard
+          key={application.player.membershipId}
+          sessionId={sessionId}
+          clubId={clubId}
+          application={application}
+        />
+      ))}
+    </Column>
+  );
+}

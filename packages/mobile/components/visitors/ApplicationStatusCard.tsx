@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWithdrawApplication } from '../../hooks/useApplications';
+import type { Schemas } from '../../services/api/types';
+import { showToast } from '../../utils/toast';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { navigateBack } from '../ui/ScreenHeader';
+import { Column } from '../ui/Stack';
+import { ApplicationStateBanner } from './ApplicationState';
+
+interface ApplicationStatusCardProps {
+  sessionId: string;
+  state: Schemas['ReplyState'];
+  canWithdraw: boolean;
+}
+
+/** What a visitor sees in a session instead of the reply buttons. */
+export function ApplicationStatusCard({
+  sessionId,
+  state,
+  canWithdraw,
+}: ApplicationStatusCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const withdrawApplication = useWithdrawApplication(sessionId, () => {
+    setIsConfirming(false);
+    showToast(t('visitors.withdraw.done'));
+    navigateBack();
+  });
+
+  return (
+    <Column gap="sm">
+      <ApplicationStateBanner state={state} />
+      {canWithdraw && state !== 'rejected' && (
+        <Button
+          label={t('visitors.withdraw.action')}
+          variant="text"
+          tone="danger"
+          size="small"
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <ConfirmSheet
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('visitors.withdraw.title')}
+        message={t('visitors.withdraw.message')}
+        confirmLabel={t('visitors.withdraw.confirm')}
+        cancelLabel={t('common.back')}
+        destructive
+        loading={withdrawApplication.isPending}
+        onConfirm={() => withdrawApplication.mutate()}
+      />
+    </Column>
+  );
+}
