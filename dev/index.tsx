@@ -8,10 +8,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { createFakeAdapters } from './fakes/fakeAdapters';
 import { previewSharing } from './fakes/previewSharing';
+import { startPushRelay } from './fakes/pushRelay';
 import { DevMenu } from './menu/DevMenu';
 
 const fakeAdapters = createFakeAdapters();
 const adapters = { ...fakeAdapters, sharing: previewSharing };
+startPushRelay(fakeAdapters.push);
 
 // Each test login has its own store account.
 useAuthStore.subscribe(({ credentials }) => {

@@ -1,14 +1,8 @@
-import { SERVER_URL } from '@hanewa/mobile/constants/config';
 import { i18n, resolveLanguage } from '@hanewa/mobile/locales/i18n';
 import { api, unwrap } from '@hanewa/mobile/services/api/client';
 import { signIn, signOut } from '@hanewa/mobile/services/auth';
 
-/** Reads one of the dev server's routes, which expose what its fakes recorded for `email`. */
-export async function fetchDevRoute<Body>(path: string, email: string): Promise<Body> {
-  const response = await fetch(`${SERVER_URL}/dev/${path}?email=${encodeURIComponent(email)}`);
-  if (!response.ok) throw new Error(`GET /dev/${path} returned status ${response.status}`);
-  return (await response.json()) as Body;
-}
+import { fetchDevRoute } from '../devRoutes';
 
 /** Goes through the real sign-in routes, taking the code from the dev server's fake mailer. */
 export async function signInAs(email: string): Promise<void> {

@@ -5,7 +5,13 @@ import { useAuthStore } from '../store/authStore';
 import { useMe } from './useMe';
 
 /** How far the user has come, and so which routes they may see. */
-export type AuthStage = 'signIn' | 'welcome' | 'app';
+type AuthStage = 'signIn' | 'welcome' | 'app';
+
+interface AuthGate {
+  stage: AuthStage | null;
+  /** False until the redirect to the routes of `stage` has finished. */
+  isOnStageRoute: boolean;
+}
 
 const ENTRY_PATHS = { signIn: '/sign-in', welcome: '/welcome', app: '/' };
 
@@ -25,7 +31,7 @@ function useAuthStage(): AuthStage | null {
 }
 
 /** Moves the user to the routes of their stage. A link opened too early resumes afterwards. */
-export function useAuthGate(): AuthStage | null {
+export function useAuthGate(): AuthGate {
   const stage = useAuthStage();
   const routeStage = getRouteStage(useSegments().join('/'));
   const pathname = usePathname();
@@ -49,5 +55,5 @@ export function useAuthGate(): AuthStage | null {
     if (stage === 'app' && deferredPath.current !== null) router.push(deferredPath.current);
   }, [stage, routeStage, pathname]);
 
-  return stage;
+  return { stage, isOnStageRoute: stage === routeStage };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LEGAL_PAGES, useOpenLegalPage } from '../../hooks/useLegalPages';
 import { useMe } from '../../hooks/useMe';
+import { NotificationSettings } from '../notifications/NotificationSettings';
 import { ProSettings } from '../pro/ProSettings';
 import { Icon } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')} onRefresh={refetch}>
       {me && <ProSettings me={me} />}
+      <NotificationSettings />
 
       <SectionHeader title={t('settings.general')} />
       <ListCard>

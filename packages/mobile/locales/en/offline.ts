@@ -12,11 +12,9 @@ export const offline = {
   emptyTitle: 'Everything has been sent',
   emptyMessage:
     'Replies, scores and fees that you enter without signal wait here until they are sent.',
-  unsentSection: 'Waiting to be sent',
   unsentHint: 'These are sent in order once you are connected. Closing the app does not lose them.',
-  refusedSection: 'Could not be saved',
-  sendNow: 'Send now',
-  openSession: 'Open session',
+  refusedHint: 'The server did not accept these. You can enter them again from the board.',
+  openBoard: 'Open the board',
   discard: 'Discard',
   discardTitle: 'Discard this entry?',
   discardMessage: 'It is removed from this phone and never reaches the server.',

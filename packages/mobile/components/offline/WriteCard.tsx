@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '../../constants/icons';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { QueuedWrite, RefusedWrite, WritePath } from '../../services/writeQueue/types';
+import { formatDate } from '../../utils/formatDate';
+import { translateError } from '../../utils/translateError';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface WriteCardProps {
+  write: QueuedWrite | RefusedWrite;
+  onDiscard: () => void;
+}
+
+type WriteKind = 'reply' | 'score' | 'round' | 'payment';
+
+const ICONS: Record<WriteKind, IconName> = {
+  reply: 'calendarCheck',
+  score: 'score',
+  round: 'court',
+  payment: 'fee',
+};
+
+function getWriteKind(path: WritePath): WriteKind {
+  if (path.includes('/replies/')) return 'reply';
+  if (path.includes('/payments/')) return 'payment';
+  return path.endsWith('/score') ? 'score' : 'round';
+}
+
+export function WriteCard({ write, onDiscard }: WriteCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const kind = getWriteKind(write.path);
+  const isRefused = 'errorCode' in write;
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={ICONS[kind]} tone={isRefused ? 'danger' : 'warning'} />
+        <Column style={styles.texts}>
+          <Text variant="bodyBold">{write.summary ?? t(`offline.kinds.${kind}`)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {formatDate(new Date(write.enqueuedAt), language, 'dayWithTime')}
+          </Text>
+        </Column>
+        <IconButton
+          icon="delete"
+          color="textSecondary"
+          label={t('offline.discard')}
+          onPress={onDiscard}
+        />
+      </Row>
+      {isRefused && (
+        <>
+          <Text variant="label" color="danger">
+            {translateError({ code: write.errorCode })}
+          </Text>
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('offline.openBoard')}
+            onPress={() => router.push(`/sessions/${write.sessionId}/board`)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+});
