@@ -89,14 +89,26 @@ WHERE NOT EXISTS (
     SELECT FROM payments p WHERE p.session_id = a.session_id AND p.membership_id = a.membership_id
 );
 
--- What people owe: the unpaid fees of closed sessions, and unpaid dues.
-CREATE VIEW debts AS
-SELECT p.membership_id, p.amount, p.session_id, s.starts_at, NULL::date AS month
-FROM payments p
-JOIN billable_attendees USING (session_id, membership_id)
-JOIN club_sessions s ON s.id = p.session_id
-WHERE p.paid_at IS NULL AND p.amount > 0 AND s.status = 'closed'
-UNION ALL
-SELECT membership_id, amount, NULL, NULL, month
-FROM monthly_dues
-WHERE paid_at IS NULL AND amount > 0;
+-- What each person in arrears owes: the unpaid fees of closed sessions, and unpaid dues.
+CREATE VIEW balances AS
+SELECT m.id AS membership_id, total.*
+FROM memberships m
+JOIN clubs c ON c.id = m.club_id
+CROSS JOIN LATERAL (
+    SELECT
+        sum(amount) AS total_amount,
+        jsonb_agg(
+            jsonb_build_object('sessionId', session_id, 'date', date, 'amount', amount)
+            ORDER BY date, session_id
+        ) AS items
+    FROM (
+        SELECT p.session_id, (s.starts_at AT TIME ZONE c.time_zone)::date AS date, p.amount
+        FROM payments p
+        JOIN billable_attendees USING (session_id, membership_id)
+        JOIN club_sessions s ON s.id = p.session_id
+        WHERE p.membership_id = m.id AND p.paid_at IS NULL AND p.amount > 0 AND s.status = 'closed'
+        UNION ALL
+        SELECT NULL, month, amount FROM monthly_dues WHERE membership_id = m.id AND paid_at IS NULL
+    ) AS debts
+) AS total
+WHERE total.total_amount > 0;
