@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { calculateTotals, listOutstandingIds, type Charge } from '../../utils/charges';
+import { Button } from '../ui/Button';
+
+interface BulkPaymentButtonProps {
+  charges: Charge[];
+  /** Receives the people who show as unpaid, so that nobody is marked unseen. */
+  onPress: (membershipIds: string[]) => void;
+}
+
+export function BulkPaymentButton({ charges, onPress }: BulkPaymentButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { paidCount, unpaidCount } = calculateTotals(charges);
+  const isComplete = paidCount > 0 && unpaidCount === 0;
+
+  return (
+    <Button
+      label={t(isComplete ? 'fees.allPaid' : 'fees.markAllPaid')}
+      icon="checkAll"
+      disabled={unpaidCount === 0}
+      onPress={() => onPress(listOutstandingIds(charges))}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePaymentActions, useSessionPayments } from '../../hooks/useSessionPayments';
+import { EmptyState } from '../ui/EmptyState';
+import { Illustration } from '../ui/Illustration';
+import { QueryFallback } from '../ui/QueryState';
+import { ScreenBody } from '../ui/ScreenBody';
+import { ChargeList } from './ChargeList';
+import { ChargeListSkeleton } from './ChargeListSkeleton';
+import { OwnFeeCard } from './OwnFeeCard';
+
+interface FeePanelProps {
+  sessionId: string;
+  isOrganiser: boolean;
+}
+
+/** The body of the session screen's fee tab: everyone's fees for an organiser, else one's own. */
+export function FeePanel({ sessionId, isOrganiser }: FeePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useSessionPayments(sessionId);
+  const { editCharge } = usePaymentActions(sessionId);
+
+  if (!query.data) {
+    return (
+      <ScreenBody>
+        <QueryFallback query={query} skeleton={<ChargeListSkeleton />} />
+      </ScreenBody>
+    );
+  }
+
+  const { charges, paymentInstructions } = query.data;
+  const [firstCharge] = charges;
+  if (isOrganiser && firstCharge) {
+    return (
+      <ChargeList
+        charges={charges}
+        canEditAmount
+        onEdit={(charge, edit) => void editCharge(charge, edit)}
+        onRefresh={query.refetch}
+      />
+    );
+  }
+  return (
+    <ScreenBody onRefresh={query.refetch}>
+      {firstCharge ? (
+        <OwnFeeCard charge={firstCharge} paymentInstructions={paymentInstructions} />
+      ) : (
+        <EmptyState
+          illustration={<Illustration name="fees" />}
+          title={t(isOrganiser ? 'fees.empty.organiserTitle' : 'fees.empty.memberTitle')}
+          message={t(isOrganiser ? 'fees.empty.organiserMessage' : 'fees.empty.memberMessage')}
+        />
+      )}
+    </ScreenBody>
+  );
+}

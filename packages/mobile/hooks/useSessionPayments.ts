@@ -1,0 +1,101 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api, unwrap } from '../services/api/client';
+import type { Schemas } from '../services/api/types';
+import { enqueueWrite } from '../services/writeQueue/writeQueue';
+import { applyChargeEdit, invertChargeEdit, type Charge, type ChargeEdit } from '../utils/charges';
+import { describeChargeEdit, showUndoToast } from '../utils/chargeToasts';
+import { usePendingWrites, type PendingWrite } from './usePendingWrites';
+
+const PAYMENT_PATH = '/api/v1/sessions/{sessionId}/payments/{membershipId}';
+const MARK_PAID_PATH = '/api/v1/sessions/{sessionId}/payments/mark-all-paid';
+const MARK_UNPAID_PATH = '/api/v1/sessions/{sessionId}/payments/mark-all-unpaid';
+const WRITE_PATHS = [PAYMENT_PATH, MARK_PAID_PATH, MARK_UNPAID_PATH] as const;
+
+interface SessionFees {
+  charges: Charge[];
+  paymentInstructions: string;
+}
+
+interface PaymentActions {
+  editCharge: (charge: Charge, edit: ChargeEdit) => Promise<void>;
+  markAllPaid: (membershipIds: string[]) => Promise<void>;
+}
+
+function applyWrite(
+  charges: Charge[],
+  write: PendingWrite<(typeof WRITE_PATHS)[number]>,
+): Charge[] {
+  const isUnsent = write.status === 'unsent';
+  if (write.path === PAYMENT_PATH) {
+    return applyChargeEdit(charges, [write.params.path.membershipId], write.body, isUnsent);
+  }
+  const edit = { isPaid: write.path === MARK_PAID_PATH };
+  return applyChargeEdit(charges, write.body.membershipIds ?? [], edit, isUnsent);
+}
+
+/** The session's fees, with the queued edits applied. */
+export function useSessionPayments(sessionId: string): UseQueryResult<SessionFees> {
+  const writes = usePendingWrites(sessionId, WRITE_PATHS);
+  const applyWrites = useCallback(
+    ({ payments, paymentInstructions }: Schemas['SessionPayments']): SessionFees => ({
+      charges: writes.reduce(applyWrite, payments),
+      paymentInstructions,
+    }),
+    [writes],
+  );
+
+  return useQuery({
+    queryKey: ['sessions', sessionId, 'payments'],
+    queryFn: () =>
+      unwrap(api.GET('/api/v1/sessions/{sessionId}/payments', { params: { path: { sessionId } } })),
+    select: applyWrites,
+  });
+}
+
+/** Each action goes through the write queue, and offers its undo in a toast. */
+export function usePaymentActions(sessionId: string): PaymentActions {
+  const { t } = useTranslation();
+
+  async function enqueueEdit(membershipId: string, body: ChargeEdit): Promise<boolean> {
+    const params = { path: { sessionId, membershipId } };
+    const outcome = await enqueueWrite({
+      sessionId,
+      method: 'PATCH',
+      path: PAYMENT_PATH,
+      params,
+      body,
+    });
+    return outcome.status !== 'refused';
+  }
+
+  async function enqueueStatus(membershipIds: string[], isPaid: boolean): Promise<boolean> {
+    const outcome = await enqueueWrite({
+      sessionId,
+      method: 'POST',
+      path: isPaid ? MARK_PAID_PATH : MARK_UNPAID_PATH,
+      params: { path: { sessionId } },
+      body: { membershipIds },
+    });
+    return outcome.status !== 'refused';
+  }
+
+  async function editCharge(charge: Charge, edit: ChargeEdit): Promise<void> {
+    const { membershipId } = charge.player;
+    if (!(await enqueueEdit(membershipId, edit))) return;
+    showUndoToast(describeChargeEdit(charge, edit), () =>
+      enqueueEdit(membershipId, invertChargeEdit(charge, edit)),
+    );
+  }
+
+  async function markAllPaid(membershipIds: string[]): Promise<void> {
+    if (!(await enqueueStatus(membershipIds, true))) return;
+    showUndoToast(t('fees.toast.allPaid', { count: membershipIds.length }), () =>
+      enqueueStatus(membershipIds, false),
+    );
+  }
+
+  return { editCharge, markAllPaid };
+}
