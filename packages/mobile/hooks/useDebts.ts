@@ -5,12 +5,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
-import { showErrorToast } from '../utils/toast';
+import { showErrorToast, showToast } from '../utils/toast';
 
-export type Debt = Schemas['Debt'];
+type Debt = Schemas['Debt'];
 export type MemberArrears = Schemas['MemberArrears'];
 
 interface Settlement extends Pick<Schemas['SettleDebtsRequest'], 'isPaid' | 'method'> {
@@ -57,6 +58,7 @@ export function useSettleDebts(clubId: string): UseMutationResult<unknown, Error
 export function useSendPaymentReminders(
   clubId: string,
 ): UseMutationResult<Schemas['SentPaymentReminders'], Error, string[]> {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (membershipIds) =>
@@ -66,7 +68,10 @@ export function useSendPaymentReminders(
           body: { membershipIds },
         }),
       ),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['clubs', clubId, 'arrears'] }),
+    onSuccess({ sentCount }) {
+      showToast(t('fees.reminder.sent', { count: sentCount }));
+      return queryClient.invalidateQueries({ queryKey: ['clubs', clubId, 'arrears'] });
+    },
     onError: (error) => showErrorToast(error),
   });
 }

@@ -14,7 +14,7 @@ import { applyChargeEdit } from '../utils/charges';
 import { showErrorToast } from '../utils/toast';
 
 export type MonthlyDues = Schemas['MonthlyDues'];
-export type DueSettings = Schemas['DueSettings'];
+type DueSettings = Schemas['DueSettings'];
 type MarkDuesRequest = Schemas['MarkDuesRequest'];
 
 interface Exemption {

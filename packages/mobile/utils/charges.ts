@@ -35,7 +35,7 @@ export function listOutstandingIds(charges: Charge[]): string[] {
   return charges.filter(isOutstanding).map(({ player }) => player.membershipId);
 }
 
-function sumAmounts(charges: Charge[]): number {
+export function sumAmounts(charges: { amount: number }[]): number {
   return charges.reduce((sum, { amount }) => sum + amount, 0);
 }
 

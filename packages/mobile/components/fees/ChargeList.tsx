@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { listOutstandingIds, type Charge, type ChargeEdit } from '../../utils/charges';
 import { ListCardItem } from '../ui/ListCard';
@@ -10,7 +10,6 @@ import { CollectionSummary } from './CollectionSummary';
 interface ChargeListProps {
   charges: Charge[];
   canEditAmount?: boolean;
-  footer?: ReactNode;
   onEdit: (charge: Charge, edit: ChargeEdit) => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -19,7 +18,6 @@ interface ChargeListProps {
 export function ChargeList({
   charges,
   canEditAmount = false,
-  footer,
   onEdit,
   onRefresh,
 }: ChargeListProps): ReactElement {
@@ -38,7 +36,6 @@ export function ChargeList({
         keyExtractor={({ player }) => player.membershipId}
         onRefresh={onRefresh}
         ListHeaderComponent={<CollectionSummary charges={charges} />}
-        ListFooterComponent={footer ? <>{footer}</> : null}
         renderItem={({ item: charge, index }) => (
           <ListCardItem isFirst={index === 0} isLast={index === rows.length - 1}>
             <ChargeRow

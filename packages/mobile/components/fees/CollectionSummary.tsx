@@ -10,7 +10,7 @@ import { Column, Row } from '../ui/Stack';
 import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 
-export const METHOD_ICONS = { cash: 'cash', paypay: 'mobilePayment' } as const;
+const METHOD_ICONS = { cash: 'cash', paypay: 'mobilePayment' } as const;
 
 interface CollectionSummaryProps {
   charges: Charge[];

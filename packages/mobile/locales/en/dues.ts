@@ -1,3 +1,28 @@
 export const dues = {
-  errors: {},
+  title: 'Monthly dues',
+  empty: {
+    offTitle: 'No monthly dues yet',
+    monthTitle: 'No dues for this month',
+    message: 'Set an amount, and a list of every member is ready on the first of each month.',
+    action: 'Set up dues',
+  },
+  settings: {
+    title: 'Dues settings',
+    amount: 'Amount per month',
+    amountHint: "Applies from this month's unpaid dues. Leave it empty to stop dues.",
+    replacesFees: 'Dues replace session fees',
+    replacesFeesHint: 'Members pay nothing per session. Visitors still do.',
+  },
+  exemptions: {
+    title: 'Exemptions',
+    hint: "For coaches or members on leave. A tap applies at once, from this month's unpaid dues.",
+    exempt: 'Exempt',
+    exemptMember: 'Exempt {{name}}',
+  },
+  lock: {
+    description: 'Collect monthly dues as easily as session fees.',
+    automatic: 'A new list on the first of each month',
+    exemptions: 'Exempt coaches and members on leave',
+    totals: 'Cash and PayPay totals at a glance',
+  },
 };

@@ -8,6 +8,7 @@ export const fees = {
   methods: { cash: 'Cash', paypay: 'PayPay' },
   markAllPaid: 'Mark all paid',
   allPaid: 'Everyone has paid',
+  formerMember: 'Former member',
   ownFee: 'Your fee',
   row: {
     paid: 'Paid',
@@ -51,7 +52,6 @@ export const fees = {
     scope: 'Unpaid fees of closed sessions, and unpaid dues.',
     itemSummary_one: '{{count}} item · {{date}}',
     itemSummary_other: '{{count}} items · since {{date}}',
-    formerMember: 'Former member',
     reminded: 'Reminded',
     emptyTitle: 'Nobody owes anything',
     emptyMessage: 'Fees still unpaid when a session closes gather here, person by person.',

@@ -1,3 +1,75 @@
 export const reports = {
-  errors: {},
+  period: {
+    title: 'Period',
+    units: { month: 'Month', year: 'Year', fiscalYear: 'Apr–Mar', all: 'All' },
+    labels: { year: '{{year}}', fiscalYear: 'Fiscal {{year}}', all: 'All time' },
+    previous: 'Previous period',
+    next: 'Next period',
+  },
+  figures: {
+    sessions: 'Sessions',
+    attendance: 'Attendances',
+    average: 'Per session',
+    players: 'Players',
+    games: 'Games',
+  },
+  empty: {
+    title: 'No sessions in this period yet',
+    message: 'A session is counted as soon as it starts.',
+    action: 'See the previous period',
+  },
+  attendance: {
+    title: 'Attendance totals',
+    lastAttended: 'Last came {{date}}',
+    neverAttended: 'Not in this period',
+    rate: "{{name}}'s attendance rate",
+    lock: {
+      description: 'See who came how often, without counting.',
+      periods: 'By month, year or fiscal year',
+      rates: "Each member's count and rate",
+      lastAttended: 'Notice who has not come for a while',
+    },
+  },
+  activity: {
+    title: 'Activity summary',
+    caption: '{{period}} on court',
+    chartTitle: {
+      day: 'Players per session',
+      month: 'Attendance per month',
+      year: 'Attendance per year',
+    },
+    topAttendees: 'Came most often',
+    attendedCount_one: '{{count}} session',
+    attendedCount_other: '{{count}} sessions',
+    rallies: '{{rallies}} rallies together',
+    showNames: "Include members' names",
+    showNamesHint: 'Turn this off to post outside the club.',
+    share: 'Share image',
+    lock: {
+      description: "Your club's activity in one image, for the group chat or to recruit members.",
+      figures: 'Sessions, players and games',
+      chart: 'A chart of attendance',
+      topAttendees: 'Your regulars, with their avatars',
+    },
+  },
+  export: {
+    title: 'CSV export',
+    action: 'Export',
+    files: {
+      roster: { name: 'Roster', description: 'Members in this period', action: 'Export roster' },
+      attendance: {
+        name: 'Attendance',
+        description: 'Replies to each session',
+        action: 'Export attendance',
+      },
+      fees: { name: 'Fees', description: 'Session fees and dues', action: 'Export fees' },
+    },
+    note: 'The files open in Excel and Google Sheets with Japanese text intact.',
+    lock: {
+      description: "Take your records into the treasurer's report or the gym's paperwork.",
+      files: 'Roster, attendance and fees',
+      periods: 'By month, year or fiscal year',
+      excel: 'Opens correctly in Japanese Excel',
+    },
+  },
 };

@@ -1,3 +1,28 @@
 export const dues = {
-  errors: {},
+  title: '月会費',
+  empty: {
+    offTitle: '月会費は設定されていません',
+    monthTitle: 'この月の月会費はありません',
+    message: '金額を決めると、毎月1日にメンバー全員分の集金リストができます。',
+    action: '月会費を設定する',
+  },
+  settings: {
+    title: '月会費の設定',
+    amount: '1か月の金額',
+    amountHint: '今月の未払い分から変わります。空欄にすると月会費をやめます。',
+    replacesFees: '練習の参加費を含める',
+    replacesFeesHint: 'メンバーは練習ごとの参加費が0円になります。ビジターからは集めます。',
+  },
+  exemptions: {
+    title: '免除する人',
+    hint: 'コーチや休会中の人などに。タップするとすぐ、今月の未払い分から反映されます。',
+    exempt: '免除',
+    exemptMember: '{{name}}さんを免除',
+  },
+  lock: {
+    description: '毎月の会費を、練習の参加費と同じ手軽さで集められます。',
+    automatic: '毎月1日に集金リストを自動で作成',
+    exemptions: 'コーチや休会中の人は免除に',
+    totals: '現金とPayPayの合計がひと目でわかる',
+  },
 };

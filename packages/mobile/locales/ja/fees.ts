@@ -8,6 +8,7 @@ export const fees = {
   methods: { cash: '現金', paypay: 'PayPay' },
   markAllPaid: '全員を支払い済みにする',
   allPaid: '全員の集金が終わりました',
+  formerMember: '退会済み',
   ownFee: 'あなたの参加費',
   row: {
     paid: '済み',
@@ -51,7 +52,6 @@ export const fees = {
     scope: '終了した練習の参加費と、月会費の未払いです。',
     itemSummary_one: '{{count}}件 · {{date}}',
     itemSummary_other: '{{count}}件 · {{date}}から',
-    formerMember: '退会済み',
     reminded: 'お知らせ済み',
     emptyTitle: '未払いはありません',
     emptyMessage: '練習が終わったあとに未払いが残っていると、ここに人ごとにまとまります。',

@@ -1,3 +1,67 @@
 export const reports = {
-  errors: {},
+  period: {
+    title: '期間',
+    units: { month: '月', year: '年', fiscalYear: '年度', all: 'すべて' },
+    labels: { year: '{{year}}年', fiscalYear: '{{year}}年度', all: '全期間' },
+    previous: '前の期間',
+    next: '次の期間',
+  },
+  figures: {
+    sessions: '練習回数',
+    attendance: 'のべ参加',
+    average: '平均人数',
+    players: '参加した人',
+    games: '試合数',
+  },
+  empty: {
+    title: 'この期間の練習はまだありません',
+    message: '練習が始まると、自動で集計されます。',
+    action: '前の期間を見る',
+  },
+  attendance: {
+    title: '出席の集計',
+    lastAttended: '最後の参加 {{date}}',
+    neverAttended: 'この期間の参加なし',
+    rate: '{{name}}さんの出席率',
+    lock: {
+      description: 'だれが何回来たかを、数えなくてもわかります。',
+      periods: '月・年・年度ごとに集計',
+      rates: 'メンバーごとの回数と出席率',
+      lastAttended: 'しばらく来ていない人にも気づける',
+    },
+  },
+  activity: {
+    title: '活動まとめ画像',
+    caption: '{{period}}の活動まとめ',
+    chartTitle: { day: '練習ごとの参加人数', month: '月ごとののべ参加', year: '年ごとののべ参加' },
+    topAttendees: 'たくさん参加した人',
+    attendedCount_one: '{{count}}回',
+    attendedCount_other: '{{count}}回',
+    rallies: 'みんなで{{rallies}}ラリー',
+    showNames: 'メンバーの名前を入れる',
+    showNamesHint: 'クラブの外に投稿するときはオフにできます。',
+    share: '画像を共有する',
+    lock: {
+      description: 'クラブの活動を1枚の画像に。グループやSNSでの報告・メンバー募集に使えます。',
+      figures: '練習回数・参加人数・試合数',
+      chart: '参加人数のグラフ',
+      topAttendees: 'たくさん参加した人をアバターで紹介',
+    },
+  },
+  export: {
+    title: 'CSV書き出し',
+    action: '書き出す',
+    files: {
+      roster: { name: '名簿', description: '期間中に在籍したメンバー', action: '名簿を書き出す' },
+      attendance: { name: '出欠', description: '練習ごとの全員の回答', action: '出欠を書き出す' },
+      fees: { name: '集金', description: '参加費と月会費の支払い', action: '集金を書き出す' },
+    },
+    note: 'ExcelやGoogleスプレッドシートで、文字化けせずに開けます。',
+    lock: {
+      description: '会計報告や体育館への提出書類に、記録をそのまま使えます。',
+      files: '名簿・出欠・集金の3種類',
+      periods: '月・年・年度で期間を選べる',
+      excel: 'Excelで文字化けせずに開ける',
+    },
+  },
 };

@@ -12,8 +12,8 @@ pub fn format_gender(gender: Gender, language: Language) -> &'static str {
 
 pub fn format_role(role: MemberRole, language: Language) -> &'static str {
     match role {
-        MemberRole::Owner => language.select("オーナー", "Owner"),
-        MemberRole::Admin => language.select("管理者", "Admin"),
+        MemberRole::Owner => language.select("代表", "Owner"),
+        MemberRole::Admin => language.select("幹事", "Admin"),
         MemberRole::Member => language.select("メンバー", "Member"),
         MemberRole::Visitor => language.select("ビジター", "Visitor"),
     }

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClubToolGate } from '../../../components/fees/ClubToolGate';
+import { ActivityLock } from '../../../components/reports/ActivityLock';
+import { ActivityScreen } from '../../../components/reports/ActivityScreen';
+
+export default function ActivityRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { clubId } = useLocalSearchParams<{ clubId: string }>();
+
+  return (
+    <ClubToolGate clubId={clubId} title={t('reports.activity.title')} lock={<ActivityLock />}>
+      {(props) => <ActivityScreen {...props} />}
+    </ClubToolGate>
+  );
+}

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClubToolGate } from '../../../components/fees/ClubToolGate';
+import { ExportLock } from '../../../components/reports/ExportLock';
+import { ExportScreen } from '../../../components/reports/ExportScreen';
+
+export default function ExportRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { clubId } = useLocalSearchParams<{ clubId: string }>();
+
+  return (
+    <ClubToolGate clubId={clubId} title={t('reports.export.title')} lock={<ExportLock />}>
+      {(props) => <ExportScreen {...props} />}
+    </ClubToolGate>
+  );
+}

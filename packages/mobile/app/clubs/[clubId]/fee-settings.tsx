@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClubToolGate } from '../../../components/fees/ClubToolGate';
+import { FeeSettingsScreen } from '../../../components/fees/FeeSettingsScreen';
+
+export default function FeeSettingsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { clubId } = useLocalSearchParams<{ clubId: string }>();
+
+  return (
+    <ClubToolGate clubId={clubId} title={t('fees.settings.title')}>
+      {(props) => <FeeSettingsScreen {...props} />}
+    </ClubToolGate>
+  );
+}

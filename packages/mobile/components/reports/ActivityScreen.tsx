@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '../../hooks/useLanguage';
+import { useActivitySummary } from '../../hooks/useReports';
+import { useShareImage } from '../../hooks/useShareImage';
+import { createCurrentPeriod, describePeriod, getDateRange } from '../../utils/period';
+import type { ClubToolProps } from '../fees/ClubToolGate';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/ListCard';
+import { QueryState } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
+import { SwitchRow } from '../ui/SwitchRow';
+import { ActivityImage } from './ActivityImage';
+import { NoSessionsState } from './NoSessionsState';
+import { PeriodPicker } from './PeriodPicker';
+
+export function ActivityScreen({ club, heading }: ClubToolProps): ReactElement {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState(() => createCurrentPeriod('month'));
+  const [showsNames, setShowsNames] = useState(true);
+  const periodLabel = describePeriod(period, useLanguage());
+  const query = useActivitySummary(club.id, getDateRange(period));
+  const { imageRef, shareImage, isSharing } = useShareImage(`${club.name}_${periodLabel}.png`);
+  const hasSessions = query.data !== undefined && query.data.sessions.length > 0;
+
+  return (
+    <Screen
+      {...heading}
+      onRefresh={query.refetch}
+      toolbar={<PeriodPicker value={period} onChange={setPeriod} />}
+      footer={
+        hasSessions && (
+          <Button
+            label={t('reports.activity.share')}
+            icon="share"
+            loading={isSharing}
+            onPress={shareImage}
+          />
+        )
+      }
+    >
+      <QueryState query={query} skeleton={<Skeleton shape="card" height={480} />}>
+        {(summary) =>
+          hasSessions ? (
+            <>
+              <ActivityImage
+                ref={imageRef}
+                clubName={club.name}
+                periodLabel={periodLabel}
+                summary={showsNames ? summary : { ...summary, topAttendees: [] }}
+              />
+              <ListCard>
+                <SwitchRow
+                  title={t('reports.activity.showNames')}
+                  subtitle={t('reports.activity.showNamesHint')}
+                  value={showsNames}
+                  onChange={setShowsNames}
+                />
+              </ListCard>
+            </>
+          ) : (
+            <NoSessionsState period={period} onChangePeriod={setPeriod} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
