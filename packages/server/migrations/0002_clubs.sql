@@ -54,3 +54,20 @@ CREATE TABLE memberships (
 CREATE INDEX ON memberships (user_id);
 CREATE INDEX ON memberships (merged_into_id) WHERE merged_into_id IS NOT NULL;
 CREATE UNIQUE INDEX memberships_one_owner ON memberships (club_id) WHERE role = 'owner';
+
+-- A member's statement that a name-only entry is theirs, until an organiser decides.
+CREATE TABLE membership_claims (
+    claimant_id uuid PRIMARY KEY REFERENCES memberships ON DELETE CASCADE,
+    claimed_id uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
+    club_id uuid NOT NULL REFERENCES clubs ON DELETE CASCADE,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON membership_claims (claimed_id);
+CREATE INDEX ON membership_claims (club_id);
+
+-- Only hashes are stored, so sharing a link again issues another token beside the earlier ones.
+CREATE TABLE reply_links (
+    token_hash bytea PRIMARY KEY,
+    membership_id uuid NOT NULL REFERENCES memberships ON DELETE CASCADE
+);
+CREATE INDEX ON reply_links (membership_id);

@@ -18,6 +18,7 @@ pub async fn create_club(
     request: CreateClubRequest,
 ) -> AppResult<Uuid> {
     let (latitude, longitude) = round_coordinates(request.latitude, request.longitude)?;
+    check_time_zone(state, request.time_zone).await?;
     let now = state.now();
     let mut transaction = state.pool.begin().await?;
     check_club_limit(&mut transaction, user.user_id, None).await?;
@@ -53,6 +54,7 @@ pub async fn update_club(
     let has_coordinates = request.latitude.is_some() || request.longitude.is_some();
     let (latitude, longitude) =
         round_coordinates(request.latitude.flatten(), request.longitude.flatten())?;
+    check_time_zone(state, request.time_zone).await?;
     let has_prefecture = request.prefecture.is_some();
     let prefecture = request.prefecture.flatten();
     sqlx::query!(
@@ -111,6 +113,27 @@ pub async fn delete_club(state: &AppState, club_id: Uuid) -> AppResult<()> {
     transaction.commit().await?;
     state.events.publish_club_change(club_id);
     Ok(())
+}
+
+/// Reports convert times in SQL, and PostgreSQL's list of zones can differ from that of `chrono-tz`.
+async fn check_time_zone(state: &AppState, time_zone: Option<Tz>) -> AppResult<()> {
+    const INVALID_PARAMETER_VALUE: &str = "22023";
+    let Some(name) = time_zone.map(Tz::name) else {
+        return Ok(());
+    };
+    let conversion = sqlx::query_scalar!("SELECT timestamptz 'epoch' AT TIME ZONE $1", name);
+    match conversion.fetch_one(&state.pool).await {
+        Err(sqlx::Error::Database(error))
+            if error.code().as_deref() == Some(INVALID_PARAMETER_VALUE) =>
+        {
+            Err(AppError::invalid_field(
+                "timeZone",
+                "invalid",
+                format!("timeZone {name} is not supported"),
+            ))
+        }
+        result => Ok(result.map(drop)?),
+    }
 }
 
 /// Two decimals are about 1 km. The position may be the organiser's home, so no more is stored.

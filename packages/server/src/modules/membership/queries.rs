@@ -6,12 +6,14 @@ use super::schema::Member;
 use crate::enums::MemberRole;
 use crate::error::{AppError, AppResult};
 use crate::extractors::ClubMember;
+use crate::modules::game::tier::Tier;
 use crate::player::PlayerRow;
 use crate::state::AppState;
 
 /// What the administration rules need to know about a current member.
 pub struct MemberStatus {
     pub user_id: Option<Uuid>,
+    pub display_name: String,
     pub role: MemberRole,
 }
 
@@ -28,6 +30,7 @@ impl MemberRow {
             id: self.player.membership_id,
             player: self.player.into_player(now),
             rating,
+            tier: rating.map(Tier::from_rating),
             games_played: self.games_played,
         }
     }
@@ -76,13 +79,28 @@ pub async fn get_member_status(
 ) -> AppResult<MemberStatus> {
     sqlx::query_as!(
         MemberStatus,
-        "SELECT user_id, role FROM memberships WHERE club_id = $1 AND id = $2 AND is_current_member",
+        "SELECT user_id, display_name, role FROM memberships
+         WHERE club_id = $1 AND id = $2 AND is_current_member",
         club_id,
         membership_id,
     )
     .fetch_optional(executor)
     .await?
     .ok_or_else(|| create_member_not_found_error(membership_id))
+}
+
+pub async fn require_name_only_member(
+    executor: impl PgExecutor<'_>,
+    club_id: Uuid,
+    membership_id: Uuid,
+) -> AppResult<()> {
+    match get_member_status(executor, club_id, membership_id)
+        .await?
+        .user_id
+    {
+        Some(_) => Err(create_has_account_error(membership_id)),
+        None => Ok(()),
+    }
 }
 
 /// Serialises the changes to who is on a club's roster, and in which role.
@@ -101,5 +119,12 @@ pub fn create_member_not_found_error(membership_id: Uuid) -> AppError {
     AppError::not_found(
         "member_not_found",
         format!("membership {membership_id} is not on the club's roster"),
+    )
+}
+
+pub fn create_has_account_error(membership_id: Uuid) -> AppError {
+    AppError::conflict(
+        "member_has_account",
+        format!("membership {membership_id} is not a name-only member"),
     )
 }

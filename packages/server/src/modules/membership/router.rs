@@ -13,7 +13,8 @@ use crate::state::AppState;
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(list_members, add_member))
-        .routes(routes!(update_member))
+        .routes(routes!(update_member, remove_member))
+        .routes(routes!(leave_club))
         .routes(routes!(set_member_role))
 }
 
@@ -68,5 +69,25 @@ async fn set_member_role(
     ValidJson(request): ValidJson<SetRoleRequest>,
 ) -> AppResult<StatusCode> {
     role::set_role(&state, &owner, path.membership_id, request.role).await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+/// Removes a member. Their upcoming places are freed, and their history stays.
+#[utoipa::path(delete, path = "/clubs/{clubId}/members/{membershipId}", tag = "membership",
+    params(MemberPath), responses((status = 204)))]
+async fn remove_member(
+    State(state): State<AppState>,
+    organiser: ClubOrganiser,
+    Path(path): Path<MemberPath>,
+) -> AppResult<StatusCode> {
+    service::remove_member(&state, &organiser, path.membership_id).await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+/// The caller leaves the club. The owner has to transfer ownership first.
+#[utoipa::path(post, path = "/clubs/{clubId}/leave", tag = "membership",
+    params(("clubId" = Uuid, Path)), responses((status = 204)))]
+async fn leave_club(State(state): State<AppState>, member: ClubMember) -> AppResult<StatusCode> {
+    service::remove_member(&state, &member, member.membership_id).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -4,6 +4,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::enums::Gender;
+use crate::modules::game::tier::Tier;
 use crate::player::Player;
 use crate::text::Text;
 
@@ -18,6 +19,8 @@ pub struct Member {
     /// Null when the club hides ratings.
     #[schema(required)]
     pub rating: Option<i32>,
+    #[schema(required)]
+    pub tier: Option<Tier>,
     pub games_played: i32,
 }
 

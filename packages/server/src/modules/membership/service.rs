@@ -1,9 +1,16 @@
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::queries::create_member_not_found_error;
+use super::queries::{
+    create_has_account_error, create_member_not_found_error, get_member_status, lock_club,
+};
+use super::role::create_sole_owner_error;
 use super::schema::UpdateMemberRequest;
-use crate::enums::Gender;
+use crate::enums::{Gender, MemberRole};
 use crate::error::{AppError, AppResult};
+use crate::extractors::ClubMember;
+use crate::modules::reply::service::release_upcoming_places;
 use crate::state::AppState;
 
 pub async fn update_member(
@@ -24,10 +31,7 @@ pub async fn update_member(
     .ok_or_else(|| create_member_not_found_error(membership_id))?;
 
     if member.user_id.is_some() && (request.display_name.is_some() || request.gender.is_some()) {
-        return Err(AppError::conflict(
-            "member_has_account",
-            "a user's name and gender come from their profile",
-        ));
+        return Err(create_has_account_error(membership_id));
     }
     if member.games_played > 0 && request.starting_rating.is_some() {
         let message = format!(
@@ -52,5 +56,63 @@ pub async fn update_member(
     .await?;
     transaction.commit().await?;
     state.events.publish_club_change(club_id);
+    Ok(())
+}
+
+/// Removes `membership_id`, which is the caller's own when they leave. The route checks that only
+/// an organiser removes someone else.
+pub async fn remove_member(
+    state: &AppState,
+    caller: &ClubMember,
+    membership_id: Uuid,
+) -> AppResult<()> {
+    let mut transaction = state.pool.begin().await?;
+    lock_club(&mut transaction, caller.club_id).await?;
+    let target = get_member_status(&mut *transaction, caller.club_id, membership_id).await?;
+    if target.role == MemberRole::Owner {
+        return Err(create_sole_owner_error());
+    }
+    if target.role == MemberRole::Admin
+        && caller.role != MemberRole::Owner
+        && membership_id != caller.membership_id
+    {
+        return Err(AppError::forbidden(
+            "owner_required",
+            "only the owner can remove an admin",
+        ));
+    }
+    remove_memberships(&mut transaction, &[membership_id], state.now()).await?;
+    transaction.commit().await?;
+    state.events.publish_club_change(caller.club_id);
+    Ok(())
+}
+
+/// Takes entries off their rosters and frees their places; their history stays. None may be an
+/// owner. After the commit, publish a club change, which closes their sockets.
+pub async fn remove_memberships(
+    connection: &mut PgConnection,
+    membership_ids: &[Uuid],
+    now: DateTime<Utc>,
+) -> AppResult<()> {
+    release_upcoming_places(connection, membership_ids, now).await?;
+    sqlx::query!(
+        "WITH removed AS (
+             UPDATE memberships SET
+                 left_at = coalesce(left_at, $2),
+                 role = CASE WHEN role = 'admin' THEN 'member' ELSE role END
+             WHERE id = ANY ($1)
+             RETURNING club_id, user_id
+         ), revoked_links AS (
+             DELETE FROM reply_links WHERE membership_id = ANY ($1)
+         ), dropped_claims AS (
+             DELETE FROM membership_claims WHERE claimant_id = ANY ($1) OR claimed_id = ANY ($1)
+         )
+         UPDATE users u SET pro_club_id = NULL, pro_club_chosen_at = NULL
+         FROM removed WHERE u.id = removed.user_id AND u.pro_club_id = removed.club_id",
+        membership_ids,
+        now,
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
