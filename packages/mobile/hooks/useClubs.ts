@@ -85,3 +85,34 @@ export function useRegenerateInviteCode(clubId: string): UseMutationResult<Club,
     unwrap(api.POST('/api/v1/clubs/{clubId}/invite-code', { params: { path: { clubId } } })),
   );
 }
+
+/** A mutation after which the user is no longer in the club, and nothing of it may stay cached. */
+function useClubExit(
+  clubId: string,
+  mutationFn: () => Promise<unknown>,
+): UseMutationResult<unknown, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess() {
+      queryClient.setQueryData(clubsQuery.queryKey, (clubs) =>
+        clubs?.filter(({ id }) => id !== clubId),
+      );
+      queryClient.removeQueries({ queryKey: ['clubs', clubId] });
+      queryClient.removeQueries({ queryKey: ['sessions'], type: 'inactive' });
+      void queryClient.invalidateQueries({ queryKey: ['me'] });
+    },
+  });
+}
+
+export function useLeaveClub(clubId: string): UseMutationResult<unknown, Error, void> {
+  return useClubExit(clubId, () =>
+    unwrap(api.POST('/api/v1/clubs/{clubId}/leave', { params: { path: { clubId } } })),
+  );
+}
+
+export function useDeleteClub(clubId: string): UseMutationResult<unknown, Error, void> {
+  return useClubExit(clubId, () =>
+    unwrap(api.DELETE('/api/v1/clubs/{clubId}', { params: { path: { clubId } } })),
+  );
+}

@@ -11,6 +11,11 @@ export interface MemberPath {
   membershipId: string;
 }
 
+interface RoleChange {
+  membershipId: string;
+  role: Schemas['AssignableRole'];
+}
+
 export function useMembers(clubId: string): UseQueryResult<Member[]> {
   return useQuery({
     queryKey: ['clubs', clubId, 'members'],
@@ -35,15 +40,27 @@ export function useUpdateMember(
   );
 }
 
-export function useSetMemberRole(
-  path: MemberPath,
-): UseMutationResult<unknown, Error, Schemas['AssignableRole']> {
-  return useRosterMutation((role) =>
+export function useSetMemberRole(clubId: string): UseMutationResult<unknown, Error, RoleChange> {
+  return useRosterMutation(({ membershipId, role }) =>
     unwrap(
       api.PUT('/api/v1/clubs/{clubId}/members/{membershipId}/role', {
-        params: { path },
+        params: { path: { clubId, membershipId } },
         body: { role },
       }),
     ),
+  );
+}
+
+export function useRemoveMember(path: MemberPath): UseMutationResult<unknown, Error, void> {
+  return useRosterMutation(() =>
+    unwrap(api.DELETE('/api/v1/clubs/{clubId}/members/{membershipId}', { params: { path } })),
+  );
+}
+
+export function useMergeMembers(
+  clubId: string,
+): UseMutationResult<unknown, Error, Schemas['MergeRequest']> {
+  return useRosterMutation((body) =>
+    unwrap(api.POST('/api/v1/clubs/{clubId}/merges', { params: { path: { clubId } }, body })),
   );
 }

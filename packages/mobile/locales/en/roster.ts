@@ -1,6 +1,8 @@
 export const roster = {
   title: 'Members',
   search: 'Search by name',
+  openSearch: 'Search members',
+  closeSearch: 'Close search',
   noMatch: 'Nobody matches “{{query}}”',
   you: 'You',
   nameOnly: 'Name only',
@@ -33,7 +35,9 @@ export const roster = {
   },
   actions: {
     title: 'Manage member',
-    edit: 'Edit name and gender',
+    edit: 'Edit member',
+    editSummary: 'Name, gender and starting rating',
+    restoreHint: 'Adding the same name and gender again brings their record back.',
     setLevel: 'Set starting rating',
     makeAdmin: 'Make admin',
     makeAdminMessage:

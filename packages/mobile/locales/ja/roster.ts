@@ -1,6 +1,8 @@
 export const roster = {
   title: 'メンバー',
   search: '名前で検索',
+  openSearch: 'メンバーを検索',
+  closeSearch: '検索を閉じる',
   noMatch: '「{{query}}」に一致するメンバーはいません',
   you: 'あなた',
   nameOnly: '名前のみ',
@@ -33,7 +35,9 @@ export const roster = {
   },
   actions: {
     title: 'メンバーの管理',
-    edit: '名前・性別を編集',
+    edit: 'メンバー情報を編集',
+    editSummary: '名前・性別・初期レート',
+    restoreHint: '同じ名前と性別で追加し直すと、記録は元に戻ります。',
     setLevel: '初期レートを設定',
     makeAdmin: '幹事にする',
     makeAdminMessage:

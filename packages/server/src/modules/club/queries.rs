@@ -18,9 +18,13 @@ pub async fn list_clubs(
                   c.hide_ratings, m.role, m.id AS membership_id,
                   EXISTS (SELECT FROM club_entitlements e WHERE e.club_id = c.id AND e.expires_at > $3)
                       AS "has_organiser_tools!",
-                  (SELECT count(*) FROM memberships o WHERE o.club_id = c.id AND o.is_current_member)
-                      AS "member_count!"
-           FROM memberships m JOIN clubs c ON c.id = m.club_id
+                  roster.member_count AS "member_count!", roster.name_only_count AS "name_only_count!"
+           FROM memberships m
+           JOIN clubs c ON c.id = m.club_id
+           CROSS JOIN LATERAL (
+               SELECT count(*) AS member_count, count(*) - count(user_id) AS name_only_count
+               FROM memberships WHERE club_id = c.id AND is_current_member
+           ) roster
            WHERE m.user_id = $1 AND m.is_current_member AND ($2::uuid IS NULL OR m.club_id = $2)
            ORDER BY m.joined_at, c.name, c.id"#,
         user_id,

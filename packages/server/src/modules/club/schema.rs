@@ -28,6 +28,7 @@ pub struct Club {
     pub hide_ratings: bool,
     pub has_organiser_tools: bool,
     pub member_count: i64,
+    pub name_only_count: i64,
     /// The caller's role.
     pub role: MemberRole,
     /// The caller's roster entry.

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Club } from '../../hooks/useClubs';
+import { createTextRules, showFormError } from '../../utils/form';
+import { AreaField, type Area } from '../discovery/AreaField';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { DiscardGuard } from '../ui/DiscardGuard';
+import { Disclosure } from '../ui/Disclosure';
+import { FormTextField } from '../ui/FormTextField';
+import { Screen } from '../ui/Screen';
+import { SwitchRow } from '../ui/SwitchRow';
+
+export interface ClubDetails extends Area {
+  name: string;
+  isPublic: boolean;
+  timeZone: string;
+}
+
+interface ClubFormValues extends Omit<ClubDetails, keyof Area> {
+  area: Area;
+}
+
+interface ClubFormProps {
+  title: string;
+  submitLabel: string;
+  initialDetails: ClubDetails;
+  mutation: {
+    mutateAsync: (details: ClubDetails) => Promise<Club>;
+    isPending: boolean;
+    isSuccess: boolean;
+  };
+  onSaved: (club: Club) => void;
+}
+
+const NAME_RULES = createTextRules({ required: true, maxLength: 40 });
+const TIME_ZONE_RULES = createTextRules({ required: true, maxLength: 64 });
+
+export function ClubForm({
+  title,
+  submitLabel,
+  initialDetails,
+  mutation,
+  onSaved,
+}: ClubFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, isPublic, timeZone, latitude, longitude, prefecture } = initialDetails;
+  const form = useForm<ClubFormValues>({
+    defaultValues: { name, isPublic, timeZone, area: { latitude, longitude, prefecture } },
+  });
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const { field: publicField } = useController({ control: form.control, name: 'isPublic' });
+  const { field: areaField } = useController({ control: form.control, name: 'area' });
+  const hasArea = areaField.value.latitude !== null || areaField.value.prefecture !== null;
+
+  const submitClub = form.handleSubmit(({ area, ...values }) => {
+    mutation
+      .mutateAsync({ ...values, ...area, timeZone: values.timeZone.trim() })
+      .then(onSaved, (error: unknown) => showFormError(form, error));
+  });
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button label={submitLabel} loading={mutation.isPending} onPress={submitClub} />}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          rules={NAME_RULES}
+          label={t('club.form.name')}
+          placeholder={t('club.form.namePlaceholder')}
+          autoFocus={name === ''}
+          enterKeyHint="done"
+        />
+      </Card>
+      <Card>
+        <SwitchRow
+          icon="public"
+          title={t('club.form.isPublic')}
+          subtitle={t('club.form.isPublicHint')}
+          padded={false}
+          value={publicField.value}
+          onChange={publicField.onChange}
+        />
+        {publicField.value && !hasArea && (
+          <Banner tone="warning" message={t('club.form.areaMissing')} />
+        )}
+        <AreaField value={areaField.value} onChange={areaField.onChange} />
+      </Card>
+      <Disclosure hasError={errors.timeZone !== undefined}>
+        <FormTextField
+          control={form.control}
+          name="timeZone"
+          rules={TIME_ZONE_RULES}
+          label={t('club.form.timeZone')}
+          hint={t('club.form.timeZoneHint')}
+          autoCorrect={false}
+        />
+      </Disclosure>
+      <DiscardGuard enabled={isDirty && !mutation.isPending && !mutation.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateClub, type Club } from '../../hooks/useClubs';
+import { showToast } from '../../utils/toast';
+import { navigateBack } from '../ui/ScreenHeader';
+import { ClubForm } from './ClubForm';
+
+interface EditClubScreenProps {
+  club: Club;
+}
+
+export function EditClubScreen({ club }: EditClubScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const updateClub = useUpdateClub(club.id);
+
+  return (
+    <ClubForm
+      title={t('club.settings.edit')}
+      submitLabel={t('common.save')}
+      initialDetails={club}
+      mutation={updateClub}
+      onSaved={() => {
+        showToast(t('common.saved'));
+        navigateBack();
+      }}
+    />
+  );
+}
