@@ -6,6 +6,7 @@ export type Team = 'a' | 'b';
 export type Score = Record<Team, number>;
 
 export const TEAMS: readonly Team[] = ['a', 'b'];
+export const TEAM_COLORS = { a: 'teamA', b: 'teamB' } as const;
 
 export function getOpposingTeam(team: Team): Team {
   return team === 'a' ? 'b' : 'a';
@@ -27,4 +28,13 @@ export function isValidScore(score: Score, { targetPoints, pointCap }: GameForma
     loserPoints >= 0 &&
     winnerPoints - loserPoints >= minimumLead
   );
+}
+
+export function isSameScore(first: Score | null, second: Score | null): boolean {
+  return first?.a === second?.a && first?.b === second?.b;
+}
+
+/** Returns the score of `game`, or null while it has none. */
+export function readScore(game: { scoreA: number | null; scoreB: number | null }): Score | null {
+  return game.scoreA === null || game.scoreB === null ? null : { a: game.scoreA, b: game.scoreB };
 }

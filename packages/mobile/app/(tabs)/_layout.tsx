@@ -8,6 +8,7 @@ import { fontFamilies, layout } from '../../constants/theme';
 import { useAccountLanguageSync } from '../../hooks/useAccount';
 import { useEntitlementSync } from '../../hooks/useBilling';
 import { useClubs } from '../../hooks/useClubs';
+import { useRatingPurge } from '../../hooks/useRatingPurge';
 import { useTheme } from '../../hooks/useTheme';
 
 type TabName = 'home' | 'club' | 'ranking' | 'find' | 'profile';
@@ -19,6 +20,7 @@ export default function TabsLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   const clubs = useClubs().data ?? [];
   const areAllRatingsHidden = clubs.length > 0 && clubs.every((club) => club.hideRatings);
+  useRatingPurge(clubs);
   useAccountLanguageSync();
   useEntitlementSync();
 

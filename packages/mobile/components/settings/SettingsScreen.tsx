@@ -6,6 +6,7 @@ import { LEGAL_PAGES, useOpenLegalPage } from '../../hooks/useLegalPages';
 import { useMe } from '../../hooks/useMe';
 import { NotificationSettings } from '../notifications/NotificationSettings';
 import { ProSettings } from '../pro/ProSettings';
+import { RatingVisibilitySettings } from '../ranking/RatingVisibilitySettings';
 import { Icon } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
@@ -24,6 +25,8 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('settings.title')} onRefresh={refetch}>
       {me && <ProSettings me={me} />}
       <NotificationSettings />
+
+      <RatingVisibilitySettings />
 
       <SectionHeader title={t('settings.general')} />
       <ListCard>

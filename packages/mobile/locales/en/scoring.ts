@@ -1,5 +1,6 @@
 export const scoring = {
   title: 'Score',
+  live: 'LIVE',
   court: 'Court {{number}}',
   round: 'Round {{number}}',
   format: 'Game to {{points}}',

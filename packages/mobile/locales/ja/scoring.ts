@@ -1,5 +1,6 @@
 export const scoring = {
   title: 'スコア',
+  live: 'LIVE',
   court: 'コート{{number}}',
   round: '第{{number}}ラウンド',
   format: '{{points}}点マッチ',

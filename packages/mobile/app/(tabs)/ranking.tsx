@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { RankingScreen } from '../../components/ranking/RankingScreen';
+
+export default function RankingRoute(): ReactElement {
+  return <RankingScreen />;
+}

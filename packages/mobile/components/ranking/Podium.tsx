@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import type { Schemas } from '../../services/api/types';
+import { Avatar } from '../avatar/Avatar';
+import { PlayerName } from '../avatar/PlayerName';
+import { TierBadge } from '../avatar/TierBadge';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export const PODIUM_SIZE = 3;
+
+/** Indexed by rank, so that tied players stand equally high. */
+const STEPS = [
+  { height: 76, avatarSize: 76, ring: 'gold' },
+  { height: 52, avatarSize: 62, ring: 'silver' },
+  { height: 38, avatarSize: 62, ring: 'bronze' },
+] as const;
+
+interface PodiumProps {
+  entries: Schemas['RankingEntry'][];
+}
+
+export function Podium({ entries }: PodiumProps): ReactElement {
+  const { colors } = useTheme();
+  const [first, second, third] = entries;
+
+  return (
+    <Row align="flex-end" style={[styles.podium, { backgroundColor: colors.hero }]}>
+      {[second, first, third].map((entry, index) => (
+        <View key={index} style={styles.column}>
+          {entry && <PodiumStep entry={entry} />}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+interface PodiumStepProps {
+  entry: Schemas['RankingEntry'];
+}
+
+function PodiumStep({ entry }: PodiumStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { player, rank, rating, tier } = entry;
+  const step = STEPS[rank - 1] ?? STEPS[2];
+  const name = player.displayName;
+
+  return (
+    <Touchable
+      aria-label={t('ranking.entryLabel', { rank, name, rating, tier: t(`profile.tiers.${tier}`) })}
+      onPress={() => router.push(`/members/${player.membershipId}`)}
+      style={styles.entry}
+    >
+      {rank === 1 && <Icon name="crown" size={28} color="gold" />}
+      <Avatar
+        avatar={player.avatar}
+        displayName={name}
+        size={step.avatarSize}
+        ringColor={colors[step.ring]}
+      />
+      <View style={styles.name}>
+        <PlayerName player={player} variant="labelBold" color="onHero" />
+      </View>
+      <Row gap="xs">
+        <TierBadge tier={tier} size={18} />
+        <Text variant="figure" color="onHero">
+          {rating}
+        </Text>
+      </Row>
+      <View
+        style={[
+          styles.step,
+          {
+            minHeight: step.height,
+            backgroundColor: colors[rank === 1 ? 'heroGraphic' : 'heroInset'],
+          },
+        ]}
+      >
+        <Text variant="figureLarge" color="onHero" align="center">
+          {rank}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  podium: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xxl,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
+  column: { flex: 1 },
+  entry: { alignItems: 'center', gap: spacing.xxs },
+  name: { maxWidth: '100%' },
+  step: {
+    alignSelf: 'stretch',
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radius.md,
+    borderTopRightRadius: radius.md,
+  },
+});

@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useClubs } from '../../hooks/useClubs';
+import { useRanking } from '../../hooks/useRanking';
+import { useSelectedClub } from '../../hooks/useSelectedClub';
+import type { Schemas } from '../../services/api/types';
+import { ClubSwitcher } from '../club/ClubSwitcher';
+import { EmptyState } from '../ui/EmptyState';
+import { Illustration } from '../ui/Illustration';
+import { ListCardItem } from '../ui/ListCard';
+import { QueryState } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+import { ScreenFrame } from '../ui/ScreenFrame';
+import { ScreenList } from '../ui/ScreenList';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Podium, PODIUM_SIZE } from './Podium';
+import { RankingRow } from './RankingRow';
+
+const FILTERS = ['all', 'male', 'female'] as const;
+
+type RankingFilter = (typeof FILTERS)[number];
+
+export function RankingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const clubsQuery = useClubs();
+  const clubs = clubsQuery.data?.filter((candidate) => !candidate.hideRatings);
+  const { club, selectClub } = useSelectedClub(clubs);
+  const [filter, setFilter] = useState<RankingFilter>('all');
+
+  if (!clubs || !club) {
+    return (
+      <Screen variant="tab" title={t('ranking.title')} onRefresh={clubsQuery.refetch}>
+        <QueryState query={clubsQuery}>{() => <EmptyRanking />}</QueryState>
+      </Screen>
+    );
+  }
+
+  return (
+    <ScreenFrame
+      variant="hero"
+      title={t('ranking.title')}
+      actions={<ClubSwitcher clubs={clubs} club={club} onSelect={selectClub} variant="onPrimary" />}
+      toolbar={
+        <SegmentedControl
+          label={t('ranking.filterLabel')}
+          role="tab"
+          options={FILTERS.map((value) => ({ value, label: t(`ranking.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+          onHero
+        />
+      }
+    >
+      <RankingList key={club.id} club={club} filter={filter} />
+    </ScreenFrame>
+  );
+}
+
+function filterRanking(
+  entries: Schemas['RankingEntry'][],
+  filter: RankingFilter,
+): Schemas['RankingEntry'][] {
+  if (filter === 'all') return entries;
+  return entries
+    .filter((entry) => entry.player.gender === filter)
+    .map((entry) => ({ ...entry, rank: entry.genderRank }));
+}
+
+interface RankingListProps {
+  club: Schemas['Club'];
+  filter: RankingFilter;
+}
+
+function RankingList({ club, filter }: RankingListProps): ReactElement {
+  const query = useRanking(club.id);
+  const entries = filterRanking(query.data ?? [], filter);
+  const rows = entries.slice(PODIUM_SIZE);
+
+  const header =
+    entries.length > 0 ? (
+      <Podium entries={entries.slice(0, PODIUM_SIZE)} />
+    ) : (
+      <View style={styles.fallback}>
+        <QueryState query={query}>{() => <EmptyRanking />}</QueryState>
+      </View>
+    );
+
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={(entry) => entry.player.membershipId}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      onRefresh={query.refetch}
+      renderItem={({ item, index }) => (
+        <View style={styles.row}>
+          <ListCardItem isFirst={index === 0} isLast={index === rows.length - 1}>
+            <RankingRow entry={item} isOwn={item.player.membershipId === club.membershipId} />
+          </ListCardItem>
+        </View>
+      )}
+    />
+  );
+}
+
+function EmptyRanking(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={<Illustration name="ranking" />}
+      title={t('ranking.emptyTitle')}
+      message={t('ranking.emptyMessage')}
+      action={{ label: t('ranking.emptyAction'), onPress: () => router.navigate('/') }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xxl },
+  row: { paddingHorizontal: spacing.lg },
+  fallback: { padding: spacing.lg },
+});
