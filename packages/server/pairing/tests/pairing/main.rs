@@ -1,0 +1,5 @@
+mod fairness;
+mod properties;
+mod rests;
+mod rules;
+mod support;
