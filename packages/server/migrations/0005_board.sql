@@ -1,6 +1,19 @@
 CREATE TYPE pair_rule_kind AS ENUM ('prefer', 'avoid');
+CREATE TYPE pairing_mode AS ENUM ('open', 'mixed', 'gender_split');
+CREATE TYPE pairing_priority AS ENUM ('balanced', 'variety', 'similar_level');
 CREATE TYPE game_status AS ENUM ('planned', 'live', 'final', 'void');
 CREATE TYPE game_event AS ENUM ('MD', 'WD', 'XD', 'OPEN');
+
+-- Applies only while the club has the organiser tools.
+ALTER TABLE clubs ADD COLUMN pairing_priority pairing_priority NOT NULL DEFAULT 'balanced';
+
+ALTER TABLE club_sessions ADD COLUMN pairing_mode pairing_mode NOT NULL DEFAULT 'open';
+
+-- An attendee's availability. The times are club-local.
+ALTER TABLE replies
+    ADD COLUMN arrival_time time,
+    ADD COLUMN departure_time time,
+    ADD COLUMN is_on_break boolean NOT NULL DEFAULT false;
 
 CREATE TABLE pair_rules (
     club_id uuid NOT NULL REFERENCES clubs ON DELETE CASCADE,
@@ -13,14 +26,40 @@ CREATE TABLE pair_rules (
 CREATE INDEX ON pair_rules (club_id);
 CREATE INDEX ON pair_rules (second_membership_id);
 
+-- A round on all courts, or the refill of one court.
 CREATE TABLE rounds (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     session_id uuid NOT NULL REFERENCES club_sessions ON DELETE CASCADE,
+    -- Play order is `started_at`, then this.
+    sequence bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
+    -- A refill shares the number of the round that it follows.
     number integer NOT NULL,
+    is_refill boolean NOT NULL DEFAULT false,
+    -- What the round was generated for. A planned round is stale once any of the three differs.
+    court_count integer NOT NULL DEFAULT 1,
+    mode pairing_mode NOT NULL DEFAULT 'open',
+    available_ids uuid[] NOT NULL DEFAULT '{}',
     -- NULL while the round is planned.
     started_at timestamptz,
-    UNIQUE (session_id, number) DEFERRABLE INITIALLY DEFERRED
+    -- A replaced plan is kept, since a phone without signal may still play it. `started_at` wins.
+    discarded_at timestamptz,
+    -- The last swap, which decides the last write.
+    lineup_edited_at timestamptz,
+    lineup_edited_by uuid REFERENCES users ON DELETE SET NULL
 );
+CREATE INDEX ON rounds (session_id);
+CREATE INDEX ON rounds (discarded_at) WHERE discarded_at IS NOT NULL AND started_at IS NULL;
+CREATE INDEX ON rounds (lineup_edited_by) WHERE lineup_edited_by IS NOT NULL;
+
+-- The attendees whom a started round left out. Rest counts are replayed from these rows.
+CREATE TABLE round_rests (
+    round_id uuid NOT NULL REFERENCES rounds ON DELETE CASCADE,
+    membership_id uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
+    -- Unavailable, as opposed to passed over.
+    is_away boolean NOT NULL,
+    PRIMARY KEY (round_id, membership_id)
+);
+CREATE INDEX ON round_rests (membership_id);
 
 CREATE TABLE games (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -56,3 +95,26 @@ CREATE TABLE game_players (
     UNIQUE (game_id, membership_id) DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX ON game_players (membership_id);
+
+-- The nested values in which the board reads a session's rounds with one statement.
+CREATE TYPE board_game AS (
+    id uuid,
+    court_number integer,
+    status game_status,
+    event game_event,
+    score_a integer,
+    score_b integer,
+    membership_ids uuid[],
+    ratings_before integer[]
+);
+
+CREATE TYPE board_round AS (
+    id uuid,
+    number integer,
+    is_refill boolean,
+    court_count integer,
+    mode pairing_mode,
+    available_ids uuid[],
+    started_at timestamptz,
+    games board_game[]
+);
