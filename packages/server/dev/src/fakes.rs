@@ -47,6 +47,10 @@ impl FakeClock {
         self.offset_ms.store(offset_ms, Ordering::Relaxed);
     }
 
+    pub fn reset(&self) {
+        self.offset_ms.store(0, Ordering::Relaxed);
+    }
+
     pub fn advance(&self, duration: TimeDelta) {
         self.offset_ms
             .fetch_add(duration.num_milliseconds(), Ordering::Relaxed);

@@ -3,3 +3,4 @@
 pub mod config;
 pub mod fakes;
 pub mod routes;
+pub mod seed;

@@ -7,6 +7,7 @@ use clap::Parser;
 use hanewa_dev::config::create_dev_config;
 use hanewa_dev::fakes::Fakes;
 use hanewa_dev::routes::create_dev_router;
+use hanewa_dev::seed::seed_empty_database;
 use hanewa_server::state::AppState;
 use hanewa_server::{db, server};
 use sqlx::Postgres;
@@ -61,9 +62,15 @@ async fn main() -> anyhow::Result<()> {
     let fakes = Fakes::default();
     let state = AppState::new(pool, config, fakes.create_adapters());
 
+    let router = create_dev_router(state.clone(), fakes.clone());
+    if !args.no_seed {
+        seed_empty_database(&state, router.clone(), &fakes.clock)
+            .await
+            .context("cannot seed the database; --reset recreates it")?;
+    }
+
     // The browser preview is served from another origin.
-    let router = create_dev_router(state.clone(), fakes).layer(CorsLayer::very_permissive());
-    server::serve(state, router).await
+    server::serve(state, router.layer(CorsLayer::very_permissive())).await
 }
 
 async fn prepare_database(args: &Args) -> sqlx::Result<()> {
