@@ -2,15 +2,19 @@
 
 use std::sync::Arc;
 
+use chrono::{DateTime, Utc};
 use clap::{Args, Parser};
 use hanewa_server::adapters::Adapters;
 use hanewa_server::adapters::clock::SystemClock;
 use hanewa_server::adapters::smtp::SmtpMailer;
 use hanewa_server::config::Config;
+use hanewa_server::modules::billing::service::grant_pro;
+use hanewa_server::modules::moderation::report::{list_reports, set_club_unlisted};
 use hanewa_server::state::AppState;
 use hanewa_server::{db, http, server};
 use sqlx::PgPool;
 use tracing_subscriber::EnvFilter;
+use uuid::Uuid;
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -21,6 +25,30 @@ enum Command {
     Migrate(DatabaseArgs),
     /// Print the OpenAPI document
     PrintOpenapi,
+    /// Give a user PRO until a time; a past time revokes it
+    GrantPro {
+        email: String,
+        /// As 2027-12-31T23:59:59+09:00
+        expires_at: DateTime<Utc>,
+        #[command(flatten)]
+        database: DatabaseArgs,
+    },
+    /// Print the newest reports of public listings, one JSON object per line
+    ListReports {
+        #[arg(long, default_value_t = 100)]
+        limit: u32,
+        #[command(flatten)]
+        database: DatabaseArgs,
+    },
+    /// Remove a club's sessions from the search, whatever its own setting
+    UnlistClub {
+        club_id: Uuid,
+        /// Allow the club to be listed again
+        #[arg(long)]
+        undo: bool,
+        #[command(flatten)]
+        database: DatabaseArgs,
+    },
 }
 
 #[derive(Args)]
@@ -63,6 +91,25 @@ async fn main() -> anyhow::Result<()> {
         Command::Serve(args) => serve(*args).await?,
         Command::Migrate(database) => db::MIGRATOR.run(&database.create_pool().await?).await?,
         Command::PrintOpenapi => println!("{}", http::openapi::create_document().to_pretty_json()?),
+        Command::GrantPro {
+            email,
+            expires_at,
+            database,
+        } => {
+            grant_pro(&database.create_pool().await?, &email, expires_at).await?;
+        }
+        Command::ListReports { limit, database } => {
+            for report in list_reports(&database.create_pool().await?, limit).await? {
+                println!("{}", serde_json::to_string(&report)?);
+            }
+        }
+        Command::UnlistClub {
+            club_id,
+            undo,
+            database,
+        } => {
+            set_club_unlisted(&database.create_pool().await?, club_id, !undo).await?;
+        }
     }
     Ok(())
 }

@@ -5,6 +5,7 @@ use std::error::Error;
 use std::net::{IpAddr, Ipv6Addr, SocketAddr};
 
 use anyhow::Context;
+use axum::body::Bytes;
 use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
 use axum::extract::{ConnectInfo, FromRequest, FromRequestParts, Request};
 use axum::http::StatusCode;
@@ -25,7 +26,7 @@ pub struct Path<T>(pub T);
 #[from_request(via(axum::extract::Query), rejection(AppError))]
 pub struct Query<T>(pub T);
 
-/// A JSON body that has passed its `garde` rules.
+/// A JSON body that has passed its `garde` rules. An empty body counts as `{}`.
 pub struct ValidJson<T>(pub T);
 
 impl<T, S> FromRequest<S> for ValidJson<T>
@@ -36,7 +37,11 @@ where
     type Rejection = AppError;
 
     async fn from_request(request: Request, state: &S) -> AppResult<Self> {
-        let axum::Json(body) = axum::Json::<T>::from_request(request, state).await?;
+        let bytes = Bytes::from_request(request, state)
+            .await
+            .map_err(JsonRejection::from)?;
+        let axum::Json(body) =
+            axum::Json::<T>::from_bytes(if bytes.is_empty() { b"{}" } else { &bytes })?;
         body.validate()?;
         Ok(Self(body))
     }

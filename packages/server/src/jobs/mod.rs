@@ -8,8 +8,8 @@ use std::sync::Arc;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::error::{AppError, AppResult};
-use crate::modules::{notification, session, template};
+use crate::error::AppError;
+use crate::modules::{board, due, notification, session, template};
 use crate::state::AppState;
 
 const EVERY_MINUTE: &str = "0 * * * * *";
@@ -35,19 +35,13 @@ pub async fn start_scheduler(state: AppState) -> anyhow::Result<JobScheduler> {
 
 /// Runs every job, also after one has failed, and returns the failures by job name.
 pub async fn run_due_jobs(state: &AppState) -> Vec<(&'static str, AppError)> {
-    let results: Vec<(&str, AppResult<()>)> = vec![
-        (
-            "reminders",
-            notification::reminder::enqueue_due_reminders(state).await,
-        ),
-        (
-            "auto_close",
-            session::job::close_ended_sessions(state).await,
-        ),
-        (
-            "weekly_sessions",
-            template::job::create_weekly_sessions(state).await,
-        ),
+    #[rustfmt::skip]
+    let results = [
+        ("reminders", notification::reminder::enqueue_due_reminders(state).await),
+        ("auto_close", session::job::close_ended_sessions(state).await),
+        ("weekly_sessions", template::job::create_weekly_sessions(state).await),
+        ("monthly_dues", due::job::create_monthly_dues(state).await),
+        ("discarded_rounds", board::job::delete_discarded_rounds(state).await),
         ("cleanup", cleanup::delete_expired_rows(state).await),
     ];
     results
