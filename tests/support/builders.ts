@@ -144,3 +144,17 @@ export function submitScore(
 ): Promise<Json> {
   return actor.put(`/games/${game.id}/score`, { scoreA, scoreB });
 }
+
+/** A club, and a session of it that `member` has not answered yet. */
+export async function createOpenSession(overrides: object = {}) {
+  const organiser = await createTestUser('Organiser');
+  const club = await createTestClub(organiser);
+  const member = await createTestMember(club, 'Aoi');
+  const session = await createTestSession(organiser, club, overrides);
+  return { organiser, club, member, session };
+}
+
+export async function getReplyState(viewer: TestUser, session: Json, membershipId: string) {
+  const { replies } = await viewer.get(`/sessions/${session.id}`);
+  return replies.find((reply: Json) => reply.membershipId === membershipId)?.state;
+}

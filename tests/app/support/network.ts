@@ -17,7 +17,7 @@ export function failRequest(): Promise<never> {
   return Promise.reject(new TypeError('Network request failed'));
 }
 
-function closeSockets() {
+function dropSockets() {
   sockets.forEach((socket) => socket.close());
   sockets.clear();
 }
@@ -29,13 +29,15 @@ export const network = {
 
   setOnline(nextIsOnline: boolean) {
     isOnline = nextIsOnline;
-    if (!isOnline) closeSockets();
+    if (!isOnline) dropSockets();
     act(() => netInfoListeners.forEach((listener) => listener({ isConnected: isOnline })));
   },
 
+  dropSockets,
+
   blockSockets() {
     areSocketsBlocked = true;
-    closeSockets();
+    dropSockets();
   },
 
   /** Routes each later request through `nextInterceptor`; null removes it. */

@@ -8,6 +8,7 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
 import type { TestUser } from '../../support/builders';
 import { stopApp } from './appProcess';
+import { waitForPendingRequests } from './network';
 
 interface RenderOptions {
   /** Starts signed in as this user. */
@@ -32,6 +33,15 @@ export async function renderApp({
     </AdaptersContext>,
   );
   return adapters;
+}
+
+export function waitForIdleQueries() {
+  return waitFor(async () => {
+    // A response may mount a component that starts the next request.
+    await waitForPendingRequests();
+    await new Promise((resolve) => setTimeout(resolve));
+    expect(queryClient.isFetching()).toBe(0);
+  });
 }
 
 async function waitForSavedCache() {

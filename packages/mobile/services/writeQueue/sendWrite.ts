@@ -11,10 +11,10 @@ const requestAnyOperation = api.request as (
 
 /** Makes one attempt. The token is explicit, so that a write never goes out under another account. */
 export async function sendWrite(write: QueuedWrite, token: string): Promise<WriteOutcome> {
-  const { method, path, params, body, writeId, enqueuedAt } = write;
+  const { method, path, params, body, writeId, editedAt } = write;
   const init = {
     params,
-    body: { ...body, writeId, queuedForMs: Math.max(0, Date.now() - enqueuedAt) },
+    body: { ...body, writeId, queuedForMs: Math.max(0, Date.now() - editedAt) },
     headers: { Authorization: formatAuthorization(token) },
   };
 

@@ -51,6 +51,8 @@ export type QueuedWrite = WriteRequest & {
   userId: string;
   /** Milliseconds since the epoch, on the device's clock. */
   enqueuedAt: number;
+  /** The time by which the server orders this edit. Never before that of an earlier write. */
+  editedAt: number;
 };
 
 export type RefusedWrite = QueuedWrite & { errorCode: string };

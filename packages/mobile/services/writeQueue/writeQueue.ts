@@ -45,6 +45,26 @@ function dequeueWrite(write: QueuedWrite, refusal: ApiError | null): Promise<voi
   });
 }
 
+/**
+ * The server dates a write at its arrival minus its age, so the time in transit dates it late. The
+ * writes behind it are moved past that date, or the server would ignore them as older edits.
+ */
+async function attemptWrite(write: QueuedWrite, token: string): Promise<WriteOutcome> {
+  if (!useConnectionStore.getState().isOnline) return { status: 'queued' };
+
+  const startedAt = Date.now();
+  const outcome = await sendWrite(write, token);
+  const minEditedAt = write.editedAt + (Date.now() - startedAt) + 1;
+  await updateWriteQueue(({ unsent }) => ({
+    unsent: unsent.map((other) =>
+      other.userId === write.userId && other.writeId !== write.writeId
+        ? { ...other, editedAt: Math.max(other.editedAt, minEditedAt) }
+        : other,
+    ),
+  }));
+  return outcome;
+}
+
 /** Sends the signed-in account's oldest write, and returns whether it left the queue. */
 async function sendOldestWrite(): Promise<boolean> {
   const { credentials } = useAuthStore.getState();
@@ -56,9 +76,7 @@ async function sendOldestWrite(): Promise<boolean> {
     return false;
   }
 
-  const outcome: WriteOutcome = useConnectionStore.getState().isOnline
-    ? await sendWrite(write, credentials.token)
-    : { status: 'queued' };
+  const outcome = await attemptWrite(write, credentials.token);
   if (outcome.status === 'queued') {
     markStalled();
     return false;
@@ -90,7 +108,8 @@ export async function flushWriteQueue(): Promise<void> {
 async function storeWrite(request: WriteRequest, writeId: string): Promise<void> {
   const { credentials } = useAuthStore.getState();
   if (!credentials) throw new Error(`Cannot enqueue ${request.path} without credentials`);
-  const write = { ...request, writeId, userId: credentials.userId, enqueuedAt: Date.now() };
+  const now = Date.now();
+  const write = { ...request, writeId, userId: credentials.userId, enqueuedAt: now, editedAt: now };
   await updateWriteQueue(({ unsent }) => ({ unsent: [...unsent, write] }));
 }
 
