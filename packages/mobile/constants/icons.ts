@@ -71,6 +71,8 @@ export const iconGlyphs = {
   down: 'menu-down',
   arrowRight: 'arrow-right',
   dot: 'circle',
+  triangle: 'triangle',
+  cross: 'close-thick',
 
   // Replies and sessions
   attending: 'check-circle',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LEGAL_PAGES, useOpenLegalPage } from '../../hooks/useLegalPages';
 import { useMe } from '../../hooks/useMe';
+import { CalendarSubscriptionRow } from '../calendar/CalendarSubscriptionRow';
 import { NotificationSettings } from '../notifications/NotificationSettings';
 import { ProSettings } from '../pro/ProSettings';
 import { RatingVisibilitySettings } from '../ranking/RatingVisibilitySettings';
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactElement {
       <SectionHeader title={t('settings.general')} />
       <ListCard>
         <LanguageRow />
+        <CalendarSubscriptionRow />
         <BlockedClubsRow />
       </ListCard>
 

@@ -268,3 +268,26 @@ async fn upcoming_list_keeps_an_ended_session_until_it_closes(pool: PgPool) {
         ["2027-01-10"]
     );
 }
+
+#[sqlx::test]
+async fn defaults_are_the_last_choices_without_notes(pool: PgPool) {
+    let (_, club) = create_club(pool).await;
+    club.create_session(json!({ "date": "2027-02-07" })).await;
+    club.create_session(
+        json!({ "venue": "North Gym", "targetPoints": 15, "notes": "Bring shoes" }),
+    )
+    .await;
+
+    let defaults = club
+        .owner
+        .get(&club.build_path("/session-defaults"))
+        .await
+        .expect_json();
+
+    assert_eq!(defaults["settings"]["targetPoints"], 15);
+    assert_eq!(defaults["settings"]["notes"], "");
+    assert_eq!(
+        defaults["recentVenues"],
+        json!(["North Gym", "Central Gym"])
+    );
+}

@@ -5,6 +5,7 @@ pub mod calendar;
 mod detail;
 pub mod job;
 mod lifecycle;
+mod queries;
 mod request;
 pub mod router;
 pub mod schema;

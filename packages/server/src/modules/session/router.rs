@@ -7,7 +7,7 @@ use utoipa_axum::routes;
 use super::detail::get_session_detail;
 use super::lifecycle::change_status;
 use super::request::{CalendarRange, CreateSessionRequest, UpdateSessionRequest};
-use super::schema::{CreatedSessions, SessionDetail, SessionSummary};
+use super::schema::{CreatedSessions, SessionDefaults, SessionDetail, SessionSummary};
 use super::{calendar, service};
 use crate::enums::SessionStatus;
 use crate::error::AppResult;
@@ -20,6 +20,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(list_calendar_sessions))
         .routes(routes!(list_upcoming_sessions))
+        .routes(routes!(get_session_defaults))
         .routes(routes!(create_sessions))
         .routes(routes!(get_session, update_session))
         .routes(routes!(close_session))
@@ -48,6 +49,18 @@ async fn list_upcoming_sessions(
 ) -> AppResult<Json<Vec<SessionSummary>>> {
     let sessions = calendar::list_upcoming_sessions(&state, user.user_id);
     Ok(Json(sessions.await?))
+}
+
+/// What the editor starts from for the club's next session.
+#[utoipa::path(get, path = "/clubs/{clubId}/session-defaults", tag = "sessions",
+    params(("clubId" = Uuid, Path)), responses((status = 200, body = SessionDefaults)))]
+async fn get_session_defaults(
+    State(state): State<AppState>,
+    organiser: ClubOrganiser,
+) -> AppResult<Json<SessionDefaults>> {
+    Ok(Json(
+        service::get_session_defaults(&state, &organiser).await?,
+    ))
 }
 
 /// Publishes a session on each requested date, and notifies the members once.

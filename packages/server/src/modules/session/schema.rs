@@ -2,6 +2,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::settings::SessionSettings;
 use crate::club_time::Schedule;
 use crate::config::Config;
 use crate::enums::{MemberRole, ReplyState, SessionStatus};
@@ -62,6 +63,15 @@ pub struct PlayerReply {
     pub state: ReplyState,
     #[schema(required)]
     pub wait_position: Option<i32>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SessionDefaults {
+    /// Those of the most recently created session; null before the first.
+    #[schema(required)]
+    pub settings: Option<SessionSettings>,
+    pub recent_venues: Vec<String>,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -7,11 +7,12 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::announcement::announce_session;
+use super::queries::{read_settings, write_settings};
 use super::request::{CreateSessionRequest, UpdateSessionRequest};
-use super::schema::CreatedSessions;
+use super::schema::{CreatedSessions, SessionDefaults};
 use super::settings::SessionSettings;
 use crate::club_time::Schedule;
-use crate::db::{LockedSession, lock_session};
+use crate::db::lock_session;
 use crate::enums::SessionStatus;
 use crate::error::AppResult;
 use crate::events::EventKind;
@@ -22,6 +23,8 @@ use crate::modules::reply::service::require_open_session;
 use crate::modules::reply::waitlist::rebalance_waitlists;
 use crate::state::AppState;
 use crate::text::Text;
+
+const RECENT_VENUE_COUNT: i64 = 4;
 
 /// Sessions with the same valid `settings`, on `schedules` in ascending order.
 pub struct SessionBatch<'a> {
@@ -113,7 +116,7 @@ pub(super) async fn update_session(
         require_open_session(&session)?;
     }
     let old_schedule = Schedule::new(session.starts_at, session.ends_at, organiser.time_zone);
-    let old_settings = read_settings(&mut transaction, &session, old_schedule).await?;
+    let old_settings = read_settings(&mut transaction, session.id, organiser.time_zone).await?;
     let date = request.date.unwrap_or(old_schedule.date);
     let settings = request.apply_to(old_settings.clone());
     settings.validate()?;
@@ -133,55 +136,32 @@ pub(super) async fn update_session(
     Ok(())
 }
 
-async fn read_settings(
-    connection: &mut PgConnection,
-    session: &LockedSession,
-    schedule: Schedule,
-) -> AppResult<SessionSettings> {
-    let row = sqlx::query!(
-        "SELECT venue, notes FROM club_sessions WHERE id = $1",
-        session.id
+/// The organisers' last choices. Notes are left out, since they are about one date.
+pub(super) async fn get_session_defaults(
+    state: &AppState,
+    organiser: &ClubOrganiser,
+) -> AppResult<SessionDefaults> {
+    let mut connection = state.pool.acquire().await?;
+    let latest_sessions = sqlx::query!(
+        "SELECT id, venue FROM (
+             SELECT DISTINCT ON (venue) id, venue, created_at FROM club_sessions
+             WHERE club_id = $1 ORDER BY venue, created_at DESC
+         ) AS latest_by_venue
+         ORDER BY created_at DESC LIMIT $2",
+        organiser.club_id,
+        RECENT_VENUE_COUNT,
     )
-    .fetch_one(connection)
+    .fetch_all(&mut *connection)
     .await?;
-    Ok(SessionSettings {
-        start_time: schedule.start_time,
-        end_time: schedule.end_time,
-        venue: Text::try_from(row.venue).context("the stored venue is invalid")?,
-        court_count: session.court_count,
-        capacity: session.capacity,
-        fee: session.fee,
-        visitor_fee: session.visitor_fee,
-        notes: Text::try_from(row.notes).context("the stored notes are invalid")?,
-        target_points: session.target_points,
-        has_deuce: session.has_deuce,
+    let settings = match latest_sessions.first() {
+        Some(latest) => Some(SessionSettings {
+            notes: Text::default(),
+            ..read_settings(&mut connection, latest.id, organiser.time_zone).await?
+        }),
+        None => None,
+    };
+    Ok(SessionDefaults {
+        settings,
+        recent_venues: latest_sessions.into_iter().map(|row| row.venue).collect(),
     })
-}
-
-async fn write_settings(
-    connection: &mut PgConnection,
-    session_id: Uuid,
-    schedule: Schedule,
-    settings: &SessionSettings,
-) -> AppResult<()> {
-    sqlx::query!(
-        "UPDATE club_sessions SET starts_at = $2, ends_at = $3, venue = $4, notes = $5,
-             court_count = $6, capacity = $7, fee = $8, visitor_fee = $9, target_points = $10,
-             has_deuce = $11
-         WHERE id = $1",
-        session_id,
-        schedule.starts_at,
-        schedule.ends_at,
-        settings.venue.as_str(),
-        settings.notes.as_str(),
-        settings.court_count,
-        settings.capacity,
-        settings.fee,
-        settings.visitor_fee,
-        settings.target_points,
-        settings.has_deuce,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
 }

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { HomeScreen } from '../../components/home/HomeScreen';
+
+export default function HomeRoute(): ReactElement {
+  return <HomeScreen />;
+}

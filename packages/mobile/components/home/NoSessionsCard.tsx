@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Club } from '../../hooks/useClubs';
+import { isOrganiser } from '../../utils/roles';
+import { NewSessionButton } from '../session/NewSessionButton';
+import { Card } from '../ui/Card';
+import { Illustration } from '../ui/Illustration';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface NoSessionsCardProps {
+  clubs: Club[];
+}
+
+export function NoSessionsCard({ clubs }: NoSessionsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const canCreate = clubs.some(({ role }) => isOrganiser(role));
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Illustration name="calendar" width={96} />
+        <Column gap="xxs" style={styles.texts}>
+          <Text variant="bodyBold">{t('home.empty.title')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(canCreate ? 'home.empty.organiserMessage' : 'home.empty.memberMessage')}
+          </Text>
+        </Column>
+      </Row>
+      <NewSessionButton label={t('session.create')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useNow } from '../../hooks/useNow';
+import { useUpcomingSessions } from '../../hooks/useSessionLists';
+import { getMonth } from '../../utils/calendar';
+import { formatDate } from '../../utils/formatDate';
+import { canReply } from '../../utils/sessionRules';
+import { NewSessionButton } from '../session/NewSessionButton';
+import { ReplyButtons } from '../session/ReplyButtons';
+import { SessionRow } from '../session/SessionRow';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { Illustration } from '../ui/Illustration';
+import { QueryState } from '../ui/QueryState';
+import { ScreenFrame } from '../ui/ScreenFrame';
+import { ScreenList } from '../ui/ScreenList';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Column } from '../ui/Stack';
+
+interface UpcomingScreenProps {
+  /** Limits the list to one club. */
+  clubId?: string;
+}
+
+export function UpcomingScreen({ clubId }: UpcomingScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const nowMs = useNow();
+  const query = useUpcomingSessions();
+  const sessions = query.data?.filter((session) => !clubId || session.clubId === clubId) ?? [];
+
+  return (
+    <ScreenFrame
+      title={t('home.upcoming.title')}
+      subtitle={clubId ? sessions[0]?.clubName : undefined}
+    >
+      <ScreenList
+        data={sessions}
+        keyExtractor={({ id }) => id}
+        onRefresh={query.refetch}
+        renderItem={({ item: session, index }) => (
+          <Column style={styles.item}>
+            {getMonth(session.date) !== getMonth(sessions[index - 1]?.date ?? '') && (
+              <SectionHeader title={formatDate(session.date, language, 'yearMonth')} />
+            )}
+            <Card padded={false}>
+              <SessionRow session={session} title={session.clubName} subtitle={session.venue} />
+              {canReply(session, nowMs) && (
+                <View style={styles.buttons}>
+                  <ReplyButtons key={session.id} session={session} hasNote={false} />
+                </View>
+              )}
+            </Card>
+          </Column>
+        )}
+        ListEmptyComponent={
+          <QueryState query={query}>
+            {() => (
+              <>
+                <EmptyState
+                  illustration={<Illustration name="calendar" />}
+                  title={t('home.empty.title')}
+                  message={t('home.empty.memberMessage')}
+                />
+                <NewSessionButton label={t('session.create')} />
+              </>
+            )}
+          </QueryState>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.md },
+  buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useClubs } from '../../hooks/useClubs';
+import { isOrganiser } from '../../utils/roles';
+import { ActionSheet } from '../ui/ActionSheet';
+import { Button } from '../ui/Button';
+
+interface NewSessionButtonProps {
+  label: string;
+  date?: string;
+  variant?: 'filled' | 'tinted';
+}
+
+/** Renders nothing for a user who organises no club, and asks which club when there are several. */
+export function NewSessionButton({
+  label,
+  date,
+  variant,
+}: NewSessionButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const clubs = useClubs().data?.filter(({ role }) => isOrganiser(role)) ?? [];
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [firstClub] = clubs;
+  if (!firstClub) return null;
+
+  function openEditor(clubId: string): void {
+    router.push({ pathname: '/sessions/new', params: date ? { clubId, date } : { clubId } });
+  }
+
+  return (
+    <>
+      <Button
+        label={label}
+        icon="add"
+        size="small"
+        variant={variant}
+        onPress={() => (clubs.length > 1 ? setIsChoosing(true) : openEditor(firstClub.id))}
+      />
+      <ActionSheet
+        visible={isChoosing}
+        onClose={() => setIsChoosing(false)}
+        title={t('session.chooseClub')}
+        actions={clubs.map((club) => ({
+          label: club.name,
+          icon: 'club',
+          onPress: () => openEditor(club.id),
+        }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useNow } from '../../hooks/useNow';
+import { useOwnReply } from '../../hooks/useReplies';
+import type { SessionSummary } from '../../hooks/useSessionLists';
+import { getChoice, REPLY_CHOICES } from '../../utils/replyView';
+import { wouldBeWaitlisted } from '../../utils/sessionRules';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Stack';
+import { ReplyNote } from './ReplyNote';
+import { getReplyStyle } from './replyStyles';
+import { useReplySubmission } from './useReplySubmission';
+
+interface ReplyButtonsProps {
+  session: SessionSummary;
+  onHero?: boolean;
+  /** False where a `ReplyPill` beside the buttons says the same. */
+  hasNote?: boolean;
+}
+
+const pageVariants = { selected: 'filled', idle: 'secondary' } as const;
+const heroVariants = { selected: 'heroFilled', idle: 'hero' } as const;
+
+export function ReplyButtons({
+  session,
+  onHero = false,
+  hasNote = true,
+}: ReplyButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const reply = useOwnReply(session);
+  const variants = onHero ? heroVariants : pageVariants;
+  const currentChoice = getChoice(reply);
+
+  function getAttendingKind(): 'attending' | 'waitlisted' | 'joinWaitlist' {
+    if (reply.state === 'attending' || reply.state === 'waitlisted') return reply.state;
+    return wouldBeWaitlisted(session, nowMs) ? 'joinWaitlist' : 'attending';
+  }
+
+  const { submitChoice, confirmationSheet } = useReplySubmission({
+    session,
+    membershipId: session.myMembershipId,
+    reply,
+    confirmationTitle: t('session.giveUp.title'),
+  });
+
+  return (
+    <Column gap="sm">
+      <Row wrap align="stretch">
+        {REPLY_CHOICES.map((choice) => {
+          const kind = choice === 'attending' ? getAttendingKind() : choice;
+          const isSelected = choice === currentChoice;
+          const icon = kind === 'joinWaitlist' ? 'waitlisted' : kind;
+          return (
+            <Button
+              key={choice}
+              label={t(kind === 'joinWaitlist' ? 'session.joinWaitlist' : `session.states.${kind}`)}
+              icon={isSelected && reply.isPlaceRequested ? 'pending' : icon}
+              size="small"
+              variant={variants[isSelected ? 'selected' : 'idle']}
+              tone={isSelected ? getReplyStyle(reply).tone : 'neutral'}
+              selected={isSelected}
+              onPress={() => submitChoice(choice)}
+              style={styles.button}
+            />
+          );
+        })}
+      </Row>
+      {hasNote && <ReplyNote session={session} reply={reply} onHero={onHero} />}
+      {confirmationSheet}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.xs } });

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { sendReply } from '../../hooks/useReplies';
+import type { SessionDetail } from '../../hooks/useSession';
+import type { RosterEntry } from '../../hooks/useSessionRoster';
+import { getChoice } from '../../utils/replyView';
+import { Avatar } from '../avatar/Avatar';
+import { PlayerName } from '../avatar/PlayerName';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Stack';
+import { ReplyPill } from './ReplyPill';
+
+interface ReplyRowProps {
+  session: SessionDetail;
+  entry: RosterEntry;
+  canReplyForOthers: boolean;
+  onPress?: () => void;
+}
+
+export function ReplyRow({
+  session,
+  entry: { player, reply },
+  canReplyForOthers,
+  onPress,
+}: ReplyRowProps): ReactElement {
+  const { t } = useTranslation();
+  const name = player.displayName;
+  const hasQuickReplies = canReplyForOthers && getChoice(reply) === null;
+
+  return (
+    <Row gap="xxs" style={hasQuickReplies && styles.withQuickReplies}>
+      <View style={styles.fill}>
+        <ListRow
+          leading={
+            <>
+              {reply.waitPosition !== null && (
+                <Pill label={String(reply.waitPosition)} tone="violet" figure />
+              )}
+              <Avatar avatar={player.avatar} displayName={name} size={36} />
+            </>
+          }
+          title={<PlayerName player={player} />}
+          subtitle={
+            reply.isUnsent && (
+              <Row>
+                <ReplyPill reply={reply} />
+              </Row>
+            )
+          }
+          trailing={player.role === 'visitor' && <Pill label={t('session.visitor')} />}
+          hasChevron={false}
+          onPress={onPress}
+        />
+      </View>
+      {hasQuickReplies && (
+        <>
+          <IconButton
+            icon="check"
+            color="primary"
+            background="primaryWash"
+            label={t('session.proxy.markAttending', { name })}
+            onPress={() => sendReply(session.id, player.membershipId, 'attending')}
+          />
+          <IconButton
+            icon="absent"
+            color="textSecondary"
+            label={t('session.proxy.markAbsent', { name })}
+            onPress={() => sendReply(session.id, player.membershipId, 'absent')}
+          />
+        </>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  withQuickReplies: { paddingRight: spacing.sm },
+});

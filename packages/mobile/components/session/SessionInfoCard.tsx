@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useNow } from '../../hooks/useNow';
+import { useOwnReply } from '../../hooks/useReplies';
+import type { SessionDetail } from '../../hooks/useSession';
+import { formatTimeRange } from '../../utils/formatDate';
+import { formatYen } from '../../utils/formatNumber';
+import { canReply, getOwnFee, hasStarted } from '../../utils/sessionRules';
+import { PushPrompt } from '../notifications/PushPrompt';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Stack';
+import { StatTile } from '../ui/StatTile';
+import { Text } from '../ui/Text';
+import { ApplicationStatusCard } from '../visitors/ApplicationStatusCard';
+import { ReplyButtons } from './ReplyButtons';
+import { ReplyPill } from './ReplyPill';
+
+interface SessionInfoCardProps {
+  session: SessionDetail;
+}
+
+/** When, where and for how much, with the viewer's own reply. */
+export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const reply = useOwnReply(session);
+  const { status, myReply, visitorFee } = session;
+  const isVisitor = session.myRole === 'visitor';
+  const isUpcoming = status === 'open' && !hasStarted(session, nowMs);
+  const expectsNotifications = reply.state === 'attending' || reply.state === 'waitlisted';
+
+  return (
+    <>
+      {status === 'cancelled' && (
+        <Banner tone="danger" icon="calendarCancel" message={t('session.banners.cancelled')} />
+      )}
+      <Card>
+        <Column gap="xxs">
+          <Text variant="figureDisplay">{formatTimeRange(session.startTime, session.endTime)}</Text>
+          <Row gap="xs">
+            <Icon name="venue" size="sm" color="textSecondary" />
+            <Text variant="label" color="neutral" selectable style={styles.fill}>
+              {session.venue}
+            </Text>
+          </Row>
+        </Column>
+        <Row align="stretch">
+          <StatTile
+            label={t('session.fields.courtCount')}
+            value={session.courtCount}
+            unit={t('session.units.courts')}
+          />
+          <StatTile
+            label={t('session.fields.fee')}
+            value={formatYen(getOwnFee(session))}
+            caption={
+              !isVisitor && visitorFee !== null
+                ? t('session.visitorFeeCaption', { fee: formatYen(visitorFee) })
+                : undefined
+            }
+          />
+          <StatTile
+            label={t('session.game')}
+            value={session.targetPoints}
+            unit={t('session.units.points')}
+            caption={session.hasDeuce ? undefined : t('session.noDeuce')}
+          />
+        </Row>
+        {session.notes !== '' && (
+          <Text variant="label" selectable>
+            {session.notes}
+          </Text>
+        )}
+        {canReply(session, nowMs) && <ReplyButtons session={session} />}
+        {!canReply(session, nowMs) && !isVisitor && status !== 'cancelled' && (
+          <Row wrap>
+            <ReplyPill reply={reply} />
+            <Text variant="caption" color="textSecondary" style={styles.fill}>
+              {t(status === 'closed' ? 'session.banners.closed' : 'session.banners.repliesClosed')}
+            </Text>
+          </Row>
+        )}
+        {isVisitor && myReply && status !== 'cancelled' && (
+          <ApplicationStatusCard
+            sessionId={session.id}
+            state={myReply.state}
+            canWithdraw={isUpcoming}
+          />
+        )}
+      </Card>
+      {isUpcoming && expectsNotifications && <PushPrompt />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '../../hooks/useLanguage';
+import { useNow } from '../../hooks/useNow';
+import { useUpcomingSessions } from '../../hooks/useSessionLists';
+import { getMonth } from '../../utils/calendar';
+import { formatDate, formatIsoDate } from '../../utils/formatDate';
+import type { DayMark } from '../calendar/DayCell';
+import { MonthGrid } from '../calendar/MonthGrid';
+import { Field } from '../ui/Field';
+
+interface DatesFieldProps {
+  clubId: string;
+  /** In ascending order. */
+  dates: string[];
+  onDatePress: (date: string) => void;
+  hint?: string;
+  error?: string;
+}
+
+/** Marks the dates on which the club already has a session, so that none is published twice. */
+export function DatesField({
+  clubId,
+  dates,
+  onDatePress,
+  hint,
+  error,
+}: DatesFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = formatIsoDate(new Date(useNow()));
+  const [month, setMonth] = useState(getMonth(dates[0] ?? today));
+  const { data: sessions = [] } = useUpcomingSessions();
+
+  const mark: DayMark = {
+    key: 'session',
+    icon: 'dot',
+    color: 'neutralGraphic',
+    label: t('session.editor.hasSession'),
+  };
+  const marksByDate = new Map(
+    sessions
+      .filter((session) => session.clubId === clubId && session.status === 'open')
+      .map((session) => [session.date, [mark]]),
+  );
+  const hintLines = [
+    dates.map((date) => formatDate(date, language)).join(' / '),
+    dates.some((date) => date < today) ? t('session.editor.pastDate') : hint,
+  ];
+
+  return (
+    <Field
+      label={t('session.fields.date')}
+      hint={hintLines.filter(Boolean).join('\n')}
+      error={error}
+    >
+      <MonthGrid
+        month={month}
+        onMonthChange={setMonth}
+        today={today}
+        selectedDates={dates}
+        onDatePress={onDatePress}
+        marksByDate={marksByDate}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,130 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Controller, useFormState, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { createIntegerRules, createTextRules } from '../../utils/form';
+import type { SettingsFormValues } from '../../utils/sessionForm';
+import { Chip } from '../ui/Chip';
+import { Disclosure } from '../ui/Disclosure';
+import { FormTextField } from '../ui/FormTextField';
+import { Column, Row } from '../ui/Stack';
+import { Stepper } from '../ui/Stepper';
+import { GameFormatFields } from './GameFormatFields';
+import { TimeRangeFields } from './TimeRangeFields';
+
+interface SettingsFieldsProps {
+  form: UseFormReturn<SettingsFormValues>;
+  recentVenues?: string[];
+  /** Further fields under "More options". */
+  children?: ReactNode;
+}
+
+const VENUE_RULES = createTextRules({ required: true, maxLength: 100 });
+const NOTES_RULES = createTextRules({ maxLength: 1000 });
+const CAPACITY_RULES = createIntegerRules({ min: 4, max: 200 });
+const FEE_RULES = createIntegerRules({ min: 0, max: 100_000 });
+
+/** The fields that a session and a template share. */
+export function SettingsFields({
+  form,
+  recentVenues = [],
+  children,
+}: SettingsFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = form;
+  const { errors, defaultValues } = useFormState({ control });
+
+  return (
+    <Column gap="lg">
+      <TimeRangeFields control={control} />
+      <Column gap="sm">
+        <FormTextField
+          control={control}
+          name="venue"
+          rules={VENUE_RULES}
+          label={t('session.fields.venue')}
+          placeholder={t('session.editor.venuePlaceholder')}
+          returnKeyType="done"
+        />
+        {recentVenues.length > 1 && (
+          <Row wrap>
+            {recentVenues.map((venue) => (
+              <Chip
+                key={venue}
+                label={venue}
+                icon="history"
+                onPress={() =>
+                  form.setValue('venue', venue, { shouldDirty: true, shouldValidate: true })
+                }
+              />
+            ))}
+          </Row>
+        )}
+      </Column>
+      <Controller
+        control={control}
+        name="courtCount"
+        render={({ field }) => (
+          <Stepper
+            label={t('session.fields.courtCount')}
+            value={field.value}
+            onChange={field.onChange}
+            min={1}
+            max={10}
+          />
+        )}
+      />
+      <Row gap="md" align="flex-start">
+        <FormTextField
+          control={control}
+          name="capacity"
+          rules={CAPACITY_RULES}
+          label={t('session.fields.capacity')}
+          optional
+          placeholder={t('session.editor.noLimit')}
+          keyboardType="number-pad"
+          style={styles.half}
+        />
+        <FormTextField
+          control={control}
+          name="fee"
+          rules={FEE_RULES}
+          label={t('session.fields.fee')}
+          placeholder="0"
+          prefix="¥"
+          keyboardType="number-pad"
+          style={styles.half}
+        />
+      </Row>
+      <Disclosure
+        initiallyExpanded={Boolean(defaultValues?.notes)}
+        hasError={Boolean(errors.notes ?? errors.visitorFee)}
+      >
+        <FormTextField
+          control={control}
+          name="notes"
+          rules={NOTES_RULES}
+          label={t('session.fields.notes')}
+          optional
+          placeholder={t('session.editor.notesPlaceholder')}
+          multiline
+        />
+        <FormTextField
+          control={control}
+          name="visitorFee"
+          rules={FEE_RULES}
+          label={t('session.fields.visitorFee')}
+          optional
+          hint={t('session.editor.visitorFeeHint')}
+          prefix="¥"
+          keyboardType="number-pad"
+        />
+        <GameFormatFields control={control} />
+        {children}
+      </Disclosure>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });
