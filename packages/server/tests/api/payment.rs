@@ -1,1 +1,6 @@
-
+mod arrears;
+mod billing;
+mod edits;
+pub mod helpers;
+mod queued_writes;
+mod reminders;
