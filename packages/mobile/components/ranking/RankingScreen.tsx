@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useClubs } from '../../hooks/useClubs';
 import { useRanking } from '../../hooks/useRanking';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSelectedClub } from '../../hooks/useSelectedClub';
 import type { Schemas } from '../../services/api/types';
 import { ClubSwitcher } from '../club/ClubSwitcher';
@@ -77,6 +78,7 @@ interface RankingListProps {
 
 function RankingList({ club, filter }: RankingListProps): ReactElement {
   const query = useRanking(club.id);
+  useRefetchOnFocus(query.refetch);
   const entries = filterRanking(query.data ?? [], filter);
   const rows = entries.slice(PODIUM_SIZE);
 

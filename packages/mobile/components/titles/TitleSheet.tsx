@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TitleKey } from '../../constants/medals';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { useMe } from '../../hooks/useMe';
 import { useSetDisplayedTitle } from '../../hooks/useTitles';
 import { formatDate } from '../../utils/formatDate';
@@ -16,23 +17,23 @@ import { Text } from '../ui/Text';
 import { Medal } from './Medal';
 
 interface TitleSheetProps {
-  title: TitleEntry | null;
+  /** Null closes the sheet. */
+  selectedTitle: TitleEntry | null;
   displayedTitleKey: string | null;
   /** Offers to show the title beside the user's name. */
   isOwn: boolean;
-  visible: boolean;
   onClose: () => void;
 }
 
 export function TitleSheet({
-  title,
+  selectedTitle,
   displayedTitleKey,
   isOwn,
-  visible,
   onClose,
 }: TitleSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const title = useLastDefined(selectedTitle);
   const isPro = useMe().data?.isPro === true;
   const setDisplayedTitle = useSetDisplayedTitle();
   const isDisplayed = title?.key === displayedTitleKey;
@@ -49,7 +50,7 @@ export function TitleSheet({
   }
 
   return (
-    <Sheet visible={visible} onClose={onClose}>
+    <Sheet visible={selectedTitle !== null} onClose={onClose}>
       {title && (
         <Column gap="xl">
           <Column align="center" gap="sm">

@@ -23,7 +23,6 @@ export function TitleShelf({ clubId, membershipId, isOwn = false }: TitleShelfPr
   const { t } = useTranslation();
   const query = useTitles(clubId, membershipId);
   const [selectedTitle, setSelectedTitle] = useState<TitleEntry | null>(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   if (!query.data) {
     return <QueryFallback query={query} skeleton={<Skeleton height={140} shape="card" />} />;
@@ -33,10 +32,7 @@ export function TitleShelf({ clubId, membershipId, isOwn = false }: TitleShelfPr
   const items: MedalGridItem[] = [
     ...earned.map((title) => ({
       titleKey: title.key,
-      onPress: () => {
-        setSelectedTitle(title);
-        setIsSheetVisible(true);
-      },
+      onPress: () => setSelectedTitle(title),
     })),
     ...inProgress.map((title) => ({ titleKey: title.key, isLocked: true })),
   ].slice(0, isOwn ? ROW_LENGTH : Math.max(ROW_LENGTH, earned.length));
@@ -56,11 +52,10 @@ export function TitleShelf({ clubId, membershipId, isOwn = false }: TitleShelfPr
       />
       <MedalGrid items={items} columnCount={ROW_LENGTH} />
       <TitleSheet
-        title={selectedTitle}
+        selectedTitle={selectedTitle}
         displayedTitleKey={query.data.displayedTitleKey}
         isOwn={isOwn}
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={() => setSelectedTitle(null)}
       />
     </>
   );

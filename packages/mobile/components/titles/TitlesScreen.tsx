@@ -40,16 +40,12 @@ interface TitleSectionsProps {
 function TitleSections({ collection }: TitleSectionsProps): ReactElement {
   const { t } = useTranslation();
   const [selectedTitle, setSelectedTitle] = useState<TitleEntry | null>(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { earned, inProgress, hiddenCount } = groupTitles(collection.titles);
 
   const earnedItems = earned.map((title) => ({
     titleKey: title.key,
     isDisplayed: title.key === collection.displayedTitleKey,
-    onPress: () => {
-      setSelectedTitle(title);
-      setIsSheetVisible(true);
-    },
+    onPress: () => setSelectedTitle(title),
   }));
 
   return (
@@ -95,11 +91,10 @@ function TitleSections({ collection }: TitleSectionsProps): ReactElement {
         </>
       )}
       <TitleSheet
-        title={selectedTitle}
+        selectedTitle={selectedTitle}
         displayedTitleKey={collection.displayedTitleKey}
         isOwn
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={() => setSelectedTitle(null)}
       />
     </>
   );
