@@ -116,6 +116,19 @@ mod tests {
     }
 
     #[test]
+    fn keeps_the_edit_window_open_for_exactly_24_hours() {
+        let finished_at = DateTime::UNIX_EPOCH;
+        let deadline = finished_at + TimeDelta::hours(24);
+        let after_deadline = deadline + TimeDelta::milliseconds(1);
+
+        assert_eq!(
+            find_edit_deadline(Some(finished_at), deadline),
+            Some(deadline)
+        );
+        assert_eq!(find_edit_deadline(Some(finished_at), after_deadline), None);
+    }
+
+    #[test]
     fn rejects_extreme_integers_without_overflow() {
         assert!(!GameFormat::new(21, true).is_valid_score(i32::MAX, i32::MIN));
     }

@@ -2,10 +2,12 @@
 
 mod app;
 mod club;
+mod game;
 mod socket;
 mod user;
 
 pub use app::{TestApp, parse_tokyo_time};
 pub use club::{TestClub, TestMember, TestSession};
+pub use game::{TestCourt, collect_values};
 pub use socket::TestSocket;
 pub use user::{ResponseExt, TestUser, get_id};
