@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSetAvailability, type Availability } from '../../hooks/useBoardMutations';
+import { useLastDefined } from '../../hooks/useLastDefined';
+import type { BoardPlayer } from '../../utils/boardView';
+import { showToast } from '../../utils/toast';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { TimePickerSheet } from '../ui/TimePickerSheet';
+import { AvailabilityRow, type AvailabilityKind } from './AvailabilityRow';
+import type { BoardSheetProps } from './BoardSheetProps';
+
+const TIME_FIELDS = { late: 'arrivalTime', early: 'departureTime' } as const;
+
+interface TimePrompt {
+  player: BoardPlayer;
+  kind: keyof typeof TIME_FIELDS;
+  /** Unset until the organiser picks one. */
+  time?: string;
+}
+
+export function AvailabilitySheet({
+  visible,
+  onClose,
+  sessionId,
+  board,
+}: BoardSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const setAvailability = useSetAvailability(sessionId);
+  const [prompt, setPrompt] = useState<TimePrompt | null>(null);
+  const shownPrompt = useLastDefined(prompt);
+  const attendees = board.players.filter((player) => player.isAttending);
+
+  function save(player: BoardPlayer, change: Partial<Availability>): void {
+    const { membershipId, arrivalTime, departureTime, isOnBreak } = { ...player, ...change };
+    if (arrivalTime && departureTime && departureTime <= arrivalTime) {
+      showToast(t('board.availability.departureBeforeArrival'), 'error');
+    } else {
+      setAvailability.mutate({ membershipId, arrivalTime, departureTime, isOnBreak });
+    }
+  }
+
+  function toggle(player: BoardPlayer, kind: AvailabilityKind): void {
+    if (kind === 'break') save(player, { isOnBreak: !player.isOnBreak });
+    else if (player[TIME_FIELDS[kind]] === null) setPrompt({ player, kind });
+    else save(player, { [TIME_FIELDS[kind]]: null });
+  }
+
+  function closePrompt(): void {
+    if (prompt?.time) save(prompt.player, { [TIME_FIELDS[prompt.kind]]: prompt.time });
+    setPrompt(null);
+  }
+
+  return (
+    <>
+      <Sheet
+        visible={visible}
+        onClose={onClose}
+        title={t('board.availability.title')}
+        subtitle={t('board.availability.description')}
+        footer={<Button label={t('common.done')} onPress={onClose} />}
+      >
+        {attendees.length === 0 && <Text color="textSecondary">{t('board.noAttendees')}</Text>}
+        <Column gap="sm">
+          {attendees.map((player) => (
+            <AvailabilityRow
+              key={player.membershipId}
+              player={player}
+              onToggle={(kind) => toggle(player, kind)}
+            />
+          ))}
+        </Column>
+      </Sheet>
+      {shownPrompt && (
+        <TimePickerSheet
+          visible={prompt !== null}
+          onClose={closePrompt}
+          title={t(`board.availability.${shownPrompt.kind}Prompt`, {
+            name: shownPrompt.player.displayName,
+          })}
+          value={
+            shownPrompt.time ?? (shownPrompt.kind === 'late' ? board.startTime : board.endTime)
+          }
+          onChange={(time) => setPrompt({ ...shownPrompt, time })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,150 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { enqueueSwap } from '../../hooks/useBoard';
+import { usePairing } from '../../hooks/useBoardMutations';
+import { usePairRules } from '../../hooks/usePairRules';
+import { usePlayerSwap } from '../../hooks/usePlayerSwap';
+import {
+  findBrokenRules,
+  findDefaultRound,
+  findLastStartedRound,
+  listPlannedRounds,
+  listRunningGames,
+} from '../../utils/board';
+import type { Board } from '../../utils/boardView';
+import { showToast } from '../../utils/toast';
+import { IconButton } from '../ui/IconButton';
+import { Pill } from '../ui/Pill';
+import { Screen } from '../ui/Screen';
+import { BoardNotices } from './BoardNotices';
+import { BoardSheets, type BoardSheetName } from './BoardSheets';
+import { formatBoardSummary, formatRules } from './boardText';
+import { CurrentCourts } from './CurrentCourts';
+import { EarlierRounds } from './EarlierRounds';
+import { EmptyBoard } from './EmptyBoard';
+import { NextRoundAction } from './NextRoundAction';
+import { PlannedCourts } from './PlannedCourts';
+import { PlannedRoundActions } from './PlannedRoundActions';
+import { RestingPlayers } from './RestingPlayers';
+import { RoundTabs, type RoundTab } from './RoundTabs';
+import { SwapHint } from './SwapHint';
+
+interface BoardContentProps {
+  sessionId: string;
+  board: Board;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps): ReactElement {
+  const { t } = useTranslation();
+  const pairing = usePairing(sessionId);
+  const rules = usePairRules(board.clubId, board.isOrganiser).data ?? [];
+  const [chosenTab, setChosenTab] = useState<RoundTab | null>(null);
+  const [openSheet, setOpenSheet] = useState<BoardSheetName | null>(null);
+
+  const startedRound = findLastStartedRound(board);
+  const chosenRound = listPlannedRounds(board).find((round) => round.number === chosenTab);
+  const plannedRound =
+    chosenTab === 'current' ? undefined : (chosenRound ?? findDefaultRound(board));
+  const number = (plannedRound ?? startedRound)?.number;
+  const isOpen = board.status === 'open';
+  const canManage = board.isOrganiser && isOpen;
+  const isLive = isOpen && !plannedRound && listRunningGames(board).length > 0;
+
+  const swap = usePlayerSwap(board, plannedRound, (round, lineups) => {
+    enqueueSwap(sessionId, round.id, lineups);
+    const pairs = formatRules(
+      t,
+      lineups.flatMap((lineup) => findBrokenRules(rules, lineup)),
+    );
+    if (pairs) showToast(t('board.swap.avoidPair', { pairs }), 'info');
+  });
+
+  function renderCourts(): ReactNode {
+    const props = { sessionId, board, onEditAvailability: () => setOpenSheet('availability') };
+    if (plannedRound)
+      return <PlannedCourts {...props} round={plannedRound} rules={rules} swap={swap} />;
+    if (startedRound) return <CurrentCourts {...props} pairing={pairing} />;
+    return (
+      <>
+        <EmptyBoard board={board} />
+        {isOpen && board.players.length > 0 && (
+          <RestingPlayers
+            {...props}
+            title={t('board.attendees')}
+            games={[]}
+            unavailablePlayers={board.unavailablePlayers}
+          />
+        )}
+      </>
+    );
+  }
+
+  const footer = plannedRound ? (
+    <PlannedRoundActions
+      sessionId={sessionId}
+      board={board}
+      round={plannedRound}
+      pairing={pairing}
+    />
+  ) : (
+    <NextRoundAction board={board} pairing={pairing} onShowRound={setChosenTab} />
+  );
+
+  return (
+    <Screen
+      wide
+      title={number === undefined ? t('board.title') : t('board.round', { number })}
+      subtitle={formatBoardSummary(t, board)}
+      actions={
+        <>
+          {isLive && <Pill label={t('board.live')} tone="success" hasDot />}
+          {plannedRound && <Pill label={t('board.planned')} />}
+          {canManage && (
+            <IconButton
+              icon="options"
+              label={t('board.settings')}
+              onPress={() => setOpenSheet('settings')}
+            />
+          )}
+        </>
+      }
+      toolbar={
+        <>
+          <RoundTabs
+            board={board}
+            value={plannedRound?.number ?? 'current'}
+            onChange={setChosenTab}
+          />
+          {swap.isEnabled && <SwapHint selectedPlayer={swap.selectedPlayer} />}
+          <BoardNotices
+            board={board}
+            rules={rules}
+            pairing={pairing}
+            isShowingPlan={plannedRound !== undefined}
+            onEditRules={() => setOpenSheet('rules')}
+          />
+        </>
+      }
+      footer={canManage && footer}
+      onRefresh={onRefresh}
+    >
+      {renderCourts()}
+      <EarlierRounds
+        sessionId={sessionId}
+        board={board}
+        includesCurrentGames={plannedRound !== undefined}
+      />
+      {canManage && (
+        <BoardSheets
+          sessionId={sessionId}
+          board={board}
+          pairing={pairing}
+          openSheet={openSheet}
+          onChange={setOpenSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBoard } from '../../hooks/useBoard';
+import { useLiveSession } from '../../hooks/useLiveSession';
+import { QueryFallback } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
+import { BoardContent } from './BoardContent';
+import { CourtGrid } from './CourtGrid';
+
+const COURT_SKELETON_HEIGHT = 240;
+
+interface BoardScreenProps {
+  sessionId: string;
+}
+
+export function BoardScreen({ sessionId }: BoardScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useBoard(sessionId);
+  useLiveSession(sessionId);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  if (query.data)
+    return <BoardContent sessionId={sessionId} board={query.data} onRefresh={query.refetch} />;
+
+  const courts = [1, 2].map((number) => (
+    <Skeleton key={number} shape="card" height={COURT_SKELETON_HEIGHT} />
+  ));
+  return (
+    <Screen wide title={t('board.title')}>
+      <QueryFallback query={query} skeleton={<CourtGrid courts={courts} />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { layout, spacing } from '../../constants/theme';
+import type { BoardGame } from '../../utils/boardView';
+import {
+  getOpposingTeam,
+  getTeamSlots,
+  readScore,
+  TEAM_COLORS,
+  TEAMS,
+  type Team,
+} from '../../utils/score';
+import { Avatar } from '../avatar/Avatar';
+import { Icon } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { describeGame, formatTeam } from './boardText';
+
+const AVATAR_SIZE = 24;
+
+interface GameRowProps {
+  game: BoardGame;
+  ownMembershipId: string;
+  onPress: () => void;
+}
+
+export function GameRow({ game, ownMembershipId, onPress }: GameRowProps): ReactElement {
+  const { t } = useTranslation();
+  const score = game.status === 'final' ? readScore(game) : null;
+  const isOwn = game.membershipIds.includes(ownMembershipId);
+
+  function renderTeam(team: Team): ReactElement {
+    const hasLost = score !== null && score[team] < score[getOpposingTeam(team)];
+    return (
+      <Row key={team}>
+        <Row gap="xxs">
+          {getTeamSlots(game.players, team).map(({ membershipId, avatar, displayName }) => (
+            <Avatar
+              key={membershipId}
+              avatar={avatar}
+              displayName={displayName}
+              size={AVATAR_SIZE}
+            />
+          ))}
+        </Row>
+        <Text
+          variant={hasLost ? 'label' : 'labelBold'}
+          color={hasLost ? 'textSecondary' : 'text'}
+          numberOfLines={1}
+          style={styles.fill}
+        >
+          {formatTeam(t, game, team)}
+        </Text>
+        {score && (
+          <Text variant="figureLarge" color={hasLost ? 'textSecondary' : TEAM_COLORS[team]}>
+            {score[team]}
+          </Text>
+        )}
+      </Row>
+    );
+  }
+
+  return (
+    <Touchable aria-label={describeGame(t, game, isOwn)} onPress={onPress} style={styles.row}>
+      <View style={styles.court}>
+        <Text variant="caption" color={isOwn ? 'primary' : 'textSecondary'}>
+          {t('board.courtCaption')}
+        </Text>
+        <Text variant="figureLarge" color={isOwn ? 'primary' : 'text'}>
+          {game.courtNumber}
+        </Text>
+      </View>
+      <Column gap="xs" style={styles.fill}>
+        {TEAMS.map(renderTeam)}
+      </Column>
+      <Column gap="xs" align="flex-end">
+        {game.status === 'void' && <Pill label={t('board.void')} />}
+        {game.status === 'live' && !game.isCurrent && <Pill label={t('board.noScore')} />}
+        {game.isUnsent && <Pill label={t('offline.notSent')} tone="warning" />}
+      </Column>
+      <Icon name="forward" color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: layout.rowHeight,
+    padding: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  court: { alignItems: 'center', marginRight: spacing.sm },
+  fill: { flex: 1 },
+});

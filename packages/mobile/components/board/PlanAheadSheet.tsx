@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PairingMutation } from '../../hooks/useBoardMutations';
+import { findLastStartedRound, listPlannedRounds } from '../../utils/board';
+import type { Board } from '../../utils/boardView';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Stepper } from '../ui/Stepper';
+import type { BoardSheetProps } from './BoardSheetProps';
+
+const MAX_PLANNED_ROUND_COUNT = 20;
+const ROUND_DURATION_MINUTES = 15;
+
+interface PlanAheadSheetProps extends BoardSheetProps {
+  pairing: PairingMutation;
+}
+
+function convertToMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+function estimateRemainingRoundCount(board: Board): number {
+  const durationMinutes = convertToMinutes(board.endTime) - convertToMinutes(board.startTime);
+  return (
+    Math.floor(durationMinutes / ROUND_DURATION_MINUTES) -
+    (findLastStartedRound(board)?.number ?? 0)
+  );
+}
+
+export function PlanAheadSheet({
+  visible,
+  onClose,
+  board,
+  pairing,
+}: PlanAheadSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [chosenCount, setChosenCount] = useState<number>();
+  const plannedCount = listPlannedRounds(board).length;
+  const minCount = Math.max(1, plannedCount);
+  const roundCount = Math.min(
+    MAX_PLANNED_ROUND_COUNT,
+    Math.max(minCount, chosenCount ?? estimateRemainingRoundCount(board)),
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={t('board.plan.title')}
+      subtitle={t('board.plan.description')}
+      footer={
+        <Button
+          label={t('board.plan.confirm', { count: roundCount })}
+          icon="planAhead"
+          disabled={roundCount === plannedCount}
+          loading={pairing.isPending}
+          onPress={() => pairing.mutate({ type: 'plan', roundCount }, { onSettled: onClose })}
+        />
+      }
+    >
+      <Stepper
+        label={t('board.plan.roundCount')}
+        value={roundCount}
+        min={minCount}
+        max={MAX_PLANNED_ROUND_COUNT}
+        onChange={setChosenCount}
+      />
+      {plannedCount > 0 && (
+        <Banner tone="neutral" message={t('board.plan.kept', { count: plannedCount })} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+export function openBoard(sessionId: string): void {
+  router.push(`/sessions/${sessionId}/board`);
+}
+
+export function openGame(sessionId: string, gameId: string): void {
+  router.push(`/sessions/${sessionId}/games/${gameId}`);
+}

@@ -1,0 +1,281 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  addNameOnlyMembers,
+  createAttendedSession,
+  createPlayerNames,
+  createStartedRound,
+  createTestMember,
+  generateRound,
+  setProExpiry,
+  setReplies,
+  submitScore,
+} from '../support/builders';
+import { network } from './support/network';
+import { press, renderApp } from './support/renderApp';
+
+async function createBoard(playerCount: number, courtCount = 2) {
+  const names = createPlayerNames(playerCount);
+  const fixture = await createAttendedSession(names, { courtCount });
+  const { organiser, club, session, membershipIds } = fixture;
+  return {
+    ...fixture,
+    open: (user = organiser) => renderApp({ user, path: `/sessions/${session.id}/board` }),
+    fetch: () => organiser.get(`/sessions/${session.id}/board`),
+    getNames: (ids: string[]) => ids.map((id) => names[membershipIds.indexOf(id)]),
+    avoidPair: (firstId: string, secondId: string) =>
+      organiser.put(`/clubs/${club.id}/pair-rules/${firstId}/${secondId}`, { kind: 'avoid' }),
+  };
+}
+
+function findCourt(courtNumber: number, [a, b, c, d]: string[]) {
+  return screen.findByRole('heading', {
+    name: new RegExp(`^Court ${courtNumber}: ${a} & ${b} against ${c} & ${d}\\b`),
+  });
+}
+
+function queryCourts() {
+  return screen.queryAllByRole('heading', { name: /^Court \d+.*against/ });
+}
+
+test('acceptance check 4: a round places 8 of 9 attendees, without the break or an avoid pair', async () => {
+  const board = await createBoard(9);
+  const [firstId, ...otherIds] = board.membershipIds;
+  for (const otherId of otherIds.slice(0, 6)) await board.avoidPair(firstId, otherId);
+  await board.open();
+  await press('Late, early, break');
+  await press('Player 9, Break', 'checkbox');
+  await press('Done');
+
+  await press('Generate round');
+
+  await waitFor(() => expect(queryCourts()).toHaveLength(2));
+  const courts = queryCourts()
+    .map((court) => court.props['aria-label'])
+    .join();
+  expect(courts.match(/Player \d/g).sort()).toEqual(createPlayerNames(8));
+  expect(courts).toMatch(/Player 1 & Player 8|Player 8 & Player 1/);
+});
+
+test('acceptance check 5: two tapped names exchange places', async () => {
+  const board = await createBoard(8);
+  const { games } = await generateRound(board.organiser, board.session);
+  const [first, second] = games.map((game) => board.getNames(game.membershipIds));
+  await board.open();
+
+  await press(first[0]);
+  await press(second[3]);
+
+  await findCourt(1, [second[3], ...first.slice(1)]);
+  await findCourt(2, [...second.slice(0, 3), first[0]]);
+  await waitFor(async () =>
+    expect((await board.fetch()).rounds[0].games[0].membershipIds[0]).toBe(
+      games[1].membershipIds[3],
+    ),
+  );
+});
+
+test('three attendees cannot generate a round', async () => {
+  await (await createBoard(3)).open();
+
+  expect(await screen.findByText('Need at least 4 players')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Generate round' })).toBeDisabled();
+});
+
+test('the board names the avoid pairs that leave no game', async () => {
+  const board = await createBoard(4);
+  const [firstId, ...otherIds] = board.membershipIds;
+  for (const otherId of otherIds) await board.avoidPair(firstId, otherId);
+  await board.open();
+
+  await press('Generate round');
+
+  expect(await screen.findByText(/Player 1 & Player 4|Player 4 & Player 1/)).toBeOnTheScreen();
+});
+
+test('a swap that joins an avoid pair warns and is allowed', async () => {
+  const board = await createBoard(4);
+  const [{ membershipIds }] = (await generateRound(board.organiser, board.session)).games;
+  await board.avoidPair(membershipIds[0], membershipIds[2]);
+  const [a, b, c, d] = board.getNames(membershipIds);
+  await board.open();
+
+  await press(b);
+  await press(c);
+
+  await findCourt(1, [a, c, b, d]);
+  expect(await screen.findAllByText(/^Set not to pair up/)).not.toHaveLength(0);
+});
+
+test('a player who declines blocks the start until a resting player replaces them', async () => {
+  const board = await createBoard(5);
+  const [{ membershipIds }] = (await generateRound(board.organiser, board.session)).games;
+  await setReplies(board.organiser, board.session, [membershipIds[0]], 'absent');
+  const [decliningName, restingName] = board.getNames([
+    membershipIds[0],
+    board.membershipIds.find((id) => !membershipIds.includes(id)),
+  ]);
+  await board.open();
+  expect(await screen.findByRole('button', { name: 'Start' })).toBeDisabled();
+
+  await press(`${decliningName}, Not attending`);
+  await press(restingName);
+  await press('Start');
+
+  expect(await screen.findByRole('button', { name: 'Enter score, court 1' })).toBeOnTheScreen();
+});
+
+test('a new attendee brings an offer to replan', async () => {
+  const board = await createBoard(7);
+  await generateRound(board.organiser, board.session);
+  await board.open();
+  await screen.findByRole('button', { name: 'Start' });
+
+  await setReplies(
+    board.organiser,
+    board.session,
+    await addNameOnlyMembers(board.organiser, board.club, ['Walk-in']),
+  );
+  await press('Replan');
+
+  await waitFor(() => expect(queryCourts()).toHaveLength(2));
+});
+
+test('planning ahead prepares the rounds that fit the session', async () => {
+  await (await createBoard(8)).open();
+
+  await press('Pairing settings');
+  await press(/^Plan ahead/);
+  await press('Plan 8 rounds');
+
+  expect(await screen.findByRole('tab', { name: 'Round 8' })).toBeOnTheScreen();
+});
+
+test('a swap and a start made offline show as not sent, and reach the server later', async () => {
+  const board = await createBoard(4);
+  const [{ membershipIds }] = (await generateRound(board.organiser, board.session)).games;
+  const [a, b, c, d] = board.getNames(membershipIds);
+  await board.open();
+  await findCourt(1, [a, b, c, d]);
+  network.setOnline(false);
+
+  await press(a);
+  await press(d);
+  await findCourt(1, [d, b, c, a]);
+  await press('Start');
+  await screen.findByRole('button', { name: 'Enter score, court 1' });
+  await screen.findByRole('heading', { name: /against.*Not sent yet/ });
+  network.setOnline(true);
+
+  await waitFor(async () => {
+    const [game] = (await board.fetch()).rounds[0].games;
+    expect([game.status, board.getNames(game.membershipIds)]).toEqual(['live', [d, b, c, a]]);
+  });
+});
+
+test('a finished court takes its next game from those waiting', async () => {
+  const board = await createBoard(12);
+  const { games } = await createStartedRound(board.organiser, board.session);
+  await submitScore(board.organiser, games[0], 21, 15);
+  const playingIds = games.flatMap((game) => game.membershipIds);
+  const [waitingName] = board.getNames(
+    board.membershipIds.filter((id) => !playingIds.includes(id)),
+  );
+  await board.open();
+
+  await press('Next game, court 1');
+
+  expect(
+    await screen.findByRole('heading', { name: new RegExp(`^Court 1: .*${waitingName}\\b`) }),
+  ).toBeOnTheScreen();
+});
+
+test('an organiser substitutes a resting player in a live game', async () => {
+  const board = await createBoard(5);
+  const [{ membershipIds }] = (await createStartedRound(board.organiser, board.session)).games;
+  const [injuredName, ...otherNames] = board.getNames(membershipIds);
+  const [restingName] = board.getNames(
+    board.membershipIds.filter((id) => !membershipIds.includes(id)),
+  );
+  await board.open();
+
+  await press('More actions, court 1');
+  await press(/^Substitute a player/);
+  await press(injuredName, 'checkbox');
+  await press(restingName, 'checkbox');
+  await press('Substitute');
+
+  await findCourt(1, [restingName, ...otherNames]);
+  expect(await screen.findByText('On a break')).toBeOnTheScreen();
+});
+
+test('one score renders only its own court again', async () => {
+  const board = await createBoard(8);
+  const { games } = await createStartedRound(board.organiser, board.session);
+  await board.open();
+  const otherNames = board.getNames(games[1].membershipIds);
+  const propsBefore = (await findCourt(2, otherNames)).props;
+
+  await submitScore(board.organiser, games[0], 21, 15);
+
+  await screen.findByRole('heading', { name: /score 21 to 15/ });
+  expect((await findCourt(2, otherNames)).props).toBe(propsBefore);
+});
+
+test('a member sees their own court first, read-only', async () => {
+  const board = await createBoard(8);
+  const member = await createTestMember(board.club, 'Ren');
+  await setReplies(board.organiser, board.session, [member.membershipId]);
+  const { id, games } = await generateRound(board.organiser, board.session);
+  const membershipIds = [...board.membershipIds.slice(1), member.membershipId];
+  await board.organiser.put(`/rounds/${id}/lineup`, {
+    games: games.map((game, index) => ({
+      id: game.id,
+      membershipIds: membershipIds.slice(index * 4, index * 4 + 4),
+    })),
+  });
+
+  await board.open(member);
+
+  await waitFor(() => expect(queryCourts()[0]).toHaveAccessibleName(/^Court 2, your court/));
+  expect(screen.queryByRole('button', { name: /Start|Ren|Pairing settings/ })).toBeNull();
+});
+
+test('an organiser adds a forbidden pair', async () => {
+  await (await createBoard(4)).open();
+  await press('Pairing settings');
+  await press('Preferred and forbidden pairs');
+  await press('Forbidden', 'tab');
+
+  await press('Player 1', 'checkbox');
+  await press('Player 2', 'checkbox');
+  await press('Add forbidden pair');
+
+  expect(
+    await screen.findByRole('button', { name: /^Remove Player [12] & Player [12]/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a PRO club chooses the pairing priority', async () => {
+  const board = await createBoard(4);
+  await setProExpiry(board.organiser);
+  await board.organiser.patch('/me', { proClubId: board.club.id });
+  await board.open();
+
+  await press('Pairing settings');
+  await press(/^Pairing priority/);
+  await press(/^Partner variety/, 'radio');
+
+  await waitFor(async () => expect((await board.fetch()).priority).toBe('variety'));
+});
+
+test('a late player is shown with their arrival time', async () => {
+  await (await createBoard(4)).open();
+  await press('Late, early, break');
+
+  await press('Player 1, Late', 'checkbox');
+  await press('Minute 30', 'radio');
+  await press('Done');
+
+  expect(await screen.findByText('From 19:30')).toBeOnTheScreen();
+});

@@ -1,0 +1,153 @@
+import type { Page } from '@playwright/test';
+
+import {
+  addNameOnlyMembers,
+  createAttendedSession,
+  createStartedRound,
+  createTestClub,
+  createTestMember,
+  createTestSession,
+  createTestUser,
+  generateRound,
+  setReplies,
+  submitScore,
+} from '../support/builders';
+import type { Scene, SceneContext } from './runner/scene';
+
+const WOMEN = ['結衣', '葵', '陽菜', '芽衣'];
+const MEN = ['健太', '翔', '大輔', '蓮', '拓也'];
+const LONG_NAMES = [
+  '寿限無寿限無五劫の擦り切れ海砂利水魚の水行末雲来末風来末食う寝る処に住む処やぶら',
+  'Maximiliana Wolfeschlegelsteinhausen III',
+];
+
+/** A mixed evening after two scored rounds, with one late player. */
+async function createEvening() {
+  const organiser = await createTestUser('美咲', 'female');
+  const club = await createTestClub(organiser);
+  const session = await createTestSession(organiser, club);
+  const members = await Promise.all([
+    ...WOMEN.map((name) => createTestMember(club, name, 'female')),
+    ...MEN.map((name) => createTestMember(club, name, 'male')),
+  ]);
+  const guestIds = await addNameOnlyMembers(organiser, club, ['鈴木', '佐藤'], 'female');
+  await setReplies(organiser, session, [
+    club.membershipId,
+    ...members.map((member) => member.membershipId),
+    ...guestIds,
+  ]);
+  await organiser.patch(`/sessions/${session.id}/board`, { mode: 'mixed' });
+  await organiser.put(`/sessions/${session.id}/availability/${guestIds[0]}`, {
+    arrivalTime: '20:30',
+  });
+  await organiser.put(
+    `/clubs/${club.id}/pair-rules/${members[0].membershipId}/${members[4].membershipId}`,
+    { kind: 'prefer' },
+  );
+  for (const loserScore of [17, 12]) {
+    const { games } = await createStartedRound(organiser, session);
+    await submitScore(organiser, games[0], 21, loserScore);
+    await submitScore(organiser, games[1], loserScore + 2, 21);
+  }
+  return { user: organiser, path: `/sessions/${session.id}/board`, session, members };
+}
+
+async function createPlannedEvening() {
+  const evening = await createEvening();
+  return { ...evening, round: await generateRound(evening.user, evening.session) };
+}
+
+async function createLiveEvening() {
+  const evening = await createEvening();
+  const { games } = await createStartedRound(evening.user, evening.session);
+  await submitScore(evening.user, games[1], 21, 18);
+  return { ...evening, games };
+}
+
+async function createPlainBoard(names: string[], courtCount: number, roundCount: number) {
+  const { organiser, session } = await createAttendedSession(names, { courtCount });
+  if (roundCount > 0) await organiser.post(`/sessions/${session.id}/rounds`, { roundCount });
+  return { user: organiser, path: `/sessions/${session.id}/board` };
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+function createSheetScene(name: 'availability' | 'rules' | 'plan' | 'priority'): Scene {
+  return {
+    name,
+    start: createPlannedEvening,
+    async interact(page: Page, { t }: SceneContext) {
+      await pressButton(page, t('board.settings'));
+      await pressButton(page, t(`board.${name}.title`));
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'empty', start: () => createPlainBoard(WOMEN.slice(0, 3), 2, 0) },
+  { name: 'swap', start: createPlannedEvening, interact: (page) => pressButton(page, '大輔') },
+  { name: 'live', start: createLiveEvening, height: 1400 },
+  {
+    name: 'member',
+    async start() {
+      const { path, members, games } = await createLiveEvening();
+      return {
+        path,
+        user: members.find((member) => games[0].membershipIds.includes(member.membershipId)),
+      };
+    },
+  },
+  {
+    name: 'blocked',
+    async start() {
+      const evening = await createPlannedEvening();
+      await setReplies(
+        evening.user,
+        evening.session,
+        evening.round.games[0].membershipIds.slice(0, 1),
+        'absent',
+      );
+      return evening;
+    },
+  },
+  {
+    name: 'long-names',
+    start: () => createPlainBoard([...LONG_NAMES, ...LONG_NAMES, ...LONG_NAMES, ...WOMEN], 2, 1),
+  },
+  {
+    name: 'ten-courts',
+    start: () =>
+      createPlainBoard(
+        Array.from({ length: 60 }, (_, index) => `${[...WOMEN, ...MEN][index % 9]}${index + 1}`),
+        10,
+        8,
+      ),
+    height: 3400,
+  },
+  {
+    name: 'panel',
+    async start() {
+      const { user, session } = await createLiveEvening();
+      return { user, path: `/sessions/${session.id}?tab=board` };
+    },
+  },
+  {
+    name: 'settings',
+    start: createPlannedEvening,
+    interact: (page, { t }) => pressButton(page, t('board.settings')),
+  },
+  createSheetScene('availability'),
+  createSheetScene('rules'),
+  createSheetScene('plan'),
+  createSheetScene('priority'),
+  {
+    name: 'substitute',
+    start: createLiveEvening,
+    async interact(page, { t }) {
+      await pressButton(page, t('board.courtMenu', { number: 1 }));
+      await pressButton(page, t('board.substitute.title'));
+    },
+  },
+];
