@@ -10,7 +10,7 @@ export const auth = {
     hint: 'We will send you an 8-digit code. No password needed.',
     invalid: 'Enter a valid email address',
     submit: 'Sign in with email',
-    consent: 'By continuing you agree to the terms of use and the privacy policy.',
+    consent: 'By continuing, you agree to our',
   },
   code: {
     title: 'Check your email',

@@ -1,6 +1,6 @@
 export const account = {
   title: 'アカウントを削除',
-  intro: '削除すると元に戻せません。次のことを確認してください。',
+  intro: '削除すると、元に戻すことはできません。',
   consequences: {
     profile: {
       title: 'プロフィールが消えます',

@@ -1,0 +1,77 @@
+import { enqueueWrite } from '@hanewa/mobile/services/writeQueue/writeQueue';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createAttendedSession, createTestClub, createTestUser } from '../support/builders';
+import { network } from './support/network';
+import { press, renderApp } from './support/renderApp';
+
+async function chooseJapanese() {
+  await press(/^Language/);
+  await press('日本語', 'radio');
+}
+
+test('choosing a language translates the screen', async () => {
+  await renderApp({ user: await createTestUser(), path: '/settings' });
+
+  await chooseJapanese();
+
+  expect(await screen.findByRole('heading', { name: '設定' })).toBeOnTheScreen();
+});
+
+test('the chosen language is saved on the account', async () => {
+  const user = await createTestUser();
+  await renderApp({ user, path: '/settings' });
+
+  await chooseJapanese();
+
+  await waitFor(async () => expect((await user.get('/me')).language).toBe('ja'));
+});
+
+test('signing out returns to the sign-in screen', async () => {
+  await renderApp({ user: await createTestUser(), path: '/settings' });
+
+  await press(/^Sign out/);
+  await screen.findByText('Sign out?');
+  await press('Sign out');
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+});
+
+test('signing out warns about unsent writes', async () => {
+  const { organiser, club, session } = await createAttendedSession([]);
+  await renderApp({ user: organiser, path: '/settings' });
+  await screen.findByText(organiser.email);
+  network.setOnline(false);
+  await enqueueWrite({
+    sessionId: session.id,
+    method: 'PUT',
+    path: '/api/v1/sessions/{sessionId}/replies/{membershipId}',
+    params: { path: { sessionId: session.id, membershipId: club.membershipId } },
+    body: { state: 'attending' },
+  });
+
+  await press(/^Sign out/);
+
+  expect(await screen.findByText('1 change has not been sent yet')).toBeOnTheScreen();
+});
+
+test('deleting the account signs out and removes it from the server', async () => {
+  const user = await createTestUser();
+  await renderApp({ user, path: '/delete-account' });
+
+  await press('Delete account');
+  await press('Delete for good');
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  await expect(user.get('/me')).rejects.toThrow('401');
+});
+
+test('an owner must hand over their club before deleting the account', async () => {
+  const user = await createTestUser();
+  await createTestClub(user);
+
+  await renderApp({ user, path: '/delete-account' });
+
+  expect(await screen.findByText('Hand over your clubs first')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
