@@ -2,10 +2,58 @@ import { createFakeAdapters } from '@hanewa/dev/fakes/fakeAdapters';
 import { unavailableBilling } from '@hanewa/mobile/adapters/billing';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestClub, createTestUser, setProExpiry } from '../support/builders';
-import { press, renderApp } from './support/renderApp';
+import {
+  createAttendedSession,
+  createPlayerNames,
+  createStartedRound,
+  createTestClub,
+  createTestUser,
+  setProExpiry,
+  setReplies,
+  submitScore,
+} from '../support/builders';
+import { press, renderApp, restartApp } from './support/renderApp';
 
 const YEARLY_BUTTON = 'Subscribe for ¥3,800 a year';
+
+/** A PRO organiser of a PRO club who has played one game. */
+async function createProOrganiser() {
+  const { organiser, club, session } = await createAttendedSession(createPlayerNames(3));
+  await setProExpiry(organiser);
+  await organiser.patch('/me', { proClubId: club.id });
+  await setReplies(organiser, session, [club.membershipId]);
+  const { games } = await createStartedRound(organiser, session);
+  await submitScore(organiser, games[0], 21, 15);
+  return { organiser, exportPath: `/clubs/${club.id}/export` };
+}
+
+test('acceptance check 12: a lapse locks the CSV export and keeps past games and the rating', async () => {
+  const { organiser, exportPath } = await createProOrganiser();
+  await renderApp({ user: organiser, path: exportPath });
+  await screen.findByRole('button', { name: 'Export roster' });
+
+  await setProExpiry(organiser, -1);
+  await restartApp({ path: exportPath });
+
+  expect(await screen.findByRole('button', { name: 'See PRO' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Export roster' })).toBeNull();
+  await restartApp({ path: '/profile' });
+  expect(await screen.findByLabelText(/^Rating (1520|1480),/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^vs Player \d & Player \d$/)).toBeOnTheScreen();
+});
+
+test('renewing from the lock brings the CSV export back', async () => {
+  const { organiser, exportPath } = await createProOrganiser();
+  await setProExpiry(organiser, -1);
+  await renderApp({ user: organiser, path: exportPath });
+
+  await press('See PRO');
+  await press(YEARLY_BUTTON);
+  await screen.findByText(/^Active until/);
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: 'Export roster' })).toBeOnTheScreen();
+});
 
 test('buying the monthly plan makes the user PRO on the server', async () => {
   const user = await createTestUser();

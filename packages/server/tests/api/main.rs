@@ -26,6 +26,7 @@ mod moderation;
 mod notification;
 mod outbox;
 mod payment;
+mod pro_lapse;
 mod profile;
 mod ranking;
 mod reminder;

@@ -1,11 +1,10 @@
-use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::enums::Language;
 use crate::error::{AppError, AppResult};
 use crate::modules::auth::email_address::EmailAddress;
-use crate::modules::reply::service::release_upcoming_places;
+use crate::modules::membership::service::remove_memberships;
 use crate::state::AppState;
 
 /// `language` selects the placeholder name that the user's history keeps.
@@ -28,14 +27,14 @@ pub(super) async fn delete_account(
         sqlx::query_scalar!("SELECT id FROM memberships WHERE user_id = $1", user_id)
             .fetch_all(&mut *transaction)
             .await?;
-    release_upcoming_places(&mut transaction, &membership_ids, now).await?;
+    remove_memberships(&mut transaction, &membership_ids, now).await?;
 
     // This lock blocks new memberships, so the user cannot create a club after the check either.
     sqlx::query!("SELECT FROM users WHERE id = $1 FOR UPDATE", user_id)
         .execute(&mut *transaction)
         .await?;
     require_no_owned_club(&mut transaction, user_id).await?;
-    anonymise_memberships(&mut transaction, user_id, language, now).await?;
+    anonymise_memberships(&mut transaction, user_id, language).await?;
     sqlx::query!(
         "WITH deleted AS (DELETE FROM users WHERE id = $1 RETURNING email)
          DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM deleted)",
@@ -89,7 +88,6 @@ async fn anonymise_memberships(
     connection: &mut PgConnection,
     user_id: Uuid,
     language: Language,
-    now: DateTime<Utc>,
 ) -> AppResult<()> {
     sqlx::query!(
         "WITH entries AS (
@@ -109,15 +107,10 @@ async fn anonymise_memberships(
              DELETE FROM notifications n USING entries e
              WHERE n.club_id = e.club_id AND n.content ->> 'name' = e.display_name
          )
-         UPDATE memberships SET
-             display_name = $2,
-             gender = 'unspecified',
-             role = CASE role WHEN 'admin' THEN 'member' ELSE role END,
-             left_at = coalesce(left_at, $3)
+         UPDATE memberships SET display_name = $2, gender = 'unspecified'
          WHERE id IN (SELECT id FROM entries)",
         user_id,
         language.select("退会したメンバー", "Former member"),
-        now,
     )
     .execute(connection)
     .await?;
