@@ -8,6 +8,7 @@ import { useRefreshSession, useSession, type SessionDetail } from '../../hooks/u
 import { formatDate } from '../../utils/formatDate';
 import { isOrganiser } from '../../utils/roles';
 import { isParticipant } from '../../utils/sessionRules';
+import { BoardPanel } from '../board/BoardPanel';
 import { FeePanel } from '../fees/FeePanel';
 import { MarkAllPaidButton } from '../fees/MarkAllPaidButton';
 import { SessionStandings } from '../ranking/SessionStandings';
@@ -83,6 +84,7 @@ export function SessionScreen({ sessionId, tab }: SessionScreenProps): ReactElem
     case 'board':
       return (
         <Screen {...frame} toolbar={tabBar} onRefresh={refresh}>
+          <BoardPanel sessionId={sessionId} />
           <SessionStandings sessionId={sessionId} />
         </Screen>
       );
