@@ -43,3 +43,4 @@ mod support;
 mod template;
 mod title;
 mod waitlist;
+mod visitor_access;

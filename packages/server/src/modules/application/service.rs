@@ -6,10 +6,11 @@ use uuid::Uuid;
 
 use super::schema::ApplicationStatus;
 use crate::db::{LockedSession, lock_session};
-use crate::enums::{Gender, MemberRole, ReplyState, SessionStatus};
+use crate::enums::{MemberRole, ReplyState, SessionStatus};
 use crate::error::{AppError, AppResult};
 use crate::events::EventKind;
 use crate::extractors::{AuthUser, SessionViewer};
+use crate::modules::membership::admission::admit_user;
 use crate::modules::notification::content::NotificationContent;
 use crate::modules::notification::service::notify_organisers;
 use crate::modules::reply::waitlist::rebalance_waitlists;
@@ -28,7 +29,15 @@ pub async fn submit_application(
     require_listing(&mut transaction, session_id, user.user_id).await?;
     let session = lock_session(&mut transaction, session_id).await?;
     require_upcoming_session(&session, now)?;
-    let membership_id = upsert_visitor(&mut transaction, session.club_id, user, now).await?;
+    let membership_id = admit_user(
+        &mut transaction,
+        session.club_id,
+        user,
+        MemberRole::Visitor,
+        now,
+    )
+    .await?
+    .ok_or_else(create_member_error)?;
 
     match find_reply_state(&mut transaction, session_id, membership_id).await? {
         Some(ReplyState::Rejected) => return Err(create_rejected_error()),
@@ -147,31 +156,6 @@ fn require_upcoming_session(session: &LockedSession, now: DateTime<Utc>) -> AppR
         return Err(AppError::conflict("applications_closed", message));
     }
     Ok(())
-}
-
-/// A user has one entry per club, so a returning visitor or a former member keeps their record.
-async fn upsert_visitor(
-    connection: &mut PgConnection,
-    club_id: Uuid,
-    user: &AuthUser,
-    now: DateTime<Utc>,
-) -> AppResult<Uuid> {
-    sqlx::query_scalar!(
-        "INSERT INTO memberships (club_id, user_id, display_name, gender, role, joined_at)
-         VALUES ($1, $2, $3, $4, 'visitor', $5)
-         ON CONFLICT (club_id, user_id) DO UPDATE
-         SET role = 'visitor', left_at = NULL, display_name = excluded.display_name, gender = excluded.gender
-         WHERE NOT memberships.is_current_member
-         RETURNING id",
-        club_id,
-        user.user_id,
-        user.get_roster_name(),
-        user.gender as Gender,
-        now,
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(create_member_error)
 }
 
 async fn require_pending_below_limit(

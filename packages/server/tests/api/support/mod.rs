@@ -5,6 +5,7 @@ mod club;
 mod game;
 mod socket;
 mod user;
+mod visitor;
 
 pub use app::{TestApp, parse_tokyo_time};
 pub use club::{TestClub, TestMember, TestSession};
