@@ -9,6 +9,7 @@ import type { Schemas } from '../../services/api/types';
 import { formatDate } from '../../utils/formatDate';
 import { Avatar } from '../avatar/Avatar';
 import { PlayerName } from '../avatar/PlayerName';
+import { MemberActions } from '../club/MemberActions';
 import { TitleShelf } from '../titles/TitleShelf';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
@@ -49,6 +50,9 @@ export function MemberScreen({ membershipId }: MemberScreenProps): ReactElement 
               />
             )}
             <RecentGames card={card} />
+            {card.isCurrentMember && (
+              <MemberActions clubId={card.clubId} membershipId={card.player.membershipId} />
+            )}
           </>
         )}
       </QueryState>

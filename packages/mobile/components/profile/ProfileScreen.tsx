@@ -8,6 +8,7 @@ import { useMe } from '../../hooks/useMe';
 import { useOwnMemberCards } from '../../hooks/useMemberCards';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSelectedClub } from '../../hooks/useSelectedClub';
+import { StatisticsPreview } from '../statistics/StatisticsPreview';
 import { TitleShelf } from '../titles/TitleShelf';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -59,6 +60,7 @@ export function ProfileScreen(): ReactElement {
               )}
               {card.isCurrentMember && (
                 <>
+                  <StatisticsPreview clubId={card.clubId} />
                   <TitleShelf clubId={card.clubId} membershipId={card.player.membershipId} isOwn />
                 </>
               )}

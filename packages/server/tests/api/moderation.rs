@@ -41,7 +41,7 @@ async fn block_applicant(session: &TestSession, applicant: &TestMember) -> Strin
 #[sqlx::test]
 async fn a_report_keeps_the_text_that_was_reported(pool: PgPool) {
     let session = create_session(&pool).await;
-    report_listing(&session.add_applicant().await, &session, "spam").await;
+    report_listing(&session.add_applicant().await.user, &session, "spam").await;
 
     session.club.update(json!({ "name": "Renamed" })).await;
 

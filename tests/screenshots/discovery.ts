@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+
+import { createApplicant, createPublicSession } from '../support/visitorBuilders';
+import type { Scene, SceneContext } from './runner/scene';
+
+const startAsVisitor: Scene['start'] = ({ visitor }) => ({ path: '/find', user: visitor });
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function searchNearby(page: Page, { t }: SceneContext) {
+  return pressButton(page, t('discovery.intro.useLocation'));
+}
+
+function openPrefectures(page: Page, { t }: SceneContext) {
+  return pressButton(page, t('discovery.intro.choosePrefecture'));
+}
+
+async function openListing(page: Page, context: SceneContext) {
+  await searchNearby(page, context);
+  await page
+    .getByRole('button', { name: /¥/ })
+    .filter({ hasNotText: context.t('visitors.state.pendingVisitor') })
+    .first()
+    .click();
+}
+
+export const scenes: Scene[] = [
+  { name: 'intro', start: startAsVisitor },
+  { name: 'nearby', start: startAsVisitor, interact: searchNearby },
+  { name: 'prefectures', start: startAsVisitor, interact: openPrefectures },
+  {
+    name: 'empty',
+    start: startAsVisitor,
+    async interact(page, context) {
+      await openPrefectures(page, context);
+      await pressButton(page, /青森|Aomori/);
+    },
+  },
+  { name: 'apply', start: startAsVisitor, interact: openListing },
+  {
+    name: 'report',
+    start: startAsVisitor,
+    async interact(page, context) {
+      await openListing(page, context);
+      await pressButton(page, context.t('discovery.report.action'));
+    },
+  },
+  {
+    name: 'applications',
+    async start() {
+      const { organiser, session } = await createPublicSession({ name: '木曜バドの会' }, 2);
+      await createApplicant(
+        session,
+        '凛',
+        '経験2年です。引っ越してきたばかりで、練習場所をさがしています。',
+      );
+      return { path: `/sessions/${session.id}`, user: organiser };
+    },
+  },
+  {
+    name: 'pending',
+    async start() {
+      const { session } = await createPublicSession({ name: '木曜バドの会' }, 2);
+      return { path: `/sessions/${session.id}`, user: await createApplicant(session, '凛') };
+    },
+  },
+];

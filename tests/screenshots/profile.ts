@@ -1,0 +1,30 @@
+import { createTestUser } from '../support/builders';
+import type { Scene } from './runner/scene';
+
+function createAvatarScene(category: 'hair' | 'outfit' | 'parts'): Scene {
+  return {
+    name: `avatar-${category}`,
+    start: ({ member }) => ({ path: '/profile/avatar', user: member }),
+    interact: (page, { t }) =>
+      page.getByRole('tab', { name: t(`avatar.categories.${category}`), exact: true }).click(),
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'organiser', start: '/profile', height: 1500 },
+  { name: 'member', start: ({ member }) => ({ path: '/profile', user: member }), height: 1500 },
+  { name: 'no-club', start: async () => ({ path: '/profile', user: await createTestUser('葵') }) },
+  { name: 'edit', start: '/profile/edit' },
+  createAvatarScene('hair'),
+  createAvatarScene('outfit'),
+  createAvatarScene('parts'),
+  {
+    name: 'member-card',
+    async start({ organiser }) {
+      const [club] = await organiser.get('/clubs');
+      const members = await organiser.get(`/clubs/${club.id}/members`);
+      return { path: `/members/${members[2].id}` };
+    },
+    height: 1500,
+  },
+];
