@@ -89,7 +89,7 @@ test('with location denied, a prefecture typed in kana finds its sessions', asyn
 
   await press('Search by prefecture');
   await fillField('Prefecture name', 'トットリ');
-  await press('Tottori');
+  await press('Tottori', 'checkbox');
 
   expect(await screen.findByText('Dune Shuttle')).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ test('the list works on a device without a map', async () => {
   });
 
   await press('Search by prefecture');
-  await press('Saga');
+  await press('Saga', 'checkbox');
 
   expect(await screen.findByText('Saga Smash')).toBeOnTheScreen();
 });

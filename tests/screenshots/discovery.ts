@@ -5,7 +5,7 @@ import type { Scene, SceneContext } from './runner/scene';
 
 const startAsVisitor: Scene['start'] = ({ visitor }) => ({ path: '/find', user: visitor });
 
-function pressButton(page: Page, name: string | RegExp) {
+function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).first().click();
 }
 
@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
     start: startAsVisitor,
     async interact(page, context) {
       await openPrefectures(page, context);
-      await pressButton(page, /青森|Aomori/);
+      await page.getByRole('checkbox', { name: /青森|Aomori/ }).click();
     },
   },
   { name: 'apply', start: startAsVisitor, interact: openListing },

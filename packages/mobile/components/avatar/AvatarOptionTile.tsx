@@ -25,7 +25,7 @@ interface AvatarOptionTileProps {
 }
 
 const THUMBNAIL_SIZE = 64;
-const OUTFIT_VIEW_BOX = '20 40 60 60';
+const OUTFIT_VIEW_BOX = '7 14 86 86';
 
 export function AvatarOptionTile({
   avatar,

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { usePrefectureName } from '../../hooks/usePrefectureName';
 import { searchPrefectures } from '../../utils/prefectures';
@@ -64,14 +65,19 @@ function PrefectureSearch({
       />
       <Row wrap>
         {matches.map(({ key }) => (
-          <Chip
-            key={key}
-            label={getPrefectureName(key)}
-            selected={key === value}
-            onPress={() => onSelect(key)}
-          />
+          <View key={key} style={styles.cell}>
+            <Chip
+              label={getPrefectureName(key)}
+              selected={key === value}
+              onPress={() => onSelect(key)}
+            />
+          </View>
         ))}
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '22%' },
+});

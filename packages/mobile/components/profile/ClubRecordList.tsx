@@ -43,7 +43,7 @@ export function ClubRecordList({
             subtitle={[
               standing && t(`profile.tiers.${standing.tier}`),
               t('profile.gameCount', { count: gamesPlayed }),
-              !isCurrentMember && t('profile.roles.visitor'),
+              !isCurrentMember && t('profile.visitor'),
             ]
               .filter(Boolean)
               .join(' · ')}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateMe, type Me } from '../../hooks/useMe';
@@ -28,6 +28,7 @@ function ProfileForm({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation();
   const updateMe = useUpdateMe();
   const form = useForm({ defaultValues: { displayName: me.displayName ?? '', gender: me.gender } });
+  const { isDirty } = useFormState({ control: form.control });
 
   const submitForm = form.handleSubmit((values) =>
     updateMe.mutate(values, {
@@ -72,7 +73,7 @@ function ProfileForm({ me }: { me: Me }): ReactElement {
           )}
         />
       </Card>
-      <DiscardGuard enabled={form.formState.isDirty && (updateMe.isIdle || updateMe.isError)} />
+      <DiscardGuard enabled={isDirty && (updateMe.isIdle || updateMe.isError)} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { formatDate } from '../../utils/formatDate';
 import { Avatar } from '../avatar/Avatar';
 import { PlayerName } from '../avatar/PlayerName';
 import { MemberActions } from '../club/MemberActions';
+import { RolePill } from '../roster/RolePill';
 import { TitleShelf } from '../titles/TitleShelf';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
@@ -73,9 +74,8 @@ function MemberSummary({ card }: { card: Schemas['MemberCard'] }): ReactElement 
           <PlayerName player={player} variant="heading" />
         </Row>
         <Row wrap justify="center">
-          {player.role !== 'member' && (
-            <Pill label={t(`profile.roles.${player.role}`)} tone="primary" />
-          )}
+          <RolePill role={player.role} />
+          {player.role === 'visitor' && <Pill label={t('profile.visitor')} />}
           {player.gender !== 'unspecified' && (
             <Pill
               label={t(`common.gender.${player.gender}`)}

@@ -32,6 +32,8 @@ export function ProfileScreen(): ReactElement {
   const card =
     cardsQuery.data?.find(({ clubId }) => clubId === (chosenClubId ?? selectedClub?.id)) ??
     cardsQuery.data?.[0];
+  // Without PRO the preview is an offer, which belongs below the user's own results.
+  const statistics = card?.isCurrentMember && <StatisticsPreview clubId={card.clubId} />;
 
   return (
     <Screen
@@ -58,13 +60,12 @@ export function ProfileScreen(): ReactElement {
                   onSelect={setChosenClubId}
                 />
               )}
+              {me?.isPro && statistics}
               {card.isCurrentMember && (
-                <>
-                  <StatisticsPreview clubId={card.clubId} />
-                  <TitleShelf clubId={card.clubId} membershipId={card.player.membershipId} isOwn />
-                </>
+                <TitleShelf clubId={card.clubId} membershipId={card.player.membershipId} isOwn />
               )}
               <RecentGames card={card} />
+              {!me?.isPro && statistics}
             </>
           ) : (
             <EmptyState

@@ -28,11 +28,7 @@ export const profile = {
   clubs: 'Record by club',
   gameCount_one: '{{count}} game',
   gameCount_other: '{{count}} games',
-  roles: {
-    owner: 'Owner',
-    admin: 'Admin',
-    visitor: 'Visitor',
-  },
+  visitor: 'Visitor',
   nameOnly: 'Name only',
   formerMember: 'Former member',
   joinedOn: 'Joined {{date}}',

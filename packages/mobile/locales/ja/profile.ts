@@ -28,11 +28,7 @@ export const profile = {
   clubs: 'クラブ別の成績',
   gameCount_one: '{{count}}試合',
   gameCount_other: '{{count}}試合',
-  roles: {
-    owner: 'オーナー',
-    admin: '管理者',
-    visitor: 'ビジター',
-  },
+  visitor: 'ビジター',
   nameOnly: '名前のみ',
   formerMember: '退会済み',
   joinedOn: '{{date}}から参加',
@@ -50,7 +46,7 @@ export const profile = {
   },
   noClub: {
     title: '最初の試合に出よう',
-    message: 'クラブに入るか、ビジターとして参加すると、レートと称号がここに集まります。',
+    message: 'クラブやビジター参加で試合をすると、成績と称号がここに集まります。',
     join: '招待コードで参加',
     find: '練習をさがす',
   },

@@ -1,8 +1,8 @@
 export const visitors = {
   apply: {
-    message: '主催者へのメッセージ',
+    message: '幹事へのメッセージ',
     placeholder: '例：経験2年です。初めて参加します。',
-    hint: '名前・性別・アバターも主催者に表示されます。',
+    hint: '名前・性別・アバターも幹事に表示されます。',
     fullNotice: '現在は満員です。承認されるとキャンセル待ちになります。',
     submit: '参加を申し込む',
     sent: '申し込みました。承認されるとお知らせします',
@@ -16,7 +16,7 @@ export const visitors = {
     absent: '不参加',
   },
   stateDetail: {
-    pendingVisitor: '主催者が確認すると、お知らせが届きます。',
+    pendingVisitor: '幹事が確認すると、お知らせが届きます。',
     rejected: '今回は参加できません。ほかの練習をさがしてみましょう。',
     attending: 'ビジターとして参加します。当日は会場へどうぞ。',
     waitlisted: '承認されました。空きが出ると自動でくり上がります。',
