@@ -1,0 +1,157 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { Json } from '../support/apiClient';
+import {
+  addNameOnlyMembers,
+  createTestClub,
+  createTestMember,
+  createTestUser,
+} from '../support/builders';
+import { fillField, press, renderApp } from './support/renderApp';
+
+async function createRoster(nameOnlyNames: string[] = []) {
+  const owner = await createTestUser('Misaki');
+  const club = await createTestClub(owner);
+  const membershipIds = await addNameOnlyMembers(owner, club, nameOnlyNames);
+  const listMemberNames = async () =>
+    (await owner.get(`/clubs/${club.id}/members`)).map(({ displayName }: Json) => displayName);
+  return { owner, club, membershipIds, listMemberNames };
+}
+
+test('an added name-only member appears on the roster with their starting rating', async () => {
+  const { owner } = await createRoster();
+  await renderApp({ user: owner, path: '/club' });
+
+  await press('Add name-only member');
+  await fillField('Name', '佐藤 花子');
+  await press('More options');
+  await fillField('Starting rating', '１６５０');
+  await press('Add');
+
+  expect(await screen.findByRole('button', { name: /佐藤 花子/ })).toHaveTextContent(/1650/);
+});
+
+test('the preview marks duplicates and unreadable rows, and imports the rest', async () => {
+  const { owner, club, listMemberNames } = await createRoster(['山田太郎']);
+  await renderApp({ user: owner, path: `/clubs/${club.id}/import` });
+
+  await fillField('Roster', '名前\t性別\n山田 太郎\t男\n佐藤 花子\t女\n\t男');
+  await press('Preview');
+  await screen.findByText('Already a member');
+  await screen.findByText('Row 4 · No name');
+  await press('Add 1 member');
+
+  await screen.findByText('Added 1 member');
+  expect(await listMemberNames()).toEqual(['Misaki', '山田太郎', '佐藤 花子']);
+});
+
+test('a duplicate can be checked, for two people with one name', async () => {
+  const { owner, club } = await createRoster();
+  await renderApp({ user: owner, path: `/clubs/${club.id}/import` });
+  await fillField('Roster', '佐藤\n佐藤');
+  await press('Preview');
+
+  await press(/Same as row 1/, 'checkbox');
+
+  expect(await screen.findByRole('button', { name: 'Add 2 members' })).toBeEnabled();
+});
+
+test('a paste over 500 rows names the limit and keeps the text', async () => {
+  const { owner, club } = await createRoster();
+  const text = '山田\n'.repeat(501);
+  await renderApp({ user: owner, path: `/clubs/${club.id}/import` });
+
+  await fillField('Roster', text);
+  await press('Preview');
+
+  expect(await screen.findByText('Paste at most 500 rows at a time')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Roster').props.value).toBe(text);
+});
+
+test('someone who joins can pick themselves from the roster', async () => {
+  const { club } = await createRoster(['山田 太郎']);
+  await renderApp({ user: await createTestUser('Taro'), path: `/join/${club.inviteCode}` });
+
+  await press('Join');
+  await press(/山田 太郎/, 'radio');
+  await press('This is me');
+
+  expect(
+    await screen.findByText('An organiser will confirm that you are 山田 太郎'),
+  ).toBeOnTheScreen();
+});
+
+test('confirming a claim leaves one entry', async () => {
+  const { owner, club, membershipIds, listMemberNames } = await createRoster(['山田 太郎']);
+  const member = await createTestMember(club, 'Taro');
+  await member.post(`/clubs/${club.id}/claims`, { claimedId: membershipIds[0] });
+  await renderApp({ user: owner, path: '/club' });
+
+  await press('Confirm');
+  await press('Merge');
+
+  await waitFor(() => expect(screen.queryAllByText(/山田 太郎/)).toHaveLength(0));
+  expect(await listMemberNames()).toEqual(['Misaki', 'Taro']);
+});
+
+test('an organiser merges a name-only entry into an account', async () => {
+  const { owner, club, membershipIds, listMemberNames } = await createRoster(['山田 太郎']);
+  await createTestMember(club, 'Taro');
+  await renderApp({ user: owner, path: `/members/${membershipIds[0]}` });
+
+  await press('Merge with a duplicate');
+  await press(/Taro/, 'radio');
+  await press('Merge');
+  await screen.findByText('Merge these two entries?');
+  await press('Merge');
+
+  await screen.findByText('Merged the records of Taro');
+  expect(await listMemberNames()).toEqual(['Misaki', 'Taro']);
+});
+
+test('a shared personal link can be revoked', async () => {
+  const { owner, membershipIds } = await createRoster(['山田 太郎']);
+  const { sharing } = await renderApp({ user: owner, path: `/members/${membershipIds[0]}` });
+
+  await press(/Personal reply link/);
+  await press('Share link');
+  await press('Revoke link');
+
+  await screen.findByText('The link no longer works');
+  expect(sharing.sharedTexts).toEqual([expect.stringMatching(/\/reply\/[0-9a-f]{64}$/)]);
+});
+
+test('an organiser renames a name-only member', async () => {
+  const { owner, membershipIds, listMemberNames } = await createRoster(['山田']);
+  await renderApp({ user: owner, path: `/members/${membershipIds[0]}` });
+
+  await press(/Edit member/);
+  await fillField('Name', '山田 太郎');
+  await press('Save');
+
+  await screen.findByText('Saved');
+  expect(await listMemberNames()).toEqual(['Misaki', '山田 太郎']);
+});
+
+test('the owner makes a member an admin', async () => {
+  const { owner, club } = await createRoster();
+  const member = await createTestMember(club, 'Ren');
+  await renderApp({ user: owner, path: `/members/${member.membershipId}` });
+
+  await press('Make admin');
+  await press('Make admin');
+
+  expect(await screen.findByRole('button', { name: 'Remove as admin' })).toBeOnTheScreen();
+});
+
+test('a removed member is gone from the roster on return', async () => {
+  const { owner } = await createRoster(['山田 太郎']);
+  await renderApp({ user: owner, path: '/club' });
+
+  await press(/山田 太郎/);
+  await press('Remove from club');
+  await press('Remove');
+
+  await screen.findByText('Add your members');
+  await waitFor(() => expect(screen.queryByText('山田 太郎')).not.toBeOnTheScreen());
+});

@@ -1,0 +1,125 @@
+import type { Page } from '@playwright/test';
+
+import {
+  addNameOnlyMembers,
+  createPlayerNames,
+  createTestClub,
+  createTestMember,
+  createTestSession,
+  createTestUser,
+  getClubDate,
+  setReplies,
+} from '../support/builders';
+import type { Scene, SceneContext } from './runner/scene';
+
+const PASTED_ROSTER = [
+  'サンデーシャトル 名簿\t',
+  '氏名\t性別',
+  '山田　太郎\t男',
+  '鈴木 一郎\t男',
+  '田中 陽菜\t女',
+  '\t女',
+  '伊藤 蓮\t2',
+  '渡辺 葵\t女',
+].join('\n');
+
+/** A club with a claim waiting for its owner. */
+async function createSampleClub() {
+  const owner = await createTestUser('美咲', 'female');
+  const club = await createTestClub(owner, { name: 'サンデーシャトル', prefecture: 'tokyo' });
+  const [nameOnlyId] = await addNameOnlyMembers(owner, club, ['山田 太郎', '髙橋 健'], 'male');
+  const member = await createTestMember(club, 'たろう', 'male');
+  await member.post(`/clubs/${club.id}/claims`, { claimedId: nameOnlyId });
+  return { owner, club, member, nameOnlyId };
+}
+
+function startInClub(route: string) {
+  return async () => {
+    const { owner, club, nameOnlyId } = await createSampleClub();
+    return {
+      user: owner,
+      path: route.replace(':clubId', club.id).replace(':membershipId', nameOnlyId),
+    };
+  };
+}
+
+function pressButtons(...keys: string[]) {
+  return async (page: Page, { t }: SceneContext) => {
+    for (const key of keys)
+      await page
+        .getByRole('button', { name: t(key) })
+        .last()
+        .click();
+  };
+}
+
+async function openReplyPage(page: Page) {
+  const { owner, club, nameOnlyId } = await createSampleClub();
+  const details = { venue: '中央体育館', notes: 'シャトルは用意します', capacity: 4 };
+  const fullSession = await createTestSession(owner, club, details);
+  const openSession = await createTestSession(owner, club, { ...details, date: getClubDate(8) });
+  await createTestSession(owner, club, { venue: '北小学校', date: getClubDate(15) });
+  const playerIds = await addNameOnlyMembers(owner, club, createPlayerNames(4));
+  await setReplies(owner, fullSession, [...playerIds, nameOnlyId]);
+  await setReplies(owner, openSession, [nameOnlyId]);
+  const { url } = await owner.post(`/clubs/${club.id}/members/${nameOnlyId}/reply-links`);
+  await page.goto(url);
+}
+
+export const scenes: Scene[] = [
+  { name: 'tab', start: '/club', height: 1300 },
+  { name: 'none', start: async () => ({ path: '/club', user: await createTestUser() }) },
+  {
+    name: 'new-club',
+    start: async () => {
+      const user = await createTestUser('美咲');
+      await createTestClub(user);
+      return { path: '/club', user };
+    },
+  },
+  { name: 'claim-request', start: startInClub('/club') },
+  {
+    name: 'qr-code',
+    start: startInClub('/club'),
+    interact: pressButtons('club.invite.showQrCode'),
+  },
+  {
+    name: 'switcher',
+    start: startInClub('/club'),
+    interact: (page) => page.getByText('サンデーシャトル').click(),
+  },
+  { name: 'search', start: startInClub('/club'), interact: pressButtons('roster.openSearch') },
+  {
+    name: 'add-member',
+    start: startInClub('/club'),
+    interact: pressButtons('roster.add.title', 'common.moreOptions'),
+  },
+  { name: 'create', start: '/clubs/new' },
+  { name: 'join', start: '/join/K7MW3XQP' },
+  { name: 'settings', start: startInClub('/clubs/:clubId/settings') },
+  {
+    name: 'delete',
+    start: startInClub('/clubs/:clubId/settings'),
+    interact: pressButtons('club.settings.delete'),
+  },
+  { name: 'transfer', start: startInClub('/clubs/:clubId/transfer') },
+  { name: 'tools', start: startInClub('/clubs/:clubId/tools') },
+  { name: 'claim', start: startInClub('/clubs/:clubId/claim') },
+  { name: 'merge', start: startInClub('/clubs/:clubId/merge?membershipId=:membershipId') },
+  { name: 'import', start: startInClub('/clubs/:clubId/import') },
+  {
+    name: 'import-preview',
+    start: startInClub('/clubs/:clubId/import'),
+    interact: async (page, context) => {
+      await page.getByRole('textbox').fill(PASTED_ROSTER);
+      await pressButtons('roster.import.preview')(page, context);
+    },
+  },
+  { name: 'member-actions', start: startInClub('/members/:membershipId'), height: 1100 },
+  {
+    name: 'reply-link',
+    start: startInClub('/members/:membershipId'),
+    interact: pressButtons('roster.replyLink.title'),
+  },
+  { name: 'reply-page', start: '/join', interact: openReplyPage, height: 1100 },
+];
