@@ -10,6 +10,7 @@ import { Card } from '../ui/Card';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
+import { BlockedApplicantsRow } from '../visitors/BlockedApplicantsRow';
 import { DeleteClubRow } from './DeleteClubRow';
 import { LeaveClubRow } from './LeaveClubRow';
 import { RegenerateInviteCodeRow } from './RegenerateInviteCodeRow';
@@ -47,6 +48,7 @@ export function ClubSettingsScreen({ club }: ClubSettingsScreenProps): ReactElem
             onPress={() => router.push(`/clubs/${club.id}/edit`)}
           />
           <RegenerateInviteCodeRow club={club} />
+          <BlockedApplicantsRow clubId={club.id} />
         </ListCard>
       )}
       <ListCard>

@@ -347,6 +347,21 @@ async fn refuses_entries_that_played_in_same_game(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn merges_entries_that_share_only_a_planned_game(pool: PgPool) {
+    let club = TestApp::new(pool).create_club().await;
+    let session = club.create_session(json!({})).await;
+    let player_ids = session.add_attendees(4).await;
+    club.owner
+        .post(&session.build_path("/rounds"), json!({}))
+        .await
+        .assert_status_success();
+
+    merge_members(&club, player_ids[0], player_ids[1])
+        .await
+        .assert_status_success();
+}
+
+#[sqlx::test]
 async fn refuses_to_retire_entry_with_account(pool: PgPool) {
     let Duplicate {
         club,

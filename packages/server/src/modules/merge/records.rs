@@ -62,6 +62,29 @@ pub async fn move_games(connection: &mut PgConnection, entries: MergeRequest) ->
     )
     .execute(&mut *connection)
     .await?;
+    // A round in which either entry played is no rest for the merged player.
+    sqlx::query!(
+        "DELETE FROM round_rests r
+         WHERE r.membership_id IN ($1, $2) AND (
+             r.round_id IN (
+                 SELECT g.round_id FROM game_players p JOIN games g ON g.id = p.game_id
+                 WHERE p.membership_id = $1
+             )
+             OR (r.membership_id = $2
+                 AND r.round_id IN (SELECT round_id FROM round_rests WHERE membership_id = $1))
+         )",
+        entries.kept_id,
+        entries.retired_id,
+    )
+    .execute(&mut *connection)
+    .await?;
+    sqlx::query!(
+        "UPDATE round_rests SET membership_id = $1 WHERE membership_id = $2",
+        entries.kept_id,
+        entries.retired_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

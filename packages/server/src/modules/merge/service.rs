@@ -45,6 +45,7 @@ pub async fn merge_entries(
     }
     lock_affected_sessions(connection, club_id, retired_id).await?;
     lock_and_check_entries(connection, club_id, entries).await?;
+    delete_shared_plans(connection, entries).await?;
     check_no_shared_game(connection, entries).await?;
 
     let doubly_answered_session_ids = records::move_replies(connection, entries, now).await?;
@@ -107,7 +108,26 @@ async fn lock_and_check_entries(
     }
 }
 
-/// Unfinished games of one round count too: the merged player would be on two courts at once.
+/// A planned round that places both entries cannot be played by one person.
+async fn delete_shared_plans(
+    connection: &mut PgConnection,
+    entries: MergeRequest,
+) -> AppResult<()> {
+    sqlx::query!(
+        "DELETE FROM rounds WHERE started_at IS NULL AND id IN (
+             SELECT g.round_id FROM game_players p JOIN games g ON g.id = p.game_id
+             WHERE p.membership_id IN ($1, $2)
+             GROUP BY g.round_id HAVING count(*) > 1 AND bool_and(g.status = 'planned')
+         )",
+        entries.kept_id,
+        entries.retired_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Live games of one round count too: the merged player would be on two courts at once.
 async fn check_no_shared_game(
     connection: &mut PgConnection,
     entries: MergeRequest,
@@ -121,8 +141,7 @@ async fn check_no_shared_game(
                JOIN game_players retired ON retired.game_id = retired_game.id AND retired.membership_id = $2
                WHERE kept.membership_id = $1 AND (
                    kept_game.id = retired_game.id
-                   OR (s.status = 'open' AND kept_game.status IN ('planned', 'live')
-                       AND retired_game.status = kept_game.status)
+                   OR (s.status = 'open' AND kept_game.status = 'live' AND retired_game.status = 'live')
                )
            ) AS "has_shared_game!""#,
         entries.kept_id,
