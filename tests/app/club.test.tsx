@@ -27,7 +27,7 @@ test('acceptance check 1: a new user creates a club, and sees its code and an em
   expect(await screen.findByText(/^[A-Z2-9]{8}$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Switch club (Sunday Shuttle)' })).toBeOnTheScreen();
   await press('Home');
-  expect(await screen.findByText('HOME_EMPTY')).toBeOnTheScreen();
+  expect(await screen.findByText('No sessions on this day')).toBeOnTheScreen();
 });
 
 test('a club name over 40 characters is explained beside the field and kept', async () => {

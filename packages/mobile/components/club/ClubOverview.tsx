@@ -10,6 +10,7 @@ import { ClaimList } from '../roster/ClaimList';
 import { MemberList } from '../roster/MemberList';
 import { MemberSearchField } from '../roster/MemberSearchField';
 import { RosterActions } from '../roster/RosterActions';
+import { UpcomingClubSessions } from '../session/UpcomingClubSessions';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
@@ -39,6 +40,7 @@ export function ClubOverview({ club, clubs, onSelectClub }: ClubOverviewProps): 
       <InviteCard club={club} />
       <ClaimList club={club} />
       {isRosterEmpty && <RosterActions clubId={club.id} hasIntroduction />}
+      <UpcomingClubSessions clubId={club.id} />
       {canManage && (
         <ListCard>
           <ListRow

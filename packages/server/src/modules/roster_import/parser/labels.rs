@@ -17,8 +17,9 @@ const FEMALE_WORDS: &str =
 const UNSPECIFIED_WORDS: &str =
     "不明 未設定 未回答 無回答 未指定 指定なし 回答しない その他 unspecified unknown other none na";
 
-const HEADING_PARTS: &str =
-    "名簿 一覧 リスト 年度 合計 小計 総計 以上 メンバー 参加者 更新日 作成日";
+const HEADING_PARTS: &str = "名簿 一覧 年度 合計 小計 総計 以上 更新日 作成日";
+/// Followed by a number, as in `メンバー1`, these are placeholder names instead.
+const GROUP_WORDS: [&str; 2] = ["メンバー", "参加者"];
 const HEADING_WORDS: &str = "計 番号 total roster members list sep";
 
 #[derive(Debug, Clone, Copy, PartialEq)]
@@ -76,8 +77,12 @@ pub fn is_heading(text: &str) -> bool {
             || get_word_key(text) == "no"
             || (text.starts_with('【') && text.ends_with('】'))
             || HEADING_PARTS.split(' ').any(|part| text.contains(part))
-            || words.iter().any(|word| is_heading_word(word))
-            || words.iter().all(|word| is_label(word)))
+            || (GROUP_WORDS.iter().any(|word| text.contains(word))
+                && !text.ends_with(char::is_numeric))
+            || words
+                .iter()
+                .any(|word| word.ends_with("リスト") || is_heading_word(word))
+            || (words.iter().all(|word| is_label(word)) && !text.ends_with(char::is_numeric)))
 }
 
 /// Returns the comparison key of `text` without punctuation: `【男性】` gives `男性`.

@@ -58,12 +58,13 @@ pub fn split_gender_suffix(text: &str) -> (&str, Option<Gender>) {
     let is_separator = |c: char| c.is_whitespace() || "(（[【/／:：-".contains(c);
     let suffix_index = text.rfind(['♂', '♀']).or_else(|| text.rfind(is_separator));
     let (name, suffix) = text.split_at(suffix_index.unwrap_or(0));
-    // The `M` of `John M` is an initial, unless it is in brackets.
-    let initial = suffix.trim_start().trim_end_matches('.');
-    let is_initial = initial.len() == 1;
+    // Outside brackets, the short words that end `John M.` and `Ha Na` belong to the name.
+    let last_word = suffix.trim_start().trim_end_matches('.');
+    let is_name_part =
+        last_word.len() <= 3 && last_word.bytes().all(|byte| byte.is_ascii_alphabetic());
 
     match parse_gender(suffix) {
-        Some(gender) if !name.is_empty() && !is_initial => {
+        Some(gender) if !name.is_empty() && !is_name_part => {
             (name.trim_end_matches(is_separator), Some(gender))
         }
         _ => (text, None),

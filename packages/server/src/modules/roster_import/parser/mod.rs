@@ -102,20 +102,21 @@ impl ParsedRoster {
         if record.has_unclosed_quote {
             return self.skip_record(record, SkipCause::UnclosedQuote);
         }
-        if record
-            .cells
-            .first()
-            .is_some_and(|cell| labels::is_heading(cell))
-        {
-            return self.skip_record(record, SkipCause::Heading);
-        }
         let named_columns: Vec<_> = name_columns
             .iter()
             .map(|column| (column, column.get_name(record)))
             .filter(|(_, text)| !text.is_empty())
             .collect();
         if named_columns.is_empty() {
-            self.skip_record(record, SkipCause::MissingName);
+            let is_heading = labels::is_heading(record.get_cell(0));
+            self.skip_record(
+                record,
+                if is_heading {
+                    SkipCause::Heading
+                } else {
+                    SkipCause::MissingName
+                },
+            );
         }
         for (column, text) in named_columns {
             let (text, suffix_gender) = list::split_gender_suffix(&text);

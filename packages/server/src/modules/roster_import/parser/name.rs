@@ -5,6 +5,7 @@ use unicode_normalization::UnicodeNormalization;
 use super::{SkipCause, labels};
 
 const MAX_NAME_LENGTH: usize = 40;
+const DATE_AND_COUNT_UNITS: &str = "年月日時分円人名";
 const BULLETS: &str = "・･•●○〇◯◎■□◆◇▶▷►-－*＊@＠";
 const NUMBER_TERMINATORS: &str = ".．)）]:：、";
 
@@ -44,7 +45,12 @@ pub fn is_name_like(text: &str) -> bool {
     let letter_count = text.chars().filter(|c| c.is_alphabetic()).count();
     let digit_count = text.chars().filter(|c| c.is_numeric()).count();
     let is_address = text.contains("://") || (text.contains('@') && text.contains('.'));
-    letter_count > 0 && letter_count >= digit_count && !is_address && !text.starts_with('#')
+    let has_kanji_or_kana = text
+        .chars()
+        .any(|c| c.is_alphabetic() && !c.is_ascii() && !DATE_AND_COUNT_UNITS.contains(c));
+    (has_kanji_or_kana || (letter_count > 0 && letter_count >= digit_count))
+        && !is_address
+        && !text.starts_with('#')
 }
 
 /// Removes a leading bullet or number: `・`, `1.`, `３．`, `(4)`, `5 `, `⑥`.

@@ -89,6 +89,34 @@ fn applies_gender_heading_to_following_names() {
 }
 
 #[test]
+fn reads_numbered_placeholder_names() {
+    assert_entries(
+        "Player 1\nメンバー2\n選手300",
+        &[
+            ("Player 1", Unspecified),
+            ("メンバー2", Unspecified),
+            ("選手300", Unspecified),
+        ],
+    );
+}
+
+#[test]
+fn keeps_names_that_contain_a_reserved_word() {
+    assert_entries(
+        "クリストファー\nHa Na",
+        &[("クリストファー", Unspecified), ("Ha Na", Unspecified)],
+    );
+}
+
+#[test]
+fn skips_total_row_of_table() {
+    assert_entries(
+        "区分,氏名\nメンバー,山田\n合計,1人",
+        &[("山田", Unspecified)],
+    );
+}
+
+#[test]
 fn reads_spreadsheet_clipboard() {
     assert_members_with_gender("名前\t性別\r\n山田 太郎\t男\r\n佐藤 花子\t女\r\n髙橋 健\t男\r\n");
 }

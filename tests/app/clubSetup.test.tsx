@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { addMonths, format, startOfMonth } from 'date-fns';
+import { getStringAsync } from 'expo-clipboard';
+
+import {
+  createPlayerNames,
+  createTestEmail,
+  getSignInCode,
+  signInTestUser,
+} from '../support/builders';
+import { fillField, press, renderApp } from './support/renderApp';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+
+const MAX_TAP_COUNT = 40;
+
+/** Counts one tap for each control and one to focus each field. Keystrokes are not counted. */
+function createTapCounter() {
+  const counter = {
+    tapCount: 0,
+    async press(name: string | RegExp) {
+      counter.tapCount += 1;
+      await press(name);
+    },
+    async fillField(label: string, text: string) {
+      counter.tapCount += 1;
+      await fillField(label, text);
+    },
+  };
+  return counter;
+}
+
+test('from first launch, a 45-member club with six published sessions takes at most 40 taps', async () => {
+  const email = createTestEmail();
+  const nextMonth = addMonths(startOfMonth(new Date()), 1);
+  const dayLabels = [2, 6, 9, 13, 16, 20].map((day) =>
+    format(new Date(nextMonth).setDate(day), 'EEE, MMM d'),
+  );
+  jest.mocked(getStringAsync).mockResolvedValue(createPlayerNames(44).join('\n'));
+  const organiser = createTapCounter();
+  await renderApp();
+
+  await organiser.fillField('Email address', email);
+  await organiser.press('Sign in with email');
+  await screen.findByText('Check your email');
+
+  await organiser.fillField('Sign-in code', await getSignInCode(email));
+  await organiser.press('Sign in');
+  await organiser.fillField('Display name', 'Misaki');
+  await organiser.press('Get started');
+
+  await organiser.press('Create a club');
+  await organiser.fillField('Club name', 'Sunday Shuttle');
+  await organiser.press('Create club');
+
+  await organiser.press('Paste a roster');
+  await organiser.press('Paste from clipboard');
+  await organiser.press('Add 44 members');
+
+  await organiser.press('Create a session');
+  await screen.findByLabelText('Venue');
+  await organiser.press('Next month');
+  for (const label of dayLabels) await organiser.press(new RegExp(`^${label}\\b`));
+  await organiser.fillField('Venue', 'Central Gym');
+  await organiser.fillField('Fee', '600');
+  await organiser.press('Publish and share 6 sessions');
+  await screen.findByText('6 sessions published');
+
+  const client = await signInTestUser(email);
+  expect(await client.get('/clubs')).toMatchObject([{ memberCount: 45 }]);
+  expect(await client.get('/me/upcoming-sessions')).toHaveLength(6);
+  expect(organiser.tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
+});
