@@ -40,6 +40,24 @@ pub async fn create_pool(database_url: &str, pool_size: u32) -> anyhow::Result<P
         .connect_lazy(database_url)?)
 }
 
+/// Refuses a database that lacks one of this build's migrations. A newer one is accepted, so that
+/// old instances can restart during a deployment.
+pub async fn check_migrations(pool: &PgPool) -> anyhow::Result<()> {
+    const ADVICE: &str = "back up, then run `hanewa-server migrate`";
+    let applied_versions: Vec<i64> =
+        sqlx::query_scalar("SELECT version FROM _sqlx_migrations WHERE success")
+            .fetch_all(pool)
+            .await
+            .with_context(|| format!("the database is not migrated; {ADVICE}"))?;
+    match MIGRATOR
+        .iter()
+        .find(|migration| !applied_versions.contains(&migration.version))
+    {
+        Some(migration) => anyhow::bail!("migration {} is pending; {ADVICE}", migration.version),
+        None => Ok(()),
+    }
+}
+
 /// A session row that the current transaction has locked.
 #[derive(Clone, Debug)]
 pub struct LockedSession {

@@ -129,6 +129,8 @@ async fn serve(args: ServeArgs) -> anyhow::Result<()> {
         push_sender: None,
         entitlement_verifier: None,
     };
-    let state = AppState::new(args.database.create_pool().await?, args.config, adapters);
+    let pool = args.database.create_pool().await?;
+    db::check_migrations(&pool).await?;
+    let state = AppState::new(pool, args.config, adapters);
     server::serve(state.clone(), http::create_router(state)).await
 }
