@@ -21,6 +21,15 @@ function findLanAddress(): string {
   return lanInterface.address;
 }
 
+/** Metro bundles on the first request, so asking early overlaps that with the server's build. */
+async function waitForWebBundle(signal: AbortSignal): Promise<void> {
+  const appUrl = `http://localhost:${expoPort}`;
+  await waitForUrl(`${appUrl}/status`, signal);
+  const html = await (await fetch(appUrl, { signal })).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (bundlePath) await waitForUrl(appUrl + bundlePath.replaceAll('&amp;', '&'), signal);
+}
+
 function printInstructions(host: string, serverUrl: string): void {
   const phoneHint = options.lan
     ? `exp://${host}:${expoPort} in Expo Go (anyone on this network can sign in as any user)`
@@ -40,7 +49,7 @@ async function startDevelopment(): Promise<void> {
   const host = options.lan ? findLanAddress() : '127.0.0.1';
   const serverUrl = `http://${host}:${serverPort}`;
   console.log(
-    'Starting the server and the app. The first run compiles the server, which takes a few minutes.',
+    'Starting the server and the app. The first run compiles both, which takes a few minutes.',
   );
 
   const { result } = concurrently(
@@ -66,7 +75,7 @@ async function startDevelopment(): Promise<void> {
     .finally(() => exit.abort());
   const started = Promise.all([
     waitForUrl(`${serverUrl}/api/v1/health`, exit.signal),
-    waitForUrl(`http://localhost:${expoPort}/status`, exit.signal),
+    waitForWebBundle(exit.signal),
   ]).then(() => printInstructions(host, serverUrl));
 
   await Promise.race([exited, started]);

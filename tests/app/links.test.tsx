@@ -1,12 +1,59 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestUser } from '../support/builders';
-import { renderApp } from './support/renderApp';
+import { createOpenSession, createTestEmail, createTestUser } from '../support/builders';
+import { fillField, press, renderApp } from './support/renderApp';
+import { signInWithCode, signOutFromSettings } from './support/signIn';
+
+test('a session link opens its session on a cold start', async () => {
+  const { member, session } = await createOpenSession();
+
+  await renderApp({ user: member, path: `https://hanewa.example/sessions/${session.id}` });
+
+  expect(await screen.findByText('Pairings')).toBeOnTheScreen();
+});
+
+test('going back from a link leads to Home', async () => {
+  const { member, session } = await createOpenSession();
+  await renderApp({ user: member, path: `/sessions/${session.id}` });
+  await screen.findByText('Pairings');
+
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: 'Next month' })).toBeOnTheScreen();
+});
+
+test('a session link opened while signed out resumes after sign-in', async () => {
+  const { member, session } = await createOpenSession();
+  await renderApp({ path: `/sessions/${session.id}` });
+
+  await signInWithCode(member.email);
+
+  expect(await screen.findByText('Pairings')).toBeOnTheScreen();
+});
+
+test('an invite link resumes after the profile step of a new user', async () => {
+  const { club } = await createOpenSession();
+  await renderApp({ path: `/join/${club.inviteCode}` });
+
+  await signInWithCode(createTestEmail());
+  await fillField('Display name', 'Hina');
+  await press('Get started');
+
+  expect(await screen.findByText('You are invited to a club')).toBeOnTheScreen();
+});
+
+test('the screen that one user signs out from does not open for the next', async () => {
+  const [firstUser, secondUser] = [await createTestUser(), await createTestUser('Ren')];
+  await renderApp({ user: firstUser, path: '/settings' });
+  await signOutFromSettings();
+
+  await signInWithCode(secondUser.email);
+
+  expect(await screen.findByText('Create a club')).toBeOnTheScreen();
+});
 
 test('an unknown link shows the not-found screen', async () => {
-  const user = await createTestUser();
-
-  await renderApp({ user, path: '/no/such/page' });
+  await renderApp({ user: await createTestUser(), path: '/no/such/page' });
 
   expect(await screen.findByText('This page does not exist')).toBeOnTheScreen();
 });

@@ -1,9 +1,3 @@
-import { createTestUser } from '../support/builders';
 import type { Scene } from './runner/scene';
 
-export const scenes: Scene[] = [
-  {
-    name: 'not-found',
-    start: async () => ({ path: '/no/such/page', user: await createTestUser() }),
-  },
-];
+export const scenes: Scene[] = [{ name: 'not-found', start: '/no/such/page' }];

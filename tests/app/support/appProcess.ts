@@ -3,13 +3,13 @@ import { useWriteQueueStore } from '@hanewa/mobile/services/writeQueue/writeQueu
 import { useAuthStore } from '@hanewa/mobile/store/authStore';
 import { useConnectionStore } from '@hanewa/mobile/store/connectionStore';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 
 import { waitForPendingRequests } from './network';
 
 /** Does what killing the app does: its memory is lost and its storage stays. */
 export async function stopApp() {
-  cleanup();
+  await cleanupAsync();
   useAuthStore.setState({ credentials: null });
   await waitForPendingRequests();
   queryClient.clear();

@@ -5,6 +5,7 @@ import { getRouteStage, useAuthGate } from '../../hooks/useAuthGate';
 import { useTheme } from '../../hooks/useTheme';
 import { useAuthStore } from '../../store/authStore';
 import { PushReceiver } from '../notifications/PushReceiver';
+import { OfflinePrefetch } from '../offline/OfflinePrefetch';
 
 export function RootNavigator(): ReactElement {
   const { colors } = useTheme();
@@ -23,7 +24,12 @@ export function RootNavigator(): ReactElement {
           return <Fragment key={userId}>{isAllowed && children}</Fragment>;
         }}
       />
-      {stage === 'app' && isOnStageRoute && <PushReceiver key={userId} />}
+      {stage === 'app' && isOnStageRoute && (
+        <Fragment key={userId}>
+          <PushReceiver />
+          <OfflinePrefetch />
+        </Fragment>
+      )}
     </>
   );
 }
