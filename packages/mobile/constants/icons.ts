@@ -73,6 +73,7 @@ export const iconGlyphs = {
   dot: 'circle',
   triangle: 'triangle',
   cross: 'close-thick',
+  checkOutline: 'check-circle-outline',
 
   // Replies and sessions
   attending: 'check-circle',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
 import type { IconName } from '../../constants/icons';
-import { layout, radius } from '../../constants/theme';
+import { layout, radius, spacing } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { findHolidayName, getDateColor } from '../../utils/calendar';
@@ -29,7 +29,7 @@ interface DayCellProps {
   onPress: () => void;
 }
 
-const CIRCLE_SIZE = 30;
+const CIRCLE_SIZE = 28;
 const MARK_SIZE = 10;
 const MAX_MARK_COUNT = 3;
 
@@ -76,7 +76,7 @@ export function DayCell({ date, isToday, isSelected, marks, onPress }: DayCellPr
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'center', gap: 1, height: layout.touchTarget },
+  cell: { alignItems: 'center', height: layout.touchTarget + spacing.xxs },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   today: { borderWidth: 1.5 },
-  marks: { flexDirection: 'row', alignItems: 'center', gap: 1, height: MARK_SIZE + 2 },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: 1, height: MARK_SIZE + 1 },
 });

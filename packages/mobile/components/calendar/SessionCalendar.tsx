@@ -16,10 +16,16 @@ interface SessionCalendarProps {
   today: string;
   /** Stands in for a month that was never loaded, so that the weeks ahead are readable offline. */
   upcomingSessions: SessionSummary[];
+  /** Already shown above the calendar, so the selection starts at the session after it. */
+  featuredSessionId?: string;
 }
 
 /** The month grid across all the user's clubs, and the sessions of the selected day. */
-export function SessionCalendar({ today, upcomingSessions }: SessionCalendarProps): ReactElement {
+export function SessionCalendar({
+  today,
+  upcomingSessions,
+  featuredSessionId,
+}: SessionCalendarProps): ReactElement {
   const { t } = useTranslation();
   const [month, setMonth] = useState(getMonth(today));
   const [pickedDate, setPickedDate] = useState<string | null>(null);
@@ -28,8 +34,11 @@ export function SessionCalendar({ today, upcomingSessions }: SessionCalendarProp
   const getReplyLabel = useReplyLabel();
 
   const sessions = query.data ?? upcomingSessions.filter(({ date }) => getMonth(date) === month);
-  const defaultDate = month === getMonth(today) ? today : (sessions[0]?.date ?? `${month}-01`);
-  const selectedDate = pickedDate ?? defaultDate;
+  const firstDate = month === getMonth(today) ? today : `${month}-01`;
+  const nextSession = sessions.find(
+    ({ id, date }) => date >= firstDate && id !== featuredSessionId,
+  );
+  const selectedDate = pickedDate ?? nextSession?.date ?? firstDate;
   const daySessions = sessions.filter(({ date }) => date === selectedDate);
 
   function createMark(session: SessionSummary): DayMark {

@@ -69,7 +69,11 @@ function HomeContent({ nowMs }: { nowMs: number }): ReactElement {
   return (
     <>
       {nextSession ? <NextSessionCard session={nextSession} /> : <NoSessionsCard clubs={clubs} />}
-      <SessionCalendar today={formatIsoDate(new Date(nowMs))} upcomingSessions={sessions} />
+      <SessionCalendar
+        today={formatIsoDate(new Date(nowMs))}
+        upcomingSessions={sessions}
+        featuredSessionId={nextSession?.id}
+      />
       {sessions.length > 0 && <UpcomingLink sessions={sessions} />}
       <BalanceCard />
       {clubs.length === 0 && <NoClubsState />}

@@ -103,7 +103,12 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  watermark: { position: 'absolute', top: -spacing.xs, right: -spacing.md },
+  watermark: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.lg,
+    transform: [{ rotate: '-32deg' }],
+  },
   summary: { gap: spacing.xs },
   fill: { flex: 1 },
   avatars: { flexDirection: 'row', paddingLeft: spacing.sm },

@@ -23,6 +23,13 @@ interface ReplyButtonsProps {
 
 const pageVariants = { selected: 'filled', idle: 'secondary' } as const;
 const heroVariants = { selected: 'heroFilled', idle: 'hero' } as const;
+const icons = {
+  attending: { selected: 'attending', idle: 'checkOutline' },
+  waitlisted: { selected: 'waitlisted', idle: 'time' },
+  joinWaitlist: { selected: 'waitlisted', idle: 'time' },
+  undecided: { selected: 'triangle', idle: 'undecided' },
+  absent: { selected: 'cross', idle: 'absent' },
+} as const;
 
 export function ReplyButtons({
   session,
@@ -53,7 +60,7 @@ export function ReplyButtons({
         {REPLY_CHOICES.map((choice) => {
           const kind = choice === 'attending' ? getAttendingKind() : choice;
           const isSelected = choice === currentChoice;
-          const icon = kind === 'joinWaitlist' ? 'waitlisted' : kind;
+          const icon = icons[kind][isSelected ? 'selected' : 'idle'];
           return (
             <Button
               key={choice}

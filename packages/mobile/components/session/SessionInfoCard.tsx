@@ -47,6 +47,14 @@ export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement
               {session.venue}
             </Text>
           </Row>
+          {!isVisitor && visitorFee !== null && (
+            <Row gap="xs">
+              <Icon name="visitor" size="sm" color="textSecondary" />
+              <Text variant="label" color="neutral" style={styles.fill}>
+                {t('session.visitorFeeCaption', { fee: formatYen(visitorFee) })}
+              </Text>
+            </Row>
+          )}
         </Column>
         <Row align="stretch">
           <StatTile
@@ -54,20 +62,11 @@ export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement
             value={session.courtCount}
             unit={t('session.units.courts')}
           />
+          <StatTile label={t('session.fields.fee')} value={formatYen(getOwnFee(session))} />
           <StatTile
-            label={t('session.fields.fee')}
-            value={formatYen(getOwnFee(session))}
-            caption={
-              !isVisitor && visitorFee !== null
-                ? t('session.visitorFeeCaption', { fee: formatYen(visitorFee) })
-                : undefined
-            }
-          />
-          <StatTile
-            label={t('session.game')}
+            label={t(session.hasDeuce ? 'session.game' : 'session.noDeuce')}
             value={session.targetPoints}
             unit={t('session.units.points')}
-            caption={session.hasDeuce ? undefined : t('session.noDeuce')}
           />
         </Row>
         {session.notes !== '' && (

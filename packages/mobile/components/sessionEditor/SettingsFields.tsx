@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Controller, useFormState, type UseFormReturn } from 'react-hook-form';
+import { Controller, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -34,6 +34,8 @@ export function SettingsFields({
   const { t } = useTranslation();
   const { control } = form;
   const { errors, defaultValues } = useFormState({ control });
+  const typedVenue = useWatch({ control, name: 'venue' });
+  const otherVenues = recentVenues.filter((venue) => venue !== typedVenue);
 
   return (
     <Column gap="lg">
@@ -47,9 +49,9 @@ export function SettingsFields({
           placeholder={t('session.editor.venuePlaceholder')}
           returnKeyType="done"
         />
-        {recentVenues.length > 1 && (
+        {otherVenues.length > 0 && (
           <Row wrap>
-            {recentVenues.map((venue) => (
+            {otherVenues.map((venue) => (
               <Chip
                 key={venue}
                 label={venue}

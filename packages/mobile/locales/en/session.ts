@@ -8,7 +8,7 @@ export const session = {
   visitor: 'Visitor',
   game: 'Game',
   noDeuce: 'No deuce',
-  visitorFeeCaption: 'Visitors {{fee}}',
+  visitorFeeCaption: 'Visitors pay {{fee}}',
   attendeeCount_one: '{{count}} attending',
   attendeeCount_other: '{{count}} attending',
   placesLeft_one: '{{count}} place left',

@@ -7,7 +7,7 @@ export const home = {
   name: '{{name}}さん',
   openBoard: '組み合わせを見る',
   empty: {
-    title: '予定されている練習はありません',
+    title: '練習の予定はありません',
     organiserMessage: '練習を作成すると、メンバーがワンタップで出欠を回答できます。',
     memberMessage: '練習が公開されると、ここに表示されます。',
   },

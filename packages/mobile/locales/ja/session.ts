@@ -8,7 +8,7 @@ export const session = {
   visitor: 'ビジター',
   game: 'ゲーム',
   noDeuce: 'デュースなし',
-  visitorFeeCaption: 'ビジター {{fee}}',
+  visitorFeeCaption: 'ビジター参加費 {{fee}}',
   attendeeCount_one: '{{count}}名参加',
   attendeeCount_other: '{{count}}名参加',
   placesLeft_one: '残り{{count}}名',

@@ -1,0 +1,168 @@
+import { queryClient } from '@hanewa/mobile/services/queryClient';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { anonymousClient } from '../support/apiClient';
+import {
+  addNameOnlyMembers,
+  createAttendedSession,
+  createPlayerNames,
+  createTestMember,
+  createTestSession,
+  getClubDate,
+  setReplies,
+  type TestUser,
+} from '../support/builders';
+import { network, waitForPendingRequests } from './support/network';
+import { fillField, press, renderApp, restartApp } from './support/renderApp';
+
+/** Four places with `attendeeCount` of them taken, and a member who has not replied. */
+async function createSessionOfFour(attendeeCount: number) {
+  const setup = await createAttendedSession(createPlayerNames(attendeeCount), { capacity: 4 });
+  const member = await createTestMember(setup.club, 'Misaki');
+  return { ...setup, member, path: `/sessions/${setup.session.id}` };
+}
+
+async function waitForStoredState(user: TestUser, path: string, expectedState: string) {
+  await waitFor(async () => expect((await user.get(path)).myReply?.state).toBe(expectedState));
+}
+
+function findSelectedButton(name: string) {
+  return screen.findByRole('button', { name, selected: true });
+}
+
+test('acceptance check 2: the fifth member to attend four places is waitlisted #1', async () => {
+  const { member, path } = await createSessionOfFour(4);
+  await renderApp({ user: member, path });
+
+  await press('Join waitlist');
+
+  expect(await screen.findByText('Waitlisted #1')).toBeOnTheScreen();
+});
+
+test('acceptance check 3: the waitlisted member is promoted and gets a push', async () => {
+  const { organiser, member, session, membershipIds, path } = await createSessionOfFour(4);
+  await setReplies(member, session, [member.membershipId]);
+  await renderApp({ user: member, path });
+  await press('Turn on');
+  await waitFor(() => expect(network.requests).toContain('PUT /api/v1/me/push-token'));
+  await waitForPendingRequests();
+
+  await setReplies(organiser, session, membershipIds.slice(0, 1), 'absent');
+
+  expect(await findSelectedButton('Attending')).toBeOnTheScreen();
+  expect(screen.queryByText('Waitlisted #1')).toBeNull();
+  await waitFor(async () => {
+    const pushes = await anonymousClient.get(`/dev/pushes?email=${member.email}`);
+    expect(pushes).toContainEqual(expect.objectContaining({ type: 'promotion' }));
+  });
+});
+
+test('a member replies from Home with one tap', async () => {
+  const { member, path } = await createSessionOfFour(0);
+  await renderApp({ user: member });
+
+  await press('Attending');
+
+  await waitForStoredState(member, path, 'attending');
+  expect(await screen.findByText('1/4')).toBeOnTheScreen();
+});
+
+test('Home shows a promotion without a refresh', async () => {
+  const { organiser, member, session, membershipIds } = await createSessionOfFour(4);
+  await setReplies(member, session, [member.membershipId]);
+  await renderApp({ user: member });
+  await findSelectedButton('Waitlisted');
+
+  await setReplies(organiser, session, membershipIds.slice(0, 1), 'absent');
+
+  expect(await findSelectedButton('Attending')).toBeOnTheScreen();
+});
+
+test('giving up a place that others wait for asks first', async () => {
+  const { organiser, member, session, path } = await createSessionOfFour(3);
+  const { myMembershipId } = await organiser.get(path);
+  await setReplies(organiser, session, [member.membershipId, myMembershipId]);
+  await renderApp({ user: member, path });
+
+  await press('Absent');
+  await screen.findByText('Give up your place?');
+  expect((await member.get(path)).myReply.state).toBe('attending');
+  await press('Give up the place');
+
+  await waitForStoredState(organiser, path, 'attending');
+});
+
+test('a queued "attending" promises no place, and is waitlisted once sent', async () => {
+  const { organiser, club, member, session, path } = await createSessionOfFour(3);
+  await renderApp({ user: member, path });
+  await screen.findByText('3 / 4');
+  network.setOnline(false);
+
+  await press('Attending');
+  await screen.findByText('Your place is decided when this is sent');
+  expect(screen.getByText('3 / 4')).toBeOnTheScreen();
+  await setReplies(organiser, session, await addNameOnlyMembers(organiser, club, ['Quick']));
+  network.setOnline(true);
+
+  expect(await screen.findByText('Waitlisted #1')).toBeOnTheScreen();
+});
+
+test('an upcoming session that was never opened is readable offline', async () => {
+  const { organiser, club, member } = await createSessionOfFour(0);
+  const later = await createTestSession(organiser, club, {
+    date: getClubDate(8),
+    notes: 'Bring shoes',
+  });
+  const adapters = await renderApp({ user: member });
+  await waitFor(() =>
+    expect(queryClient.getQueryData(['sessions', later.id, 'detail'])).toBeDefined(),
+  );
+  network.setOnline(false);
+
+  await restartApp({ adapters, path: `/sessions/${later.id}` });
+
+  expect(await screen.findByText('Bring shoes')).toBeOnTheScreen();
+});
+
+test('the upcoming list answers every date on one screen', async () => {
+  const { organiser, club, member, path } = await createSessionOfFour(0);
+  const later = await createTestSession(organiser, club, { date: getClubDate(8) });
+  await renderApp({ user: member, path: '/upcoming' });
+
+  for (const button of await screen.findAllByRole('button', { name: 'Undecided' })) {
+    fireEvent.press(button);
+  }
+
+  await waitForStoredState(member, path, 'undecided');
+  await waitForStoredState(member, `/sessions/${later.id}`, 'undecided');
+});
+
+test('an organiser marks a member who has not replied with one tap', async () => {
+  const { organiser, path } = await createSessionOfFour(0);
+  await renderApp({ user: organiser, path });
+
+  await press('Mark Misaki as attending');
+
+  expect(await screen.findByRole('button', { name: 'Misaki, Attending' })).toBeOnTheScreen();
+});
+
+test("an organiser changes an attendee's reply", async () => {
+  const { organiser, path } = await createSessionOfFour(1);
+  await renderApp({ user: organiser, path });
+
+  await press('Player 1, Attending');
+  await press('Mark as absent');
+
+  await waitFor(async () => expect((await organiser.get(path)).replies[0].state).toBe('absent'));
+});
+
+test('an organiser adds a walk-in guest by name', async () => {
+  const { organiser, path } = await createSessionOfFour(0);
+  await renderApp({ user: organiser, path });
+
+  await press('Add a guest');
+  await fillField('Guest name', 'Rin');
+  await press('Add');
+
+  expect(await screen.findByRole('button', { name: 'Rin, Attending' })).toBeOnTheScreen();
+});

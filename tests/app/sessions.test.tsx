@@ -1,0 +1,199 @@
+import { formatDate } from '@hanewa/mobile/utils/formatDate';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createAttendedSession,
+  createTestClub,
+  createTestSession,
+  createTestUser,
+  getClubDate,
+  setProExpiry,
+  type TestUser,
+} from '../support/builders';
+import { fillField, press, renderApp } from './support/renderApp';
+
+/** A day of the month after next, which is in the future in every time zone. */
+function getFutureDate(day: number) {
+  return `${getClubDate(62).slice(0, 8)}${day}`;
+}
+
+function pressDay(date: string) {
+  return press(new RegExp(`^${formatDate(date, 'en')}\\b`));
+}
+
+async function createEmptyClub() {
+  const organiser = await createTestUser('Organiser');
+  const club = await createTestClub(organiser);
+  const editorPath = `/sessions/new?clubId=${club.id}&date=${getFutureDate(10)}`;
+  return { organiser, club, editorPath };
+}
+
+async function enableOrganiserTools(organiser: TestUser, clubId: string) {
+  await setProExpiry(organiser);
+  await organiser.patch('/me', { proClubId: clubId });
+}
+
+describe('editor', () => {
+  test('publishes several dates and shares the link', async () => {
+    const { organiser, editorPath } = await createEmptyClub();
+    const { sharing } = await renderApp({ user: organiser, path: editorPath });
+
+    await pressDay(getFutureDate(17));
+    await fillField(/^Venue/, 'North Gym');
+    await fillField(/^Fee/, '１，２００');
+    await press('Publish and share 2 sessions');
+
+    await screen.findByRole('tab', { name: 'Replies' });
+    const sessions = await organiser.get('/me/upcoming-sessions');
+    expect(sessions).toMatchObject([
+      { date: getFutureDate(10), venue: 'North Gym', fee: 1200 },
+      { date: getFutureDate(17), venue: 'North Gym', fee: 1200 },
+    ]);
+    expect(sharing.sharedTexts).toEqual([expect.stringContaining(`/sessions/${sessions[0].id}`)]);
+  });
+
+  test('explains a refused value and keeps what was typed', async () => {
+    const { organiser, editorPath } = await createEmptyClub();
+    await renderApp({ user: organiser, path: editorPath });
+
+    await fillField(/^Venue/, 'North Gym');
+    await fillField(/^Capacity/, '3');
+    await press('Publish and share');
+
+    expect(await screen.findByText(/4 to 200/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('North Gym')).toBeOnTheScreen();
+  });
+
+  test('starts from the last choices', async () => {
+    const { organiser, club, editorPath } = await createEmptyClub();
+    await createTestSession(organiser, club, { venue: 'North Gym', targetPoints: 15 });
+    await renderApp({ user: organiser, path: editorPath });
+
+    await press('More options');
+
+    expect(screen.getByDisplayValue('North Gym')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: '15 points' })).toBeChecked();
+  });
+
+  test("an edit keeps another organiser's change to a different field", async () => {
+    const { organiser, session } = await createAttendedSession([]);
+    await renderApp({ user: organiser, path: `/sessions/${session.id}` });
+    await press('More actions');
+    await press('Edit session');
+    await fillField(/^Venue/, 'North Gym');
+    await organiser.patch(`/sessions/${session.id}`, { fee: 900 });
+
+    await press('Save');
+
+    await screen.findByText('North Gym');
+    expect(await organiser.get(`/sessions/${session.id}`)).toMatchObject({ fee: 900 });
+  });
+
+  test('a duplicate has the settings and notes of its source', async () => {
+    const { organiser, club, session } = await createAttendedSession([], { notes: 'Bring shoes' });
+    await createTestSession(organiser, club, { venue: 'North Gym' });
+    await renderApp({ user: organiser, path: `/sessions/${session.id}` });
+
+    await press('More actions');
+    await press('Duplicate');
+
+    expect(await screen.findByDisplayValue('Central Gym')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Bring shoes')).toBeOnTheScreen();
+  });
+});
+
+describe('status', () => {
+  test('cancelling removes the reply buttons', async () => {
+    const { organiser, session } = await createAttendedSession([]);
+    await renderApp({ user: organiser, path: `/sessions/${session.id}` });
+
+    await press('More actions');
+    await press('Cancel session');
+    await press('Cancel session');
+
+    await screen.findByText('This session was cancelled.');
+    expect(screen.queryByRole('button', { name: 'Undecided' })).toBeNull();
+  });
+
+  test('reopening a closed session brings the reply buttons back', async () => {
+    const { organiser, session } = await createAttendedSession([]);
+    await organiser.post(`/sessions/${session.id}/close`);
+    await renderApp({ user: organiser, path: `/sessions/${session.id}` });
+
+    await press('More actions');
+    await press('Reopen session');
+    await press('Reopen session');
+
+    expect(await screen.findByRole('button', { name: 'Undecided' })).toBeOnTheScreen();
+  });
+});
+
+describe('templates', () => {
+  test('the first template is free and the second is locked', async () => {
+    const { organiser, club } = await createEmptyClub();
+    await renderApp({ user: organiser, path: `/clubs/${club.id}/templates` });
+
+    await press('Create a template');
+    await fillField(/^Template name/, 'Sunday night');
+    await fillField(/^Venue/, 'North Gym');
+    await press('Save');
+
+    await screen.findByText('More templates and weekly sessions');
+    expect(screen.getByText('Sunday night')).toBeOnTheScreen();
+  });
+
+  test('a template fills in the editor', async () => {
+    const { organiser, club, editorPath } = await createEmptyClub();
+    await createTestSession(organiser, club);
+    const { settings } = await organiser.get(`/clubs/${club.id}/session-defaults`);
+    await organiser.post(`/clubs/${club.id}/templates`, {
+      name: 'Morning',
+      settings: { ...settings, venue: 'North Gym' },
+    });
+    await renderApp({ user: organiser, path: editorPath });
+
+    await press('Morning');
+
+    expect(await screen.findByDisplayValue('North Gym')).toBeOnTheScreen();
+  });
+
+  test('a weekly repeat in the editor publishes the coming weeks', async () => {
+    const { organiser, club } = await createEmptyClub();
+    await enableOrganiserTools(organiser, club.id);
+    await renderApp({
+      user: organiser,
+      path: `/sessions/new?clubId=${club.id}&date=${getClubDate(3)}`,
+    });
+
+    await fillField(/^Venue/, 'North Gym');
+    await press('More options');
+    fireEvent(screen.getByRole('switch', { name: /Repeat weekly/ }), 'valueChange', true);
+    await press('Publish and share');
+
+    await screen.findByRole('tab', { name: 'Replies' });
+    expect(await organiser.get('/me/upcoming-sessions')).toHaveLength(4);
+  });
+});
+
+describe('calendar subscription', () => {
+  test('shows a new address', async () => {
+    await renderApp({ user: await createTestUser(), path: '/settings' });
+
+    await press(/Calendar subscription/);
+    await press('Create an address');
+
+    expect(await screen.findByText(/\/calendar\/\w+\/hanewa\.ics$/)).toBeOnTheScreen();
+  });
+
+  test('revokes the address', async () => {
+    const user = await createTestUser();
+    await user.post('/me/calendar-feed');
+    await renderApp({ user, path: '/settings' });
+
+    await press(/Calendar subscription/);
+    await press('Revoke the address');
+
+    await screen.findByRole('button', { name: 'Create an address' });
+    expect(await user.get('/me/calendar-feed')).toEqual({ createdAt: null });
+  });
+});
