@@ -105,7 +105,7 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactElement
 const styles = StyleSheet.create({
   watermark: {
     position: 'absolute',
-    top: -spacing.xs,
+    top: -spacing.xxxl,
     right: -spacing.lg,
     transform: [{ rotate: '-32deg' }],
   },

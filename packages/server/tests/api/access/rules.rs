@@ -111,6 +111,7 @@ pub const RULES: &[(Caller, &[&str])] = &[
         "PUT /clubs/{clubId}/payment-settings",
         "POST /clubs/{clubId}/roster-imports",
         "POST /clubs/{clubId}/roster-imports/preview",
+        "GET /clubs/{clubId}/session-defaults",
         "POST /clubs/{clubId}/sessions",
         "GET /clubs/{clubId}/templates",
         "POST /clubs/{clubId}/templates",
