@@ -42,15 +42,15 @@ pub fn get_comparison_key(text: &str) -> String {
 /// Rejects numbers, dates, member ids such as `A001`, addresses and spreadsheet errors.
 pub fn is_name_like(text: &str) -> bool {
     let text = strip_list_marker(text);
-    let letter_count = text.chars().filter(|c| c.is_alphabetic()).count();
     let digit_count = text.chars().filter(|c| c.is_numeric()).count();
-    let is_address = text.contains("://") || (text.contains('@') && text.contains('.'));
-    let has_kanji_or_kana = text
+    let is_unit = |c: char| digit_count > 0 && DATE_AND_COUNT_UNITS.contains(c);
+    let letters: String = text
         .chars()
-        .any(|c| c.is_alphabetic() && !c.is_ascii() && !DATE_AND_COUNT_UNITS.contains(c));
-    (has_kanji_or_kana || (letter_count > 0 && letter_count >= digit_count))
-        && !is_address
-        && !text.starts_with('#')
+        .filter(|&c| c.is_alphabetic() && !is_unit(c))
+        .collect();
+    let is_id = letters.is_ascii() && letters.len() < digit_count;
+    let is_address = text.contains("://") || (text.contains('@') && text.contains('.'));
+    !letters.is_empty() && !is_id && !is_address && !text.starts_with('#')
 }
 
 /// Removes a leading bullet or number: `・`, `1.`, `３．`, `(4)`, `5 `, `⑥`.
