@@ -83,6 +83,8 @@ export function ClubOverview({ club, clubs, onSelectClub }: ClubOverviewProps): 
       }
     >
       <MemberList
+        // Remounting scrolls to the top, where the results are.
+        key={String(isSearching)}
         query={members}
         searchText={searchText ?? ''}
         ownMembershipId={club.membershipId}

@@ -43,8 +43,8 @@ export function DeleteClubRow({ club: { id, name } }: DeleteClubRowProps): React
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         destructive
-        title={t('club.settings.deleteTitle', { name })}
-        message={t('club.settings.deleteMessage')}
+        title={t('club.settings.deleteTitle')}
+        message={t('club.settings.deleteMessage', { name })}
         confirmLabel={t('club.settings.deleteConfirm')}
         loading={deleteClub.isPending}
         onConfirm={submitDeletion}
@@ -57,7 +57,7 @@ export function DeleteClubRow({ club: { id, name } }: DeleteClubRowProps): React
               getSearchKey(text) === getSearchKey(name) || t('club.settings.deleteMismatch'),
           }}
           label={t('club.settings.deleteField')}
-          placeholder={name}
+
           autoCorrect={false}
         />
       </ConfirmSheet>

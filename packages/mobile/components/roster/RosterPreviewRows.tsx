@@ -21,10 +21,11 @@ interface SkippedRosterRowProps {
 
 export function ParsedRosterRow({ row, isChecked, onToggle }: ParsedRosterRowProps): ReactElement {
   const { t } = useTranslation();
-  const gender =
-    row.unknownGender === null
-      ? t(`common.gender.${row.gender}`)
-      : t('roster.import.unknownGender', { text: row.unknownGender });
+  const details = [
+    t('roster.import.row', { number: row.rowNumber }),
+    row.gender !== 'unspecified' && t(`common.gender.${row.gender}`),
+    row.unknownGender !== null && t('roster.import.unknownGender', { text: row.unknownGender }),
+  ];
   const earlierRowLabel =
     row.duplicateOfRow === null
       ? null
@@ -42,7 +43,7 @@ export function ParsedRosterRow({ row, isChecked, onToggle }: ParsedRosterRowPro
           />
         }
         title={row.displayName}
-        subtitle={`${t('roster.import.row', { number: row.rowNumber })} · ${gender}`}
+        subtitle={details.filter(Boolean).join(' · ')}
         trailing={
           duplicateLabel !== null && (
             <View>

@@ -81,9 +81,9 @@ export const club = {
     left: 'You left {{name}}',
     ownerCannotLeave: 'To leave the club, transfer ownership first.',
     delete: 'Delete club',
-    deleteTitle: 'Delete {{name}}?',
+    deleteTitle: 'Delete this club?',
     deleteMessage:
-      'The roster, sessions, games, ratings and payments are deleted for everyone. This cannot be undone.',
+      'The roster, sessions, games, ratings and payments of {{name}} are deleted for everyone. This cannot be undone.',
     deleteField: 'Type the club’s name to confirm',
     deleteMismatch: 'This is not the club’s name',
     deleteConfirm: 'Delete permanently',

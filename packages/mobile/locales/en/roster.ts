@@ -97,7 +97,7 @@ export const roster = {
   import: {
     title: 'Paste a roster',
     field: 'Roster',
-    placeholder: 'Taro Yamada, male\nHanako Sato, female\nKen Takahashi',
+    placeholder: 'For example:\nTaro Yamada, male\nHanako Sato, female\nKen Takahashi',
     hint: 'One person per line, up to 500. Numbering, headers and other columns can stay.',
     intro:
       'Copy cells from a spreadsheet or a list from a chat. You can check the result before anyone is added.',

@@ -97,7 +97,7 @@ export const roster = {
   import: {
     title: '名簿を貼り付け',
     field: '名簿',
-    placeholder: '山田 太郎　男\n佐藤 花子　女\n髙橋 健',
+    placeholder: '（例）\n山田 太郎　男\n佐藤 花子　女\n髙橋 健',
     hint: '1行に1人、500人まで。番号や見出し、ほかの列はそのままで大丈夫です。',
     intro:
       'Excelやスプレッドシートのセル、LINEのリストをコピーして貼り付けてください。追加する前に内容を確認できます。',
