@@ -33,9 +33,10 @@ function listKeys(messages: object, prefix = ''): string[] {
   );
 }
 
+/** The pattern also matches the keys under it, which `returnObjects` reads as a group. */
 function convertTemplateToPattern(template: string): RegExp {
   const literalParts = template.split(/\$\{[^}]*\}/).map((part) => part.replace(/\W/g, '\\$&'));
-  return new RegExp(`^${literalParts.join('[^.]+')}$`);
+  return new RegExp(`^${literalParts.join('[^.]+')}(\\.|$)`);
 }
 
 /** An error code is used when either side names it. A field's code may be `<field>_<code>`. */

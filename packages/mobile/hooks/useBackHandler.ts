@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's back key calls `onBack` instead of navigating. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
