@@ -26,20 +26,31 @@ CREATE TABLE monthly_goals (
     PRIMARY KEY (membership_id, month)
 );
 
--- Each final game once per player, with the score from that player's side.
+-- Each final game once per player, from that player's side. The slot XOR 1 is the partner, and
+-- XOR 2 and 3 are the opponents. They are outer joins, which the planner drops when unused.
 CREATE VIEW player_results AS
 SELECT
     p.membership_id,
+    p.game_id,
     p.slot,
     p.rating_before,
     p.rating_delta,
-    g.id AS game_id,
     g.session_id,
     g.event,
     g.started_at,
     g.finished_at,
     CASE WHEN p.slot < 2 THEN g.score_a ELSE g.score_b END AS points_for,
-    CASE WHEN p.slot < 2 THEN g.score_b ELSE g.score_a END AS points_against
+    CASE WHEN p.slot < 2 THEN g.score_b ELSE g.score_a END AS points_against,
+    partner.membership_id AS partner_id,
+    ARRAY[first_opponent.membership_id, second_opponent.membership_id] AS opponent_ids,
+    (first_opponent.rating_before + second_opponent.rating_before
+        - p.rating_before - partner.rating_before)::float8 / 2 AS opponent_rating_gap
 FROM game_players p
 JOIN games g ON g.id = p.game_id
+LEFT JOIN game_players partner
+    ON partner.game_id = p.game_id AND partner.slot = p.slot # 1
+LEFT JOIN game_players first_opponent
+    ON first_opponent.game_id = p.game_id AND first_opponent.slot = p.slot # 2
+LEFT JOIN game_players second_opponent
+    ON second_opponent.game_id = p.game_id AND second_opponent.slot = p.slot # 3
 WHERE g.status = 'final';

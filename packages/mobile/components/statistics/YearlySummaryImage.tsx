@@ -80,8 +80,8 @@ export function YearlySummaryImage({
         </Row>
         <YearlyDetails summary={summary} />
         <Row justify="center">
-          <Logo size={22} />
-          <Text variant="figure" color="onHero">
+          <Logo size={26} />
+          <Text variant="bodyBold" color="onHero">
             {t('common.appName')}
           </Text>
         </Row>

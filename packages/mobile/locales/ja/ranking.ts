@@ -7,7 +7,7 @@ export const ranking = {
   record: '{{winCount}}勝{{lossCount}}敗',
   entryLabel: '{{rank}}位 {{name}}、レート{{rating}}、{{tier}}',
   emptyTitle: 'まだ順位がありません',
-  emptyMessage: '試合のスコアを登録すると、ここに順位が並びます。',
+  emptyMessage: 'スコアを登録すると、順位が並びます。',
   emptyAction: '練習の予定を見る',
   standings: {
     title: 'この日の成績',

@@ -17,7 +17,7 @@ export const scoring = {
   submit: 'スコアを登録',
   submitCorrection: 'スコアを修正',
   showResult: '結果を見る',
-  scoreRule: '{{target}}点以上で2点差をつけるか、先に{{cap}}点を取った側の勝ちです。',
+  scoreRule: '{{target}}点以上で2点差、または{{cap}}点先取で勝ちです。',
   scoreRuleWithoutDeuce: '先に{{target}}点を取った側の勝ちです。',
   scoredElsewhere: 'ほかの人が {{scoreA}}-{{scoreB}} で登録しました',
   scoredElsewhereDetail: 'このまま登録すると、そのスコアを上書きします。',

@@ -5,11 +5,11 @@ export const statistics = {
   winCount: '勝ち数',
   winRate: '勝率',
   emptyTitle: 'まだ試合がありません',
-  emptyMessage: '試合のスコアを登録すると、勝率や相性がここに集まります。',
+  emptyMessage: '試合をすると、勝率や相性がわかります。',
   emptyAction: '練習の予定を見る',
   lock: {
-    title: '自分のプレーを数字で見る',
-    description: 'これまでの試合はすべて記録されています。PROならすぐに見られます。',
+    title: '成績を数字で見る',
+    description: 'これまでの全試合の分析を、すぐに見られます。',
     history: 'レートの推移と、種目別の勝率・順位',
     people: '対戦相手ごとの戦績と、パートナーとの相性',
     summary: '月間目標と、シェアできる年間まとめ',
@@ -31,7 +31,7 @@ export const statistics = {
     XD: 'ミックス',
     OPEN: 'フリー',
     standing: '{{playerCount}}人中 {{rank}}位',
-    standingRule: '順位は、その種目を3試合以上したメンバーの勝率で決まります。',
+    standingRule: '順位は、3試合以上したメンバーの勝率順です。',
   },
   points: {
     title: '1試合あたりの得点',
@@ -43,7 +43,7 @@ export const statistics = {
   people: { label: '相性', partners: 'パートナー別', opponents: '対戦相手別' },
   goal: {
     title: '{{month}}の目標',
-    prompt: '今月の目標を決めて、達成までの道のりを追いかけましょう。',
+    prompt: '今月の目標を決めてみませんか？',
     set: '目標を決める',
     change: '目標を変更',
     remove: '目標を取り消す',

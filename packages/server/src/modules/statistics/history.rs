@@ -16,8 +16,8 @@ pub struct PlayedGame {
     pub points_for: i32,
     pub points_against: i32,
     pub rating_delta: i32,
-    /// The partner, then the two opponents.
-    pub other_ids: Vec<Uuid>,
+    pub partner_id: Uuid,
+    pub opponent_ids: Vec<Uuid>,
 }
 
 impl PlayedGame {
@@ -26,11 +26,11 @@ impl PlayedGame {
     }
 
     pub fn get_partner_ids(&self) -> &[Uuid] {
-        &self.other_ids[..1]
+        std::slice::from_ref(&self.partner_id)
     }
 
     pub fn get_opponent_ids(&self) -> &[Uuid] {
-        &self.other_ids[1..]
+        &self.opponent_ids
     }
 }
 

@@ -51,10 +51,7 @@ pub async fn load_games(pool: &PgPool, member: &ClubMember) -> AppResult<Vec<Pla
     let rows = sqlx::query!(
         r#"SELECT r.started_at AS "started_at!", r.event AS "event!", r.points_for AS "points_for!",
                   r.points_against AS "points_against!", r.rating_delta AS "rating_delta!",
-                  -- XOR with the member's slot gives 1 for the partner, and 2 or 3 for an opponent.
-                  ARRAY(SELECT o.membership_id FROM game_players o
-                        WHERE o.game_id = r.game_id AND o.slot <> r.slot
-                        ORDER BY o.slot # r.slot) AS "other_ids!"
+                  r.partner_id AS "partner_id!", r.opponent_ids AS "opponent_ids!"
            FROM player_results r
            WHERE r.membership_id = $1
            ORDER BY r.started_at, r.finished_at, r.game_id"#,
@@ -70,7 +67,8 @@ pub async fn load_games(pool: &PgPool, member: &ClubMember) -> AppResult<Vec<Pla
             points_for: row.points_for,
             points_against: row.points_against,
             rating_delta: row.rating_delta,
-            other_ids: row.other_ids,
+            partner_id: row.partner_id,
+            opponent_ids: row.opponent_ids,
         })
         .collect())
 }

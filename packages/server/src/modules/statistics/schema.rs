@@ -15,7 +15,7 @@ pub struct PlayerStatistics {
     /// Null while the club hides ratings.
     #[schema(required)]
     pub rating: Option<RatingStatistics>,
-    /// The events with at least one game, most played first.
+    /// The events with at least one game, most played first and `OPEN` last.
     pub events: Vec<EventStatistics>,
     /// Most games first.
     pub partners: Vec<PersonRecord>,

@@ -112,7 +112,12 @@ fn list_events(
         })
         .filter(|statistics| statistics.record.game_count > 0)
         .collect();
-    events.sort_by_key(|statistics| Reverse(statistics.record.game_count));
+    events.sort_by_key(|entry| {
+        (
+            entry.event == GameEvent::Open,
+            Reverse(entry.record.game_count),
+        )
+    });
     events
 }
 

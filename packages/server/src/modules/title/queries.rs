@@ -51,16 +51,10 @@ pub async fn load_title_games(
         r#"SELECT r.membership_id AS "membership_id!", r.started_at AS "started_at!",
                   r.session_id AS "session_id!", r.event = 'XD' AS "is_mixed_doubles!",
                   r.points_for AS "points_for!", r.points_against AS "points_against!",
-                  s.target_points, sides.partner_ids[1] AS "partner_id!",
-                  sides.rating_sum_gap / 2.0::float8 AS "opponent_rating_gap!"
+                  s.target_points, r.partner_id AS "partner_id!",
+                  r.opponent_rating_gap AS "opponent_rating_gap!"
            FROM player_results r
            JOIN club_sessions s ON s.id = r.session_id
-           CROSS JOIN LATERAL (
-               SELECT array_agg(o.membership_id) FILTER (WHERE o.slot = r.slot # 1) AS partner_ids,
-                      sum(CASE WHEN o.slot / 2 = r.slot / 2 THEN -1 ELSE 1 END * o.rating_before)
-                          AS rating_sum_gap
-               FROM game_players o WHERE o.game_id = r.game_id
-           ) sides
            WHERE r.membership_id = ANY($1) OR r.game_id = $2
            ORDER BY r.started_at, r.finished_at, r.game_id"#,
         membership_ids,
