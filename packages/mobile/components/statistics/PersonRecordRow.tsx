@@ -21,16 +21,18 @@ export function PersonRecordRow({ person }: PersonRecordRowProps): ReactElement 
   const { t } = useTranslation();
   const { player, record } = person;
   const winRate = calculateWinRate(record);
+  const outcomes = t('ranking.record', countOutcomes(record));
 
   return (
     <ListRow
       leading={<Avatar avatar={player.avatar} displayName={player.displayName} size={40} />}
       title={<PlayerName player={player} />}
-      subtitle={t('ranking.record', countOutcomes(record))}
+      subtitle={outcomes}
+      accessibilityLabel={[player.displayName, outcomes, formatPercent(winRate)].join(', ')}
       hasChevron={false}
       onPress={() => router.push(`/members/${player.membershipId}`)}
       trailing={
-        <Column gap="xs" style={styles.rate}>
+        <Column aria-hidden gap="xs" style={styles.rate}>
           <Text variant="figure" align="right">
             {formatPercent(winRate)}
           </Text>

@@ -1,0 +1,86 @@
+import { queryClient } from '@hanewa/mobile/services/queryClient';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createTestClub, createTestMember } from '../support/builders';
+import { createPlayedClub } from '../support/games';
+import { press, renderApp } from './support/renderApp';
+
+function queryRankingTab() {
+  return screen.queryByLabelText('Ranking', { includeHiddenElements: true });
+}
+
+async function hideRatingsInSettings() {
+  act(() => router.push('/settings'));
+  const toggle = await screen.findByRole('switch', { name: /Show ratings in Sunday Shuttle/ });
+  fireEvent(toggle, 'valueChange', false);
+}
+
+test('the ranking shows each rank with its rating and tier', async () => {
+  const { organiser } = await createPlayedClub('W');
+
+  await renderApp({ user: organiser, path: '/ranking' });
+
+  expect(await screen.findByLabelText('Rank 1: Aoi, rating 1520, Gold')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rank 3: Sho, rating 1480, Silver')).toBeOnTheScreen();
+});
+
+test('the Women filter ranks women among themselves', async () => {
+  const { organiser } = await createPlayedClub('W');
+  await renderApp({ user: organiser, path: '/ranking' });
+
+  await press('Women', 'tab');
+
+  expect(await screen.findByLabelText(/^Rank 2: Mei/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/Ren/)).toBeNull();
+});
+
+test('the ranking of a club without games says how to get ranked', async () => {
+  const { organiser } = await createPlayedClub('');
+
+  await renderApp({ user: organiser, path: '/ranking' });
+
+  expect(await screen.findByText('Nobody is ranked yet')).toBeOnTheScreen();
+});
+
+test('the ranking omits a club that hides its ratings', async () => {
+  const { organiser, club } = await createPlayedClub('W');
+  await createTestClub(organiser, { name: 'Morning Club' });
+  await organiser.patch(`/clubs/${club.id}`, { hideRatings: true });
+
+  await renderApp({ user: organiser, path: '/ranking' });
+
+  expect(await screen.findByText('Morning Club')).toBeOnTheScreen();
+  expect(screen.queryByText('Sunday Shuttle')).toBeNull();
+});
+
+test('acceptance check 10: hiding ratings removes the Ranking tab', async () => {
+  const { organiser } = await createPlayedClub('W');
+  await renderApp({ user: organiser, path: '/profile' });
+  await waitFor(() => expect(queryRankingTab()).not.toBeNull());
+
+  await hideRatingsInSettings();
+
+  await waitFor(() => expect(queryRankingTab()).toBeNull());
+});
+
+test('hiding ratings purges the cached ranking', async () => {
+  const { organiser, club } = await createPlayedClub('W');
+  await renderApp({ user: organiser, path: '/ranking' });
+  await screen.findByLabelText(/^Rank 1: Aoi/);
+
+  await hideRatingsInSettings();
+
+  await waitFor(() =>
+    expect(queryClient.getQueryData(['clubs', club.id, 'ranking'])).toBeUndefined(),
+  );
+});
+
+test('a member cannot switch the ratings', async () => {
+  const { club } = await createPlayedClub('');
+
+  await renderApp({ user: await createTestMember(club, 'Yui'), path: '/settings' });
+
+  expect(await screen.findByText('Only organisers can change this')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch', { name: /Show ratings/ })).toBeNull();
+});

@@ -1,0 +1,99 @@
+import { createRandomAvatar } from '@hanewa/mobile/utils/avatarOptions';
+import type { Page } from '@playwright/test';
+
+import {
+  createStartedRound,
+  createTestClub,
+  createTestMember,
+  createTestSession,
+  createTestUser,
+  setProExpiry,
+  setReplies,
+  submitScore,
+} from '../support/builders';
+import { createPlayedClub, playGames } from '../support/games';
+import type { Scene, SceneContext } from './runner/scene';
+
+async function createLiveGame({ opponentName = '結衣', hideRatings = false } = {}) {
+  const organiser = await createTestUser('美咲', 'female');
+  const club = await createTestClub(organiser, { name: 'サンデーシャトル' });
+  const session = await createTestSession(organiser, club, { courtCount: 1 });
+  const membershipIds = [club.membershipId];
+  for (const name of ['健太', opponentName, '翔']) {
+    const member = await createTestMember(club, name);
+    await member.patch('/me', { avatar: createRandomAvatar(false) });
+    membershipIds.push(member.membershipId);
+  }
+  await setReplies(organiser, session, membershipIds);
+  await setProExpiry(organiser);
+  await playGames({ organiser, session, membershipIds }, 'LWW');
+  await organiser.patch(`/clubs/${club.id}`, { hideRatings });
+  const [game] = (await createStartedRound(organiser, session)).games;
+  return { path: `/sessions/${session.id}/games/${game.id}`, user: organiser, game };
+}
+
+async function enterScore(page: Page, scoreA: number, scoreB: number) {
+  for (const points of [scoreA, scoreB]) {
+    await page.getByRole('radio', { name: String(points), exact: true }).click();
+  }
+}
+
+function createSubmission(scoreA: number, scoreB: number) {
+  return async (page: Page, { t }: SceneContext) => {
+    await enterScore(page, scoreA, scoreB);
+    await page.getByRole('button', { name: t('scoring.submit') }).click();
+  };
+}
+
+/** The year chips exist only when the seeded months span a new year. */
+async function selectFirstYear(page: Page) {
+  const [firstChip] = await page.getByRole('checkbox').all();
+  await firstChip?.click();
+}
+
+async function startWithoutGames(path: string, isPro: boolean) {
+  const { organiser } = await createPlayedClub('');
+  if (isPro) await setProExpiry(organiser);
+  return { path, user: organiser };
+}
+
+export const scenes: Scene[] = [
+  { name: 'entry', start: () => createLiveGame(), interact: (page) => enterScore(page, 21, 17) },
+  {
+    name: 'entry-invalid',
+    start: () => createLiveGame({ opponentName: 'とても長い名前のメンバー'.repeat(3) }),
+    interact: createSubmission(21, 20),
+  },
+  {
+    name: 'entry-final',
+    start: async () => {
+      const start = await createLiveGame();
+      await submitScore(start.user, start.game, 22, 24);
+      return start;
+    },
+  },
+  { name: 'result', start: () => createLiveGame(), interact: createSubmission(21, 17) },
+  {
+    name: 'result-hidden-ratings',
+    start: () => createLiveGame({ hideRatings: true }),
+    interact: createSubmission(17, 21),
+  },
+  { name: 'ranking', start: '/ranking' },
+  { name: 'ranking-empty', start: () => startWithoutGames('/ranking', false) },
+  { name: 'titles', start: '/titles', height: 1700 },
+  {
+    name: 'title-sheet',
+    start: '/titles',
+    interact: (page, { t }) =>
+      page.getByRole('button', { name: t('titles.catalogue.first_win.name') }).click(),
+  },
+  { name: 'statistics', start: '/statistics', height: 1700 },
+  {
+    name: 'statistics-goal',
+    start: () => startWithoutGames('/statistics', true),
+    interact: (page, { t }) => page.getByRole('button', { name: t('statistics.goal.set') }).click(),
+  },
+  { name: 'statistics-empty', start: () => startWithoutGames('/statistics', true) },
+  { name: 'statistics-locked', start: () => startWithoutGames('/statistics', false) },
+  { name: 'yearly-summary', start: '/statistics/year', interact: selectFirstYear },
+];
