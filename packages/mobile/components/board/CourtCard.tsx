@@ -69,7 +69,7 @@ export const CourtCard = memo(function CourtCard({
         isGenderSplit={isGenderSplit}
       />
       <View aria-hidden={!isEditable} style={styles.surface}>
-        <CourtSurface slots={slots} />
+        <CourtSurface slots={slots} isOver={isOver} />
       </View>
       <CourtOutcome game={game} />
       {warning !== undefined && <Banner tone="warning" icon="avoidPair" message={warning} />}

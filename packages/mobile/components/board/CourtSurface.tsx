@@ -15,15 +15,17 @@ const CENTRE_LINE_SPANS = [
 
 interface CourtSurfaceProps {
   /** Team A's two players, then team B's. */
-  slots?: ReactNode[];
+  slots: ReactNode[];
+  /** A finished court turns grey, so that free courts show at a glance. */
+  isOver: boolean;
 }
 
-export function CourtSurface({ slots = [] }: CourtSurfaceProps): ReactElement {
+export function CourtSurface({ slots, isOver }: CourtSurfaceProps): ReactElement {
   const { colors } = useTheme();
-  const line = { stroke: colors.courtLine, strokeWidth: 1 };
+  const line = { stroke: colors[isOver ? 'borderStrong' : 'courtLine'], strokeWidth: 1 };
 
   return (
-    <View style={[styles.surface, { backgroundColor: colors.court }]}>
+    <View style={[styles.surface, { backgroundColor: colors[isOver ? 'neutralTint' : 'court'] }]}>
       <View aria-hidden style={styles.lines}>
         <Svg width="100%" height="100%">
           <Rect width="100%" height="100%" fill="none" {...line} strokeWidth={2} />
@@ -41,7 +43,7 @@ export function CourtSurface({ slots = [] }: CourtSurfaceProps): ReactElement {
             x2="50%"
             y1="0%"
             y2="100%"
-            stroke={colors.courtNet}
+            stroke={colors[isOver ? 'neutralGraphic' : 'courtNet']}
             strokeWidth={2}
             strokeDasharray="4 3"
           />
