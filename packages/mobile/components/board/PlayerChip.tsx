@@ -101,7 +101,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     borderWidth: BORDER_WIDTH,
   },
-  onCourt: { minHeight: layout.controlHeight, boxShadow: shadows.raised, paddingRight: spacing.xs },
+  // A full radius would cut into the text once a long name takes two lines.
+  onCourt: {
+    borderRadius: radius.sheet,
+    minHeight: layout.controlHeight,
+    boxShadow: shadows.raised,
+    paddingRight: spacing.xs,
+  },
   // The padding makes up for the thinner border, so that selecting a chip moves nothing.
   resting: {
     borderWidth: 1,
