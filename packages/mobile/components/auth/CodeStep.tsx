@@ -78,19 +78,20 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
           autoFocus
           onSubmitEditing={submitCode}
         />
-        <Button
-          label={
-            remainingSeconds > 0
-              ? t('auth.code.resendIn', { seconds: remainingSeconds })
-              : t('auth.code.resend')
-          }
-          variant="text"
-          size="small"
-          icon="refresh"
-          disabled={remainingSeconds > 0}
-          loading={requestCode.isPending}
-          onPress={resendCode}
-        />
+        {remainingSeconds > 0 ? (
+          <Text variant="label" color="textSecondary" align="center">
+            {t('auth.code.resendIn', { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button
+            label={t('auth.code.resend')}
+            variant="text"
+            size="small"
+            icon="refresh"
+            loading={requestCode.isPending}
+            onPress={resendCode}
+          />
+        )}
       </Column>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Offer, PlanId } from '../../adapters/billing';
 import { radius, spacing } from '../../constants/theme';
@@ -55,12 +55,12 @@ export function PlanPicker({ offers, value, onChange }: PlanPickerProps): ReactE
               />
               <Text variant="labelBold">{t(`pro.plans.${planId}`)}</Text>
             </Row>
-            <Row gap="xs" align="baseline" wrap>
+            <View>
               <Text variant="figureDisplay">{formattedPrice}</Text>
               <Text variant="caption" color="textSecondary">
                 {t(`pro.plans.period.${planId}`)}
               </Text>
-            </Row>
+            </View>
             {planId === 'yearly' && yearlySaving > 0 && (
               <Pill
                 label={t('pro.plans.saving', { percent: formatPercent(yearlySaving) })}
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radius.card,
     borderWidth: 2,
   },

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, spacing } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTheme } from '../../hooks/useTheme';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -63,6 +63,7 @@ export function Sheet({
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.xxl}
       onDismiss={handleDismiss}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       backdropComponent={SheetBackdrop}
@@ -70,6 +71,7 @@ export function Sheet({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.content,
             { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding },

@@ -4,12 +4,21 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+
+/** Keeps VoiceOver inside the sheet while it is open. */
+export function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
 
 export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +48,7 @@ export function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

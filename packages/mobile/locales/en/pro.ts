@@ -43,7 +43,7 @@ export const pro = {
     label: 'Plan',
     monthly: 'Monthly',
     yearly: 'Yearly',
-    period: { monthly: '/ month', yearly: '/ year' },
+    period: { monthly: 'billed every month', yearly: 'billed every year' },
     saving: 'Save {{percent}}',
     subscribe: {
       monthly: 'Subscribe for {{price}} a month',

@@ -25,7 +25,7 @@ export const pro = {
     label: 'プラン',
     monthly: '月額プラン',
     yearly: '年額プラン',
-    period: { monthly: '/ 月', yearly: '/ 年' },
+    period: { monthly: '1か月ごとのお支払い', yearly: '1年ごとのお支払い' },
     saving: '{{percent}}お得',
     subscribe: { monthly: '月額{{price}}ではじめる', yearly: '年額{{price}}ではじめる' },
     unavailable: '購入はまだご利用いただけません',
