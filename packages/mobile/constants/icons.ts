@@ -33,7 +33,6 @@ export const iconGlyphs = {
   link: 'link-variant',
   unlink: 'link-variant-off',
   search: 'magnify',
-  filter: 'filter-variant',
   options: 'tune-variant',
   refresh: 'refresh',
   undo: 'undo-variant',
@@ -55,14 +54,12 @@ export const iconGlyphs = {
   info: 'information-outline',
   warning: 'alert-outline',
   error: 'alert-circle-outline',
-  help: 'help-circle-outline',
   unknown: 'help',
   offline: 'wifi-off',
   serverUnreachable: 'cloud-off-outline',
   queued: 'cloud-upload-outline',
   pending: 'timer-sand',
   lock: 'lock-outline',
-  unlock: 'lock-open-variant-outline',
   radioOn: 'radiobox-marked',
   radioOff: 'radiobox-blank',
   checkboxOn: 'checkbox-marked',
@@ -143,8 +140,6 @@ export const iconGlyphs = {
   // Statistics
   statistics: 'chart-line',
   barChart: 'chart-bar',
-  trendUp: 'trending-up',
-  trendDown: 'trending-down',
   goal: 'target',
   rating: 'star-four-points-outline',
   pro: 'crown',
@@ -176,10 +171,7 @@ export const iconGlyphs = {
 
   // Avatar editor
   hair: 'hair-dryer-outline',
-  palette: 'palette-outline',
-  face: 'emoticon-happy-outline',
   outfit: 'tshirt-crew-outline',
-  accessory: 'glasses',
 
   // Settings and places
   notifications: 'bell-outline',

@@ -9,7 +9,6 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   share: 'Share',
-  copy: 'Copy',
   copied: 'Copied',
   undo: 'Undo',
   retry: 'Try again',

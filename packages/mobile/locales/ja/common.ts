@@ -9,7 +9,6 @@ export const common = {
   edit: '編集',
   delete: '削除する',
   share: '共有する',
-  copy: 'コピー',
   copied: 'コピーしました',
   undo: '元に戻す',
   retry: 'もう一度試す',
