@@ -96,7 +96,7 @@ test('a member card shows no rating or delta when the club hides ratings', async
   await renderApp({ user: organiser, path: `/members/${membershipIds[0]}` });
 
   await screen.findByText(/^(21 – 15|15 – 21)$/);
-  expect(screen.queryByText(/^(1520|1480|[+−]20)$/)).toBeNull();
+  expect(screen.queryByText(/^(1520|1480|[+−]20)$/)).not.toBeOnTheScreen();
 });
 
 test('tapping someone in the roster opens their card', async () => {

@@ -46,7 +46,7 @@ async function applyAndApprove(attendeeCount: number) {
   await switchUser(organiser, `/sessions/${session.id}`);
   await screen.findByText('Two years of play');
   await press('Approve Rin');
-  await waitFor(() => expect(screen.queryByText('Visitor applications')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Visitor applications')).not.toBeOnTheScreen());
   return { session, visitor };
 }
 
@@ -116,7 +116,7 @@ test('a map pin narrows the list to the clubs at its location', async () => {
 
   await press('Show sessions of East Club');
 
-  expect(screen.queryByText('North Club')).toBeNull();
+  expect(screen.queryByText('North Club')).not.toBeOnTheScreen();
 });
 
 test('the position of a searcher is not written to the disk cache', async () => {
@@ -169,7 +169,7 @@ test('blocking an applicant removes their application from the list', async () =
   await press('Block Rin');
   await press('Block');
 
-  await waitFor(() => expect(screen.queryByText('Visitor applications')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Visitor applications')).not.toBeOnTheScreen());
 });
 
 test('a listing can be reported', async () => {
