@@ -4,3 +4,4 @@ mod edits;
 pub mod helpers;
 mod queued_writes;
 mod reminders;
+mod session_fees;

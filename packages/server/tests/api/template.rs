@@ -91,6 +91,25 @@ async fn settings_have_the_limits_of_a_session(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn settings_have_the_defaults_of_a_session(pool: PgPool) {
+    let (_, club) = create_pro_club(pool).await;
+    let mut request = build_template(false);
+    request["settings"] =
+        json!({ "startTime": "19:00", "endTime": "21:00", "venue": "Gym", "courtCount": 2 });
+
+    post_template(&club, request).await.assert_status_success();
+
+    assert_eq!(
+        list_field(&club, &club.build_path("/templates"), "settings").await,
+        [json!({
+            "startTime": "19:00", "endTime": "21:00", "venue": "Gym", "courtCount": 2,
+            "capacity": null, "fee": 0, "visitorFee": null, "notes": "", "targetPoints": 21,
+            "hasDeuce": true,
+        })]
+    );
+}
+
+#[sqlx::test]
 async fn lapse_keeps_but_locks_the_extra_templates(pool: PgPool) {
     let (_, club) = create_pro_club(pool).await;
     post_template(&club, build_template(false))

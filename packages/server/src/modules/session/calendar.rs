@@ -61,17 +61,18 @@ pub async fn find_sessions(
     let rows = sqlx::query!(
         r#"SELECT s.id, s.club_id, c.name AS club_name, c.time_zone, s.starts_at, s.ends_at, s.venue,
                   s.status, s.court_count, s.capacity, s.fee, s.visitor_fee,
-                  m.id AS membership_id, m.role, mine.state AS "state?", mine.wait_position,
+                  c.dues_replace_fees AND is_covered_by_dues(c, s.starts_at) AS "is_covered_by_dues!",
+                  m.id AS membership_id, m.role, own.state AS "state?", own.wait_position,
                   counts.attending AS "attending_count!", counts.waitlisted AS "waitlist_count!"
            FROM memberships m
            JOIN clubs c ON c.id = m.club_id
            JOIN club_sessions s ON s.club_id = m.club_id
-           LEFT JOIN replies mine ON mine.session_id = s.id AND mine.membership_id = m.id,
+           LEFT JOIN replies own ON own.session_id = s.id AND own.membership_id = m.id,
            LATERAL (
                SELECT count(*) FILTER (WHERE state = 'attending') AS attending, count(wait_position) AS waitlisted
                FROM replies WHERE session_id = s.id
            ) AS counts
-           WHERE m.user_id = $1 AND m.left_at IS NULL AND (m.is_current_member OR mine.state IS NOT NULL)
+           WHERE m.user_id = $1 AND m.left_at IS NULL AND (m.is_current_member OR own.state IS NOT NULL)
              AND s.starts_at >= $2 AND s.starts_at < coalesce($3::timestamptz, 'infinity')
            ORDER BY s.starts_at, s.id LIMIT $4"#,
         user_id,
@@ -99,6 +100,7 @@ pub async fn find_sessions(
                 capacity: row.capacity,
                 fee: row.fee,
                 visitor_fee: row.visitor_fee,
+                is_covered_by_dues: row.is_covered_by_dues,
                 attending_count: row.attending_count,
                 waitlist_count: row.waitlist_count,
                 my_membership_id: row.membership_id,

@@ -24,8 +24,8 @@ pub async fn get_session_detail(
     let session = sqlx::query!(
         r#"SELECT c.name AS club_name, s.starts_at, s.ends_at, s.venue, s.notes, s.status,
                   s.court_count, s.capacity, s.fee, s.visitor_fee, s.target_points, s.has_deuce,
-                  greatest(s.fee, s.visitor_fee) > 0
-                      OR EXISTS (SELECT FROM payments WHERE session_id = s.id AND amount > 0) AS "has_fees!"
+                  c.dues_replace_fees AND is_covered_by_dues(c, s.starts_at) AS "is_covered_by_dues!",
+                  EXISTS (SELECT FROM payments WHERE session_id = s.id AND amount > 0) AS "has_payments!"
            FROM club_sessions s JOIN clubs c ON c.id = s.club_id WHERE s.id = $1"#,
         viewer.session_id,
     )
@@ -59,12 +59,14 @@ pub async fn get_session_detail(
         capacity: session.capacity,
         fee: session.fee,
         visitor_fee: session.visitor_fee,
+        is_covered_by_dues: session.is_covered_by_dues,
         attending_count: count_replies(ReplyState::Attending),
         waitlist_count: count_replies(ReplyState::Waitlisted),
         my_membership_id: viewer.membership_id,
         my_role: viewer.role,
         my_reply: find_reply(&roster, viewer.membership_id),
     };
+    let has_fees = session.has_payments || has_standard_fees(&summary, &roster);
     let (replies, unreplied_members) = split_visible_roster(state, viewer, roster);
     Ok(SessionDetail {
         summary,
@@ -75,11 +77,19 @@ pub async fn get_session_detail(
         },
         target_points: session.target_points,
         has_deuce: session.has_deuce,
-        has_fees: session.has_fees,
+        has_fees,
         url: build_session_url(&state.config, viewer.session_id),
         replies,
         unreplied_members,
     })
+}
+
+fn has_standard_fees(session: &SessionSummary, roster: &[RosterRow]) -> bool {
+    let has_visitor = roster.iter().any(|row| {
+        row.player.role == MemberRole::Visitor && row.state == Some(ReplyState::Attending)
+    });
+    (session.fee > 0 && !session.is_covered_by_dues)
+        || (has_visitor && session.visitor_fee.unwrap_or(session.fee) > 0)
 }
 
 fn find_reply(roster: &[RosterRow], membership_id: Uuid) -> Option<Reply> {

@@ -5,11 +5,9 @@ use garde::Validate;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 
-use super::settings::SessionSettings;
+use super::settings::{SessionSettings, get_default_has_deuce, get_default_target_points};
 use crate::club_time::LocalTime;
 use crate::text::Text;
-
-const DEFAULT_TARGET_POINTS: i32 = 21;
 
 /// Dates and times are club-local. The limits are those of `SessionSettings`.
 #[derive(Deserialize, Validate, ToSchema)]
@@ -52,11 +50,11 @@ impl CreateSessionRequest {
             venue: self.venue,
             court_count: self.court_count,
             capacity: self.capacity,
-            fee: self.fee.unwrap_or(0),
+            fee: self.fee.unwrap_or_default(),
             visitor_fee: self.visitor_fee,
             notes: self.notes.unwrap_or_default(),
-            target_points: self.target_points.unwrap_or(DEFAULT_TARGET_POINTS),
-            has_deuce: self.has_deuce.unwrap_or(true),
+            target_points: self.target_points.unwrap_or_else(get_default_target_points),
+            has_deuce: self.has_deuce.unwrap_or_else(get_default_has_deuce),
         };
         (dates, settings)
     }

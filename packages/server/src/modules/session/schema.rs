@@ -27,6 +27,8 @@ pub struct SessionSummary {
     /// Null when visitors pay `fee`.
     #[schema(required)]
     pub visitor_fee: Option<i32>,
+    /// Whether monthly dues replace `fee` for members.
+    pub is_covered_by_dues: bool,
     pub attending_count: i64,
     pub waitlist_count: i64,
     pub my_membership_id: Uuid,
@@ -44,7 +46,7 @@ pub struct SessionDetail {
     pub notes: String,
     pub target_points: i32,
     pub has_deuce: bool,
-    /// Whether anyone is charged.
+    /// Whether members, an attending visitor or a payment row have an amount above zero.
     pub has_fees: bool,
     /// The link to share.
     pub url: String,

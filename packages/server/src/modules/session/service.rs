@@ -124,7 +124,10 @@ pub(super) async fn update_session(
 
     write_settings(&mut transaction, session.id, schedule, &settings).await?;
     rebalance_waitlists(&mut transaction, &[session.id], now).await?;
-    sync_unpaid_rows(&mut transaction, session.id).await?;
+    // Any other edit keeps the stored amounts, although roles or dues may have changed since.
+    if (settings.fee, settings.visitor_fee) != (old_settings.fee, old_settings.visitor_fee) {
+        sync_unpaid_rows(&mut transaction, session.id).await?;
+    }
     let is_moved = (schedule.starts_at, schedule.ends_at) != (session.starts_at, session.ends_at)
         || settings.venue != old_settings.venue;
     if is_moved && session.status == SessionStatus::Open {

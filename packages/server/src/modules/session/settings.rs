@@ -15,7 +15,8 @@ use crate::text::Text;
 const SUPPORTED_YEARS: RangeInclusive<i32> = 2000..=2100;
 const TARGET_POINTS: [i32; 3] = [11, 15, 21];
 
-/// Templates store it as JSON, so a field is never renamed, and a new one needs a default.
+/// A response has every field. A request may omit those that `CreateSessionRequest` makes optional.
+// Templates store it as JSON, so a field is never renamed, and a new one needs a default.
 #[derive(Clone, Debug, Serialize, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[garde(allow_unvalidated)]
@@ -33,20 +34,34 @@ pub struct SessionSettings {
     #[garde(range(min = 4, max = 200))]
     #[schema(required, minimum = 4, maximum = 200)]
     pub capacity: Option<i32>,
+    #[serde(default)]
     #[garde(range(min = 0, max = 100_000))]
-    #[schema(minimum = 0, maximum = 100_000)]
+    #[schema(required, minimum = 0, maximum = 100_000)]
     pub fee: i32,
     /// Null when visitors pay `fee`.
     #[garde(range(min = 0, max = 100_000))]
     #[schema(required, minimum = 0, maximum = 100_000)]
     pub visitor_fee: Option<i32>,
+    #[serde(default)]
     #[garde(length(chars, max = 1000))]
-    #[schema(value_type = String, max_length = 1000)]
+    #[schema(required, value_type = String, max_length = 1000)]
     pub notes: Text,
     /// 11, 15 or 21.
+    #[serde(default = "get_default_target_points")]
     #[garde(custom(validate_target_points))]
+    #[schema(required)]
     pub target_points: i32,
+    #[serde(default = "get_default_has_deuce")]
+    #[schema(required)]
     pub has_deuce: bool,
+}
+
+pub(super) fn get_default_target_points() -> i32 {
+    21
+}
+
+pub(super) fn get_default_has_deuce() -> bool {
+    true
 }
 
 impl SessionSettings {
