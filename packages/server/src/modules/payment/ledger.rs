@@ -93,7 +93,8 @@ pub async fn update_payment(
     Ok(())
 }
 
-/// Sets the status of those of `membership_ids` who have a fee to pay; `None` means all who do.
+/// Sets the status of `membership_ids`, also of one who has declined since the organiser saw them
+/// listed. `None` means everyone who has a fee to pay.
 pub async fn mark_all(
     state: &AppState,
     organiser: &SessionOrganiser,
@@ -105,18 +106,10 @@ pub async fn mark_all(
         return Ok(());
     };
     let session_id = organiser.session_id;
-    let requested_ids = match membership_ids {
-        Some(ids) => Some(resolve_membership_ids(&mut transaction, organiser.club_id, &ids).await?),
-        None => None,
+    let charged_ids = match membership_ids {
+        Some(ids) => resolve_membership_ids(&mut transaction, organiser.club_id, &ids).await?,
+        None => list_charged_ids(&mut transaction, session_id).await?,
     };
-    let charged_ids = sqlx::query_scalar!(
-        r#"SELECT membership_id AS "id!" FROM session_charges
-           WHERE session_id = $1 AND amount > 0 AND ($2::uuid[] IS NULL OR membership_id = ANY ($2))"#,
-        session_id,
-        requested_ids.as_deref(),
-    )
-    .fetch_all(&mut *transaction)
-    .await?;
 
     let edit = StatusEdit {
         is_paid,
@@ -167,6 +160,15 @@ async fn begin_write(
         .claim(&mut transaction, organiser.user_id, state.now())
         .await?;
     Ok(is_new.then_some(transaction))
+}
+
+async fn list_charged_ids(connection: &mut PgConnection, session_id: Uuid) -> AppResult<Vec<Uuid>> {
+    Ok(sqlx::query_scalar!(
+        r#"SELECT membership_id AS "id!" FROM session_charges WHERE session_id = $1 AND amount > 0"#,
+        session_id,
+    )
+    .fetch_all(connection)
+    .await?)
 }
 
 async fn create_missing_rows(

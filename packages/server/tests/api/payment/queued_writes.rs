@@ -129,6 +129,17 @@ async fn records_a_payment_from_someone_who_has_since_declined(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn mark_all_paid_records_someone_on_screen_who_has_since_declined(pool: PgPool) {
+    let (session, member_ids) = create_attended_session::<2>(pool).await;
+    session.set_reply(member_ids[0], "absent").await;
+
+    let write = json!({ "membershipIds": member_ids, "queuedForMs": MINUTE_MS });
+    post_action(&session, "payments/mark-all-paid", write).await;
+
+    assert_eq!(get_counts(&session).await, [2, 0]);
+}
+
+#[sqlx::test]
 async fn publishes_an_event_after_a_payment(pool: PgPool) {
     let (session, [member_id]) = create_attended_session(pool).await;
     let mut socket = session.club.owner.open_socket(session.id).await;
