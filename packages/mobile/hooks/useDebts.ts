@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
+import { getMonth } from '../utils/calendar';
 import { showErrorToast, showToast } from '../utils/toast';
 
 type Debt = Schemas['Debt'];
@@ -44,7 +45,7 @@ export function useSettleDebts(clubId: string): UseMutationResult<unknown, Error
           body: {
             ...status,
             sessionIds: debts.flatMap(({ sessionId }) => sessionId ?? []),
-            months: debts.flatMap(({ sessionId, date }) => (sessionId ? [] : date.slice(0, 7))),
+            months: debts.flatMap(({ sessionId, date }) => (sessionId ? [] : getMonth(date))),
           },
         }),
       ),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
+import type { WriteOutcome } from '../services/writeQueue/types';
 import { enqueueWrite } from '../services/writeQueue/writeQueue';
 import { applyChargeEdit, invertChargeEdit, type Charge, type ChargeEdit } from '../utils/charges';
 import { describeChargeEdit, showUndoToast } from '../utils/chargeToasts';
@@ -59,40 +60,38 @@ export function useSessionPayments(sessionId: string): UseQueryResult<SessionFee
 export function usePaymentActions(sessionId: string): PaymentActions {
   const { t } = useTranslation();
 
-  async function enqueueEdit(membershipId: string, body: ChargeEdit): Promise<boolean> {
+  function enqueueEdit(membershipId: string, body: ChargeEdit): Promise<WriteOutcome> {
     const params = { path: { sessionId, membershipId } };
-    const outcome = await enqueueWrite({
-      sessionId,
-      method: 'PATCH',
-      path: PAYMENT_PATH,
-      params,
-      body,
-    });
-    return outcome.status !== 'refused';
+    return enqueueWrite({ sessionId, method: 'PATCH', path: PAYMENT_PATH, params, body });
   }
 
-  async function enqueueStatus(membershipIds: string[], isPaid: boolean): Promise<boolean> {
-    const outcome = await enqueueWrite({
+  function enqueueStatus(membershipIds: string[], isPaid: boolean): Promise<WriteOutcome> {
+    return enqueueWrite({
       sessionId,
       method: 'POST',
       path: isPaid ? MARK_PAID_PATH : MARK_UNPAID_PATH,
       params: { path: { sessionId } },
       body: { membershipIds },
     });
-    return outcome.status !== 'refused';
+  }
+
+  function offerUndo({ status }: WriteOutcome, message: string, undo: () => unknown): void {
+    if (status === 'refused') return;
+    // This toast replaces the queue's own, so it has to repeat that the write is waiting.
+    showUndoToast(status === 'queued' ? t('offline.queuedToast') : message, undo);
   }
 
   async function editCharge(charge: Charge, edit: ChargeEdit): Promise<void> {
     const { membershipId } = charge.player;
-    if (!(await enqueueEdit(membershipId, edit))) return;
-    showUndoToast(describeChargeEdit(charge, edit), () =>
+    const outcome = await enqueueEdit(membershipId, edit);
+    offerUndo(outcome, describeChargeEdit(charge, edit), () =>
       enqueueEdit(membershipId, invertChargeEdit(charge, edit)),
     );
   }
 
   async function markAllPaid(membershipIds: string[]): Promise<void> {
-    if (!(await enqueueStatus(membershipIds, true))) return;
-    showUndoToast(t('fees.toast.allPaid', { count: membershipIds.length }), () =>
+    const outcome = await enqueueStatus(membershipIds, true);
+    offerUndo(outcome, t('fees.toast.allPaid', { count: membershipIds.length }), () =>
       enqueueStatus(membershipIds, false),
     );
   }

@@ -1,9 +1,5 @@
-import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
-
 import { i18n, type Language } from '../locales/i18n';
+import { getMonth, getMonthRange, shiftMonth } from './calendar';
 import { formatDate, formatIsoDate } from './formatDate';
 
 export const PERIOD_UNITS = ['month', 'year', 'fiscalYear', 'all'] as const;
@@ -23,16 +19,8 @@ export interface DateRange {
 
 const FISCAL_YEAR_OFFSET_MONTHS = 3;
 
-function formatIsoMonth(date: Date): string {
-  return format(date, 'yyyy-MM');
-}
-
-export function shiftMonth(month: string, monthCount: number): string {
-  return formatIsoMonth(addMonths(parseISO(month), monthCount));
-}
-
 export function createCurrentPeriod(unit: Period['unit']): Period {
-  return { unit, month: formatIsoMonth(new Date()) };
+  return { unit, month: getMonth(formatIsoDate(new Date())) };
 }
 
 function countMonths({ unit }: Period): number {
@@ -52,9 +40,9 @@ function getFirstMonth({ unit, month }: Period): string {
 
 export function getDateRange(period: Period): DateRange {
   if (period.unit === 'all') return {};
-  const start = parseISO(getFirstMonth(period));
-  const end = subDays(addMonths(start, countMonths(period)), 1);
-  return { from: formatIsoDate(start), to: formatIsoDate(end) };
+  const firstMonth = getFirstMonth(period);
+  const lastMonth = shiftMonth(firstMonth, countMonths(period) - 1);
+  return { from: getMonthRange(firstMonth).from, to: getMonthRange(lastMonth).to };
 }
 
 export function describePeriod(period: Period, language: Language): string {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useDues, useMarkDues } from '../../hooks/useDues';
 import { useLanguage } from '../../hooks/useLanguage';
+import { shiftMonth } from '../../utils/calendar';
 import { invertChargeEdit, type Charge, type ChargeEdit } from '../../utils/charges';
 import { describeChargeEdit, showUndoToast } from '../../utils/chargeToasts';
 import { formatDate } from '../../utils/formatDate';
-import { shiftMonth } from '../../utils/period';
 import { BulkPaymentButton } from '../fees/BulkPaymentButton';
 import { ChargeList } from '../fees/ChargeList';
 import { ChargeListSkeleton } from '../fees/ChargeListSkeleton';

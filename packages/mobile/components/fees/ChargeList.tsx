@@ -1,6 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { listOutstandingIds, type Charge, type ChargeEdit } from '../../utils/charges';
+import {
+  calculateTotals,
+  listOutstandingIds,
+  type Charge,
+  type ChargeEdit,
+} from '../../utils/charges';
 import { ListCardItem } from '../ui/ListCard';
 import { ScreenList } from '../ui/ScreenList';
 import { ChargeRow } from './ChargeRow';
@@ -35,7 +40,7 @@ export function ChargeList({
         data={rows}
         keyExtractor={({ player }) => player.membershipId}
         onRefresh={onRefresh}
-        ListHeaderComponent={<CollectionSummary charges={charges} />}
+        ListHeaderComponent={<CollectionSummary totals={calculateTotals(charges)} />}
         renderItem={({ item: charge, index }) => (
           <ListCardItem isFirst={index === 0} isLast={index === rows.length - 1}>
             <ChargeRow

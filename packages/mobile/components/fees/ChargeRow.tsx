@@ -40,6 +40,7 @@ export function ChargeRow({ charge, onTogglePaid, onOpen }: ChargeRowProps): Rea
     <Row style={styles.row}>
       <Touchable
         aria-label={t('fees.row.open', { name, status })}
+        accessibilityHint={charge.isUnsent ? t('offline.notSent') : undefined}
         onPress={onOpen}
         style={styles.person}
       >
@@ -51,10 +52,10 @@ export function ChargeRow({ charge, onTogglePaid, onOpen }: ChargeRowProps): Rea
               {status}
             </Text>
             <Icon name="edit" size="xs" color="neutralGraphic" />
+            {charge.isUnsent && <Pill label={t('offline.notSent')} tone="warning" />}
           </Row>
         </Column>
       </Touchable>
-      {charge.isUnsent && <Pill label={t('offline.notSent')} tone="warning" />}
       {charge.amount > 0 && (
         <Button
           label={isPaid ? t('fees.row.paid') : amount}

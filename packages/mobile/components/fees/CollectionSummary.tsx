@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { calculateTotals, PAYMENT_METHODS, type Charge } from '../../utils/charges';
+import { PAYMENT_METHODS, type ChargeTotals } from '../../utils/charges';
 import { formatYen } from '../../utils/formatNumber';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -13,13 +13,12 @@ import { Text } from '../ui/Text';
 const METHOD_ICONS = { cash: 'cash', paypay: 'mobilePayment' } as const;
 
 interface CollectionSummaryProps {
-  charges: Charge[];
+  totals: ChargeTotals;
 }
 
-export function CollectionSummary({ charges }: CollectionSummaryProps): ReactElement {
+export function CollectionSummary({ totals }: CollectionSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { paidCount, unpaidCount, paidAmount, totalAmount, amountByMethod } =
-    calculateTotals(charges);
+  const { paidCount, unpaidCount, paidAmount, totalAmount, amountByMethod } = totals;
 
   return (
     <Card>

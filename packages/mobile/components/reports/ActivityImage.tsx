@@ -14,7 +14,7 @@ import { AttendanceChart } from './AttendanceChart';
 import { ImageText } from './ImageText';
 
 interface ActivityImageProps {
-  ref: Ref<View>;
+  ref?: Ref<View>;
   clubName: string;
   periodLabel: string;
   summary: ActivitySummary;

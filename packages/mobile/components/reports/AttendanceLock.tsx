@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProLock } from '../pro/ProLock';
+import { AttendanceFigures } from './AttendanceFigures';
 
 export function AttendanceLock(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +18,8 @@ export function AttendanceLock(): ReactElement {
         t('reports.attendance.lock.rates'),
         t('reports.attendance.lock.lastAttended'),
       ]}
-    />
+    >
+      <AttendanceFigures sessionCount={8} attendanceCount={116} />
+    </ProLock>
   );
 }

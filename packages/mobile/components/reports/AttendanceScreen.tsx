@@ -1,24 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAttendanceTotals } from '../../hooks/useReports';
-import { formatNumber } from '../../utils/formatNumber';
 import { createCurrentPeriod, getDateRange } from '../../utils/period';
 import type { ClubToolProps } from '../fees/ClubToolGate';
-import { Card } from '../ui/Card';
 import { ListCardItem } from '../ui/ListCard';
 import { QueryState } from '../ui/QueryState';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScreenList } from '../ui/ScreenList';
-import { Row } from '../ui/Stack';
-import { StatTile } from '../ui/StatTile';
+import { AttendanceFigures } from './AttendanceFigures';
 import { AttendanceRow } from './AttendanceRow';
 import { NoSessionsState } from './NoSessionsState';
 import { PeriodPicker } from './PeriodPicker';
 
 export function AttendanceScreen({ club, heading }: ClubToolProps): ReactElement {
-  const { t } = useTranslation();
   const [period, setPeriod] = useState(() => createCurrentPeriod('month'));
   const query = useAttendanceTotals(club.id, getDateRange(period));
   const { sessionCount = 0, members = [] } = query.data ?? {};
@@ -32,19 +27,7 @@ export function AttendanceScreen({ club, heading }: ClubToolProps): ReactElement
           keyExtractor={({ player }) => player.membershipId}
           onRefresh={query.refetch}
           ListHeaderComponent={
-            <Card>
-              <Row align="stretch">
-                <StatTile label={t('reports.figures.sessions')} value={sessionCount} />
-                <StatTile
-                  label={t('reports.figures.attendance')}
-                  value={formatNumber(attendanceCount)}
-                />
-                <StatTile
-                  label={t('reports.figures.average')}
-                  value={(attendanceCount / sessionCount).toFixed(1)}
-                />
-              </Row>
-            </Card>
+            <AttendanceFigures sessionCount={sessionCount} attendanceCount={attendanceCount} />
           }
           renderItem={({ item, index }) => (
             <ListCardItem isFirst={index === 0} isLast={index === members.length - 1}>

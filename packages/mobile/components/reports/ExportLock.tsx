@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProLock } from '../pro/ProLock';
+import { ExportFileList } from './ExportFileList';
 
 export function ExportLock(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +18,8 @@ export function ExportLock(): ReactElement {
         t('reports.export.lock.periods'),
         t('reports.export.lock.excel'),
       ]}
-    />
+    >
+      <ExportFileList />
+    </ProLock>
   );
 }

@@ -48,6 +48,7 @@ export const reports = {
     lock: {
       description: "Your club's activity in one image, for the group chat or to recruit members.",
       figures: 'Sessions, players and games',
+      sampleClub: 'Your club',
       chart: 'A chart of attendance',
       topAttendees: 'Your regulars, with their avatars',
     },

@@ -19,7 +19,7 @@ export const fees = {
   sheet: {
     status: '支払い状況',
     amount: '金額',
-    amountHint: 'この人の、この練習の金額だけが変わります。0円にすると無料です。',
+    amountHint: 'この練習の、この人の分だけ変わります。0円で無料に。',
   },
   toast: {
     paid: '{{name}}さんから{{amount}}を受け取りました',
@@ -54,7 +54,7 @@ export const fees = {
     itemSummary_other: '{{count}}件 · {{date}}から',
     reminded: 'お知らせ済み',
     emptyTitle: '未払いはありません',
-    emptyMessage: '練習が終わったあとに未払いが残っていると、ここに人ごとにまとまります。',
+    emptyMessage: '練習のあとに残った未払いが、ここに並びます。',
     selectItems: '受け取った分を選んでください。',
     method: '受け取り方法',
     settle: '{{amount}}を受け取り済みにする',

@@ -44,6 +44,7 @@ export const reports = {
     lock: {
       description: 'クラブの活動を1枚の画像に。グループやSNSでの報告・メンバー募集に使えます。',
       figures: '練習回数・参加人数・試合数',
+      sampleClub: 'あなたのクラブ',
       chart: '参加人数のグラフ',
       topAttendees: 'たくさん参加した人をアバターで紹介',
     },
