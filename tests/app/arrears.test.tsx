@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createTestMember, setProExpiry } from '../support/builders';
+import { createClosedSession, createProClub } from '../support/feeBuilders';
+import { fillField, press, renderApp } from './support/renderApp';
+
+/** Aoi owes ¥500 for each of two sessions. */
+async function createDebtor() {
+  const { organiser, club } = await createProClub();
+  const member = await createTestMember(club, 'Aoi');
+  await createClosedSession(organiser, club, [member.membershipId]);
+  await createClosedSession(organiser, club, [member.membershipId], 1);
+  return { organiser, club, member, path: `/clubs/${club.id}/arrears` };
+}
+
+test('Home shows a member what they owe and how to pay', async () => {
+  const { organiser, club, member } = await createDebtor();
+  await organiser.put(`/clubs/${club.id}/payment-settings`, { paymentInstructions: 'ID: hanewa' });
+  await renderApp({ user: member });
+
+  await press('Still to pay ¥1,000');
+
+  expect(await screen.findByText('ID: hanewa')).toBeOnTheScreen();
+});
+
+test('an organiser settles part of what a member owes', async () => {
+  const { organiser, member, path } = await createDebtor();
+  await renderApp({ user: organiser, path });
+  await press(/Aoi/);
+
+  await press(/Session on/, 'checkbox');
+  await press('Mark ¥500 paid');
+
+  expect(await screen.findByText(/^1 item/)).toBeOnTheScreen();
+  expect(await member.get('/me/balances')).toMatchObject([{ totalAmount: 500 }]);
+});
+
+test('a settlement can be undone', async () => {
+  const { organiser, path } = await createDebtor();
+  await renderApp({ user: organiser, path });
+  await press(/Aoi/);
+  await press('Mark ¥1,000 paid');
+  await screen.findByText('Nobody owes anything');
+
+  await press('Undo');
+
+  expect(await screen.findByText(/^2 items/)).toBeOnTheScreen();
+});
+
+test('a reminder reaches the member and cannot be repeated that day', async () => {
+  const { organiser, member, path } = await createDebtor();
+  await renderApp({ user: organiser, path });
+
+  await press('Remind unpaid members');
+  await press('Send');
+
+  await screen.findByText('Members who use the app can be reminded once a day.');
+  expect((await member.get('/me/notifications')).items[0].type).toBe('paymentReminder');
+});
+
+test('without PRO, arrears stay readable and reminders are locked', async () => {
+  const { organiser, path } = await createDebtor();
+  await setProExpiry(organiser, -1);
+  await renderApp({ user: organiser, path });
+
+  await press('Remind unpaid members');
+
+  expect(await screen.findByRole('heading', { name: 'Payment reminders' })).toBeOnTheScreen();
+});
+
+test('an organiser saves payment instructions', async () => {
+  const { organiser, club } = await createProClub();
+  await renderApp({ user: organiser, path: `/clubs/${club.id}/fee-settings` });
+
+  await fillField('Instructions', 'Cash at the door');
+  await press('Save');
+
+  await waitFor(async () =>
+    expect(await organiser.get(`/clubs/${club.id}/payment-settings`)).toEqual({
+      paymentInstructions: 'Cash at the door',
+    }),
+  );
+});

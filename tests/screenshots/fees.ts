@@ -1,0 +1,94 @@
+import { createAttendedSession, getClubDate, type TestUser } from '../support/builders';
+import type { Json } from '../support/apiClient';
+import { createProClub } from '../support/feeBuilders';
+import type { Scene, SceneContext } from './runner/scene';
+
+async function findProClub(organiser: TestUser) {
+  const clubs = await organiser.get('/clubs');
+  return clubs.find((club: Json) => club.hasOrganiserTools);
+}
+
+function openSeededTool(route: string): Scene['start'] {
+  return async ({ organiser }) => ({
+    path: `/clubs/${(await findProClub(organiser)).id}/${route}`,
+  });
+}
+
+function openEmptyTool(route: string): Scene['start'] {
+  return async () => {
+    const { organiser, club } = await createProClub();
+    return { user: organiser, path: `/clubs/${club.id}/${route}` };
+  };
+}
+
+function openTodaysFees(account: 'organiser' | 'member'): Scene['start'] {
+  return async (context: SceneContext) => {
+    const today = getClubDate();
+    const [session] = await context.organiser.get(`/me/sessions?from=${today}&to=${today}`);
+    return { user: context[account], path: `/sessions/${session.id}?tab=fees` };
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'panel', start: openTodaysFees('organiser') },
+  {
+    name: 'panel-sheet',
+    start: openTodaysFees('organiser'),
+    interact: (page, { t }) =>
+      page
+        .getByRole('button', { name: `${t('fees.methods.cash')} · ` })
+        .first()
+        .click(),
+  },
+  {
+    name: 'panel-unsent',
+    start: async () => {
+      const names = ['ヴィクトル・アクセルセン・ジュニア', '佐藤', 'Ren'];
+      const { organiser, session } = await createAttendedSession(names, { fee: 100_000 });
+      return { user: organiser, path: `/sessions/${session.id}?tab=fees` };
+    },
+    interact: async (page, { t }) => {
+      await page.context().setOffline(true);
+      await page.getByRole('button', { name: t('fees.markAllPaid') }).click();
+    },
+  },
+  { name: 'own-fee', start: openTodaysFees('member') },
+  {
+    name: 'balance',
+    start: ({ member }) => ({ user: member, path: '/' }),
+    interact: (page, { t }) => page.getByRole('button', { name: t('fees.balance.title') }).click(),
+  },
+  { name: 'arrears', start: openSeededTool('arrears') },
+  {
+    name: 'arrears-sheet',
+    start: openSeededTool('arrears'),
+    interact: (page) => page.getByRole('button', { name: '健太' }).click(),
+  },
+  { name: 'arrears-empty', start: openEmptyTool('arrears') },
+  { name: 'settings', start: openSeededTool('fee-settings') },
+  { name: 'dues', start: openSeededTool('dues') },
+  { name: 'dues-empty', start: openEmptyTool('dues') },
+  { name: 'dues-settings', start: openSeededTool('due-settings') },
+  { name: 'attendance', start: openSeededTool('attendance') },
+  { name: 'attendance-empty', start: openEmptyTool('attendance') },
+  {
+    name: 'activity',
+    start: openSeededTool('activity'),
+    interact: (page, { t }) =>
+      page.getByRole('button', { name: t('reports.period.previous') }).click(),
+  },
+  {
+    name: 'activity-all-time',
+    start: openSeededTool('activity'),
+    interact: (page, { t }) =>
+      page.getByRole('radio', { name: t('reports.period.units.all') }).click(),
+  },
+  { name: 'export', start: openSeededTool('export') },
+  {
+    name: 'export-locked',
+    start: async () => {
+      const { organiser, club } = await createAttendedSession([]);
+      return { user: organiser, path: `/clubs/${club.id}/export` };
+    },
+  },
+];
