@@ -1,3 +1,4 @@
+import { useWriteQueueStore } from '@hanewa/mobile/services/writeQueue/writeQueueStore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -9,7 +10,7 @@ import {
   setReplies,
 } from '../support/builders';
 import { failRequest, network } from './support/network';
-import { press, renderApp, restartApp } from './support/renderApp';
+import { press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 import { signInWithCode } from './support/signIn';
 
 const QUEUED_TOAST = 'Saved on this phone. It will be sent once you are connected.';
@@ -224,6 +225,21 @@ test('an acknowledged reply stays on screen while the refetch fails', async () =
 
   await waitForServerReply(context, 'absent');
   await screen.findByText('Server unreachable · Showing saved data');
+  expect(querySelectedButton('Absent')).toBeOnTheScreen();
+});
+
+test('an acknowledged reply whose refetch failed survives a restart', async () => {
+  const { session } = await openSession();
+  await waitForIdleQueries();
+  network.intercept((request, send) => (isReplyWrite(request) ? send() : failRequest()));
+  await press('Absent');
+  await waitFor(() => expect(useWriteQueueStore.getState().acknowledged).toHaveLength(1));
+  network.setOnline(false);
+
+  await restartApp({ path: `/sessions/${session.id}` });
+
+  await screen.findByText('Offline · Showing saved data');
+  await waitForIdleQueries();
   expect(querySelectedButton('Absent')).toBeOnTheScreen();
 });
 

@@ -58,7 +58,10 @@ async function waitForSavedCache() {
 /** Kills the app once its cache is on disk, and launches it again from its storage alone. */
 export async function restartApp(options: Omit<RenderOptions, 'user'> = {}) {
   await waitForSavedCache();
+  // Unlike a killed process, an unmounted tree may still write to storage.
+  const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await stopApp();
+  await AsyncStorage.multiSet(storedItems);
   return renderApp(options);
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { useBoard } from '../../hooks/useBoard';
 import { useClubs } from '../../hooks/useClubs';
@@ -9,6 +9,9 @@ import { useSelectedClub } from '../../hooks/useSelectedClub';
 import { useSession } from '../../hooks/useSession';
 import { useUpcomingSessions } from '../../hooks/useSessionLists';
 import { useSessionPayments } from '../../hooks/useSessionPayments';
+import { refetchAfterWrites } from '../../services/writeQueue/refetchAfterWrites';
+import { useWriteQueueStore } from '../../services/writeQueue/writeQueueStore';
+import { showErrorToast } from '../../utils/toast';
 
 const PREFETCH_WINDOW_MS = 48 * 60 * 60 * 1000;
 const MAX_PREFETCHED_SESSIONS = 2;
@@ -44,6 +47,13 @@ export function OfflinePrefetch(): ReactElement {
     .filter((session) => clubs.some(({ id }) => id === session.clubId))
     .filter((session) => Date.parse(session.startsAt) - nowMs < PREFETCH_WINDOW_MS)
     .slice(0, MAX_PREFETCHED_SESSIONS);
+
+  // The last run may have ended between an acknowledgement and its refetch. Such writes are
+  // released from here, because the queries that they wait for must be active first.
+  useEffect(() => {
+    if (useWriteQueueStore.getState().acknowledged.length === 0) return;
+    refetchAfterWrites().catch(showErrorToast);
+  }, []);
 
   return (
     <>

@@ -11,11 +11,11 @@ interface StoredQueue {
   /** Oldest first, for every account that has used this device. */
   unsent: QueuedWrite[];
   refused: RefusedWrite[];
+  /** Applied by the server, but not yet visible in the queries on screen. */
+  acknowledged: QueuedWrite[];
 }
 
 export interface WriteQueueState extends StoredQueue {
-  /** Applied by the server, but not yet visible in the queries on screen. */
-  acknowledged: QueuedWrite[];
   /** True from a failed attempt until the queue is empty. */
   isStalled: boolean;
 }
@@ -36,8 +36,8 @@ export function updateWriteQueue(
   async function applyUpdate(): Promise<void> {
     const state = useWriteQueueStore.getState();
     const changes = getChanges(state);
-    const { unsent, refused } = { ...state, ...changes };
-    const stored = { version: STORAGE_VERSION, unsent, refused };
+    const { unsent, refused, acknowledged } = { ...state, ...changes };
+    const stored = { version: STORAGE_VERSION, unsent, refused, acknowledged };
     await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(stored));
     useWriteQueueStore.setState(changes);
   }
@@ -52,11 +52,11 @@ export async function restoreWriteQueue(): Promise<void> {
   const serialized = await AsyncStorage.getItem(STORAGE_KEY);
   if (serialized === null) return;
 
-  const { version, unsent, refused } = JSON.parse(serialized) as StoredQueue & { version: number };
+  const { version, ...queue } = JSON.parse(serialized) as StoredQueue & { version: number };
   if (version !== STORAGE_VERSION) {
     throw new Error(`Stored write queue has version ${version}, expected ${STORAGE_VERSION}`);
   }
-  useWriteQueueStore.setState({ unsent, refused, isStalled: unsent.length > 0 });
+  useWriteQueueStore.setState({ ...queue, isStalled: queue.unsent.length > 0 });
 }
 
 function discardWrites(shouldDiscard: (write: QueuedWrite) => boolean): Promise<void> {
