@@ -45,7 +45,7 @@ export function WriteCard({ write, onDiscard }: WriteCardProps): ReactElement {
     <Card>
       <Row gap="md">
         <IconTile icon={ICONS[kind]} tone={isRefused ? 'danger' : 'warning'} />
-        <Column style={styles.texts}>
+        <Column gap="xxs" style={styles.texts}>
           <Text variant="bodyBold">{write.summary ?? t(`offline.kinds.${kind}`)}</Text>
           <Text variant="caption" color="textSecondary">
             {formatDate(new Date(write.enqueuedAt), language, 'dayWithTime')}

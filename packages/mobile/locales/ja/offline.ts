@@ -3,7 +3,7 @@ export const offline = {
   serverUnreachable: 'サーバーに接続できません',
   showingSaved: '保存済みの内容を表示中',
   notSent: '未送信',
-  queuedToast: '端末に保存しました。つながり次第、送信します',
+  queuedToast: '保存しました。つながり次第、送信します',
   unsentCount_one: '未送信 {{count}}件',
   unsentCount_other: '未送信 {{count}}件',
   refusedCount_one: '登録できなかった記録が{{count}}件あります',
