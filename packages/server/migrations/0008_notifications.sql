@@ -6,8 +6,9 @@ CREATE TABLE notifications (
     session_id uuid REFERENCES club_sessions ON DELETE CASCADE,
     -- A serialised `NotificationContent`.
     content jsonb NOT NULL,
-    -- The session's start when the notification was written; the session may move later.
+    -- The session as it was when the notification was written; it may move later.
     session_starts_at timestamptz,
+    session_venue text,
     created_at timestamptz NOT NULL,
     is_read boolean NOT NULL DEFAULT false
 );

@@ -43,8 +43,14 @@ pub struct EventHub {
 }
 
 pub struct Subscription {
-    topic: Topic,
     receiver: broadcast::Receiver<EventKind>,
+    /// Fields drop in order, so the guard no longer counts this subscription's receiver.
+    _guard: TopicGuard,
+}
+
+/// Removes its topic's channel when no subscriber is left.
+struct TopicGuard {
+    topic: Topic,
     channels: Channels,
 }
 
@@ -78,10 +84,10 @@ impl EventHub {
             .entry(topic)
             .or_insert_with(|| broadcast::Sender::new(TOPIC_CAPACITY))
             .subscribe();
+        let channels = self.channels.clone();
         Subscription {
-            topic,
             receiver,
-            channels: self.channels.clone(),
+            _guard: TopicGuard { topic, channels },
         }
     }
 
@@ -117,12 +123,12 @@ impl Subscription {
     }
 }
 
-impl Drop for Subscription {
+impl Drop for TopicGuard {
     fn drop(&mut self) {
         let mut channels = lock_channels(&self.channels);
         if channels
             .get(&self.topic)
-            .is_some_and(|sender| sender.receiver_count() == 1)
+            .is_some_and(|sender| sender.receiver_count() == 0)
         {
             channels.remove(&self.topic);
         }

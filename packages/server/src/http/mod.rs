@@ -9,10 +9,12 @@ use std::time::Duration;
 
 use axum::Router;
 use axum::extract::{DefaultBodyLimit, Request};
-use axum::http::StatusCode;
+use axum::http::header::CACHE_CONTROL;
+use axum::http::{HeaderValue, StatusCode};
 use axum::middleware::{Next, from_fn, from_fn_with_state};
 use axum::response::{IntoResponse, Response};
 use tower_http::catch_panic::CatchPanicLayer;
+use tower_http::set_header::SetResponseHeaderLayer;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
@@ -41,6 +43,11 @@ pub fn create_router(state: AppState) -> Router {
             AppError::Internal(anyhow::anyhow!("the handler panicked")).into_response()
         }))
         .layer(from_fn(enforce_timeout))
+        // Otherwise iOS keeps responses on disk after a sign-out.
+        .layer(SetResponseHeaderLayer::if_not_present(
+            CACHE_CONTROL,
+            HeaderValue::from_static("no-store"),
+        ))
         .layer(from_fn_with_state(
             throttle::Throttle::new(&state),
             throttle::limit_request_rate,

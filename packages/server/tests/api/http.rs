@@ -178,3 +178,12 @@ async fn cleanup_deletes_expired_credentials(pool: PgPool) {
     let row_count: i64 = sqlx::query_scalar(sql).fetch_one(&pool).await.unwrap();
     assert_eq!(row_count, 0);
 }
+
+#[sqlx::test]
+async fn response_may_not_be_cached(pool: PgPool) {
+    let user = TestApp::new(pool).create_user("Misaki").await;
+
+    user.get("/me")
+        .await
+        .assert_header("cache-control", "no-store");
+}

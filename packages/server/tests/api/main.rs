@@ -42,5 +42,5 @@ mod statistics;
 mod support;
 mod template;
 mod title;
-mod waitlist;
 mod visitor_access;
+mod waitlist;

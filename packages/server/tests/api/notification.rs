@@ -80,3 +80,28 @@ async fn second_account_on_a_phone_takes_over_its_push_token(pool: PgPool) {
     member.app.drain_outbox().await;
     assert!(member.find_pushes("sessionCreated").is_empty());
 }
+
+#[sqlx::test]
+async fn removed_member_does_not_learn_a_later_venue(pool: PgPool) {
+    let club = TestApp::new(pool).create_club().await;
+    let member = club.add_member("Kenta").await;
+    let session = club.create_session(json!({})).await;
+    let member_path = club.build_path(&format!("/members/{}", member.membership_id));
+    club.owner
+        .delete(&member_path)
+        .await
+        .assert_status_success();
+
+    club.owner
+        .patch(&session.build_path(""), json!({ "venue": "East Gym" }))
+        .await
+        .assert_status_success();
+
+    assert!(
+        !member
+            .get("/me/notifications")
+            .await
+            .text()
+            .contains("East Gym")
+    );
+}

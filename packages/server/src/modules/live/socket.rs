@@ -69,6 +69,8 @@ async fn forward_events(
     let mut session_events = state.events.subscribe(Topic::Session(session_id));
     let mut club_events = state.events.subscribe(Topic::Club(viewer.club_id));
     let mut user_events = state.events.subscribe(Topic::User(viewer.user_id));
+    // Access that was revoked between the first check and the subscriptions sent no event here.
+    viewer = authorize(state, token_hash, session_id).await?;
     send_event(socket, "ready").await?;
 
     let mut pings = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);

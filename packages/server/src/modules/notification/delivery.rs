@@ -49,7 +49,7 @@ pub async fn load_deliveries(
         r#"SELECT n.id, o.attempt_count, n.content AS "content: _",
                   n.content ->> 'type' AS "notification_type!", n.club_id, c.name AS club_name,
                   c.time_zone, n.session_id, n.session_starts_at AS notified_starts_at,
-                  s.starts_at AS "current_starts_at?", s.status AS "session_status?", s.venue AS "venue?",
+                  s.starts_at AS "current_starts_at?", s.status AS "session_status?", n.session_venue AS venue,
                   u.email, u.language, u.notify_by_email,
                   CASE n.content ->> 'type'
                       WHEN 'eveningBefore' THEN u.notify_evening_before
@@ -59,7 +59,8 @@ pub async fn load_deliveries(
                       ELSE true
                   END AS "is_type_enabled!",
                   ARRAY (
-                      SELECT push_token FROM auth_tokens WHERE user_id = u.id AND push_token IS NOT NULL
+                      SELECT push_token FROM auth_tokens
+                      WHERE user_id = u.id AND push_token IS NOT NULL AND expires_at > $2
                   ) AS "push_tokens!"
            FROM outbox o
            JOIN notifications n ON n.id = o.notification_id
@@ -69,6 +70,7 @@ pub async fn load_deliveries(
            WHERE o.notification_id = ANY ($1)
            ORDER BY n.id"#,
         notification_ids,
+        state.now(),
     )
     .fetch_all(&state.pool)
     .await?)
@@ -173,7 +175,7 @@ async fn push_to_phone(
 fn compose_email(state: &AppState, delivery: &Delivery, title: &str, body: &str) -> Email {
     let link = delivery
         .session_id
-        .map(|session_id| state.config.build_url(&format!("/sessions/{session_id}\n")))
+        .map(|session_id| state.config.build_url(&format!("/sessions/{session_id}")) + "\n")
         .unwrap_or_default();
     let footer = format_email_footer(delivery.language);
     Email {

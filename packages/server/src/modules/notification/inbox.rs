@@ -15,10 +15,9 @@ pub async fn get_inbox(state: &AppState, user: &AuthUser) -> AppResult<Inbox> {
     let rows = sqlx::query!(
         r#"SELECT n.id, n.content AS "content: Json<NotificationContent>", n.club_id, n.session_id,
                   n.session_starts_at, n.created_at, n.is_read, c.name AS club_name, c.time_zone,
-                  s.venue AS "venue?"
+                  n.session_venue
            FROM notifications n
            JOIN clubs c ON c.id = n.club_id
-           LEFT JOIN club_sessions s ON s.id = n.session_id
            WHERE n.user_id = $1
            ORDER BY n.id DESC LIMIT $2"#,
         user.user_id,
@@ -32,7 +31,7 @@ pub async fn get_inbox(state: &AppState, user: &AuthUser) -> AppResult<Inbox> {
             club_name: &row.club_name,
             time_zone: &row.time_zone,
             starts_at: row.session_starts_at,
-            venue: row.venue.as_deref(),
+            venue: row.session_venue.as_deref(),
         };
         Ok(InboxItem {
             id: row.id,

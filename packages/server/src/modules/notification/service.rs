@@ -79,8 +79,10 @@ pub async fn enqueue_notifications(
     let is_bulk = notifications.iter().all(|item| item.content.is_bulk());
     sqlx::query!(
         "WITH inserted AS (
-             INSERT INTO notifications (user_id, club_id, session_id, content, session_starts_at, created_at)
-             SELECT m.user_id, m.club_id, s.id, item.content, s.starts_at, $4
+             INSERT INTO notifications (
+                 user_id, club_id, session_id, content, session_starts_at, session_venue, created_at
+             )
+             SELECT m.user_id, m.club_id, s.id, item.content, s.starts_at, s.venue, $4
              FROM unnest($1::uuid[], $2::uuid[], $3::jsonb[]) AS item (membership_id, session_id, content)
              JOIN memberships m ON m.id = item.membership_id AND m.user_id IS NOT NULL AND m.left_at IS NULL
              LEFT JOIN club_sessions s ON s.id = item.session_id

@@ -16,14 +16,15 @@ impl TestApp {
     pub async fn create_court(&self) -> TestCourt {
         self.create_club().await.create_court(json!({})).await
     }
-
 }
 
 impl TestClub {
     pub async fn create_court(&self, mut session_overrides: Value) -> TestCourt {
         session_overrides["courtCount"] = json!(1);
         let session = self.create_session(session_overrides).await;
-        session.set_reply(self.owner.membership_id, "attending").await;
+        session
+            .set_reply(self.owner.membership_id, "attending")
+            .await;
         let others = session.add_attendees(3).await;
         let players = [self.owner.membership_id, others[0], others[1], others[2]];
         self.owner.app.set_time("2027-01-10 19:00");
@@ -51,13 +52,18 @@ impl TestCourt {
 
     /// Starts the next round a minute later, and returns its game.
     pub async fn start_game(&self) -> Uuid {
-        self.get_owner().app.fakes.clock.advance(TimeDelta::minutes(1));
+        self.get_owner()
+            .app
+            .fakes
+            .clock
+            .advance(TimeDelta::minutes(1));
         self.session.start_round().await[0]
     }
 
     /// The owner scores `game_id` with `players` as its line-up.
     pub async fn score_game(&self, game_id: Uuid, score_a: i32, score_b: i32) -> TestResponse {
-        let request = json!({ "scoreA": score_a, "scoreB": score_b, "membershipIds": self.players });
+        let request =
+            json!({ "scoreA": score_a, "scoreB": score_b, "membershipIds": self.players });
         self.get_owner().submit_score(game_id, request).await
     }
 
@@ -68,16 +74,24 @@ impl TestCourt {
     pub async fn play_lineup(&self, lineup: [Uuid; 4], score_a: i32, score_b: i32) -> Uuid {
         let game_id = self.start_game().await;
         let request = json!({ "scoreA": score_a, "scoreB": score_b, "membershipIds": lineup });
-        self.get_owner().submit_score(game_id, request).await.assert_status_success();
+        self.get_owner()
+            .submit_score(game_id, request)
+            .await
+            .assert_status_success();
         game_id
     }
 
     pub async fn void_game(&self, game_id: Uuid) -> TestResponse {
-        self.get_owner().post(&format!("/games/{game_id}/void"), json!({})).await
+        self.get_owner()
+            .post(&format!("/games/{game_id}/void"), json!({}))
+            .await
     }
 
     pub async fn get_game(&self, game_id: Uuid) -> Value {
-        self.get_owner().get(&format!("/games/{game_id}")).await.expect_json()
+        self.get_owner()
+            .get(&format!("/games/{game_id}"))
+            .await
+            .expect_json()
     }
 
     /// The roster's `field` for each of `players`.
