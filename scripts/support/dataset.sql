@@ -28,7 +28,7 @@ INSERT INTO users (
 SELECT
     md5('user ' || c || ' ' || m)::uuid, 'user-' || c || '-' || m || '@example.com', '山田 太郎 ' || m,
     (ARRAY['male', 'female'])[m % 2 + 1]::gender,
-    ROW('bob', 'darkBrown', 'fair', 'tealJersey', ARRAY['headband'])::avatar, 'ja', false,
+    'bob darkBrown fair tealJersey headband', 'ja', false,
     CASE WHEN m = 0 AND c % 10 = 0 THEN now() + interval '1 year' END,
     CASE WHEN m = 0 AND c % 10 = 0 THEN md5('club ' || c)::uuid END, now()
 FROM club_sizes, generate_series(0, member_count - 1) AS m;

@@ -1,6 +1,5 @@
 CREATE TYPE gender AS ENUM ('male', 'female', 'unspecified');
 CREATE TYPE language AS ENUM ('ja', 'en');
-CREATE TYPE avatar AS (hair text, hair_color text, skin text, outfit text, parts text[]);
 
 CREATE TABLE users (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -8,7 +7,8 @@ CREATE TABLE users (
     -- NULL until the first-time profile step.
     display_name text CHECK (char_length(display_name) BETWEEN 1 AND 40),
     gender gender NOT NULL DEFAULT 'unspecified',
-    avatar avatar NOT NULL,
+    -- Space-separated keys: hair, hair colour, skin, outfit, then the parts.
+    avatar text NOT NULL,
     language language NOT NULL,
     displayed_title_key text,
     notify_evening_before boolean NOT NULL DEFAULT true,

@@ -4,7 +4,7 @@ CREATE TYPE player AS (
     display_name text,
     gender gender,
     role member_role,
-    avatar avatar,
+    avatar text,
     displayed_title_key text,
     pro_expires_at timestamptz
 );

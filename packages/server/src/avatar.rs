@@ -7,9 +7,8 @@ use utoipa::ToSchema;
 
 use crate::error::{AppError, AppResult};
 
-#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[sqlx(type_name = "avatar")]
 pub struct Avatar {
     pub hair: String,
     pub hair_color: String,
@@ -54,6 +53,28 @@ impl Default for Avatar {
 }
 
 impl Avatar {
+    /// The stored form. Rosters read many avatars, and text costs less than a composite or JSON.
+    pub fn encode(&self) -> String {
+        let layers = [&self.hair, &self.hair_color, &self.skin, &self.outfit];
+        let keys: Vec<&str> = layers
+            .into_iter()
+            .chain(&self.parts)
+            .map(String::as_str)
+            .collect();
+        keys.join(" ")
+    }
+
+    pub fn decode(stored: &str) -> Self {
+        let mut keys = stored.split(' ').map(str::to_owned);
+        Self {
+            hair: keys.next().unwrap_or_default(),
+            hair_color: keys.next().unwrap_or_default(),
+            skin: keys.next().unwrap_or_default(),
+            outfit: keys.next().unwrap_or_default(),
+            parts: keys.collect(),
+        }
+    }
+
     /// Refuses keys that the catalogue lacks, and PRO keys unless `is_pro`.
     pub fn validate(&self, is_pro: bool) -> AppResult<()> {
         if self.parts.len() > CATALOGUE.parts.len() {

@@ -35,7 +35,7 @@ pub struct PlayerRow {
     pub display_name: String,
     pub gender: Gender,
     pub role: MemberRole,
-    avatar: Option<Avatar>,
+    avatar: Option<String>,
     displayed_title_key: Option<String>,
     pro_expires_at: Option<DateTime<Utc>>,
 }
@@ -49,7 +49,9 @@ impl PlayerRow {
             display_name: self.display_name,
             gender: self.gender,
             role: self.role,
-            avatar: self.avatar.map(|avatar| avatar.into_visible(is_pro)),
+            avatar: self
+                .avatar
+                .map(|stored| Avatar::decode(&stored).into_visible(is_pro)),
             title_key: self.displayed_title_key.filter(|_| is_pro),
         }
     }

@@ -33,7 +33,7 @@ pub(super) async fn sign_in(
          INSERT INTO auth_tokens (token_hash, user_id, expires_at) SELECT $5, id, $6 FROM account
          RETURNING user_id",
         email.as_str(),
-        Avatar::default() as Avatar,
+        Avatar::default().encode(),
         language as Language,
         now,
         token_hash.as_bytes(),

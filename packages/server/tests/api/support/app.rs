@@ -63,7 +63,7 @@ impl TestApp {
     }
 }
 
-pub fn parse_tokyo_time(tokyo_time: &str) -> DateTime<Utc> {
+fn parse_tokyo_time(tokyo_time: &str) -> DateTime<Utc> {
     DateTime::parse_from_str(&format!("{tokyo_time} +0900"), "%Y-%m-%d %H:%M %z")
         .unwrap()
         .to_utc()

@@ -7,7 +7,7 @@ mod socket;
 mod user;
 mod visitor;
 
-pub use app::{TestApp, parse_tokyo_time};
+pub use app::TestApp;
 pub use club::{TestClub, TestMember, TestSession};
 pub use game::{TestCourt, collect_values};
 pub use socket::TestSocket;
