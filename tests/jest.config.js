@@ -19,6 +19,8 @@ module.exports = {
     nodeModulesPattern.replace('(?!(', '(?!(@shopify/flash-list|'),
     ...otherIgnorePatterns,
   ],
-  maxWorkers: '50%',
+  // Each worker renders the whole app, and shares the CPU with the server and PostgreSQL.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 180_000,
 };

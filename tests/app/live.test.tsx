@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createAttendedSession,
@@ -9,6 +8,7 @@ import {
   setReplies,
   submitScore,
 } from '../support/builders';
+import { setAppState } from './support/appProcess';
 import { network } from './support/network';
 import { renderApp, waitForIdleQueries } from './support/renderApp';
 
@@ -33,21 +33,10 @@ function waitForOpenSocket(isOpen = true) {
   return waitFor(() => expect(network.hasOpenSocket()).toBe(isOpen));
 }
 
-function setAppState(appState: string) {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.filter(([type]) => type === 'change');
-  act(() => listeners.forEach(([, listener]) => listener(appState)));
-}
-
 async function expectShownScore(scoreA: number, scoreB: number) {
   expect(await screen.findByLabelText(new RegExp(`^Points for .*: ${scoreA}$`))).toBeOnTheScreen();
   expect(screen.getByLabelText(new RegExp(`^Points for .*: ${scoreB}$`))).toBeOnTheScreen();
 }
-
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
-});
 
 test('acceptance check 8: a score submitted on another phone appears without a refresh', async () => {
   const { organiser, game } = await openLiveGame();

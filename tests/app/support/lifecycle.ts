@@ -7,7 +7,7 @@ import { configure } from '@testing-library/react-native';
 import { stopApp } from './appProcess';
 import { installNetwork } from './network';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => {
   // Real responses and socket events update the tree at moments that no `act` call can wrap.

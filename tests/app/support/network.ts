@@ -17,6 +17,10 @@ export function failRequest(): Promise<never> {
   return Promise.reject(new TypeError('Network request failed'));
 }
 
+function reportNetworkState() {
+  netInfoListeners.forEach((listener) => listener({ isConnected: isOnline }));
+}
+
 function dropSockets() {
   sockets.forEach((socket) => socket.close());
   sockets.clear();
@@ -30,7 +34,12 @@ export const network = {
   setOnline(nextIsOnline: boolean) {
     isOnline = nextIsOnline;
     if (!isOnline) dropSockets();
-    act(() => netInfoListeners.forEach((listener) => listener({ isConnected: isOnline })));
+    act(reportNetworkState);
+  },
+
+  /** Reconnects as iOS does while the app is in the background: NetInfo gets no event. */
+  reconnectWithoutEvent() {
+    isOnline = true;
   },
 
   dropSockets,
@@ -65,6 +74,8 @@ export function installNetwork() {
     listener({ isConnected: isOnline });
     return () => netInfoListeners.delete(listener);
   });
+
+  jest.mocked(NetInfo.refresh).mockImplementation(async () => reportNetworkState());
 
   globalThis.fetch = async (request: Request, init?: RequestInit) => {
     if (!isOnline) return failRequest();

@@ -18,6 +18,10 @@ interface RenderOptions {
   adapters?: FakeAdapters;
 }
 
+const routeModules = getMockContext('packages/mobile/app');
+// On a cold cache, compiling a route at its first render would use up the timeout of a `findBy`.
+routeModules.keys().forEach((key) => routeModules(key));
+
 /** Launches the app's native component tree, in English, against the test server. */
 export async function renderApp({
   user,
@@ -29,7 +33,7 @@ export async function renderApp({
   // expo-router's own `renderRouter` forces fake timers, under which real requests never finish.
   render(
     <AdaptersContext value={adapters}>
-      <ExpoRoot context={getMockContext('packages/mobile/app')} location={path} />
+      <ExpoRoot context={routeModules} location={path} />
     </AdaptersContext>,
   );
   return adapters;
