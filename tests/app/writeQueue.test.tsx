@@ -1,4 +1,8 @@
-import { useWriteQueueStore } from '@hanewa/mobile/services/writeQueue/writeQueueStore';
+import { createFakeAdapters } from '@hanewa/dev/fakes/fakeAdapters';
+import {
+  updateWriteQueue,
+  useWriteQueueStore,
+} from '@hanewa/mobile/services/writeQueue/writeQueueStore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -58,7 +62,6 @@ function querySelectedButton(name: string) {
 
 afterEach(() => {
   jest.spyOn(AbortSignal, 'timeout').mockRestore();
-  jest.spyOn(Date, 'now').mockRestore();
 });
 
 test('a reply made offline shows at once, with a toast that it is queued', async () => {
@@ -193,7 +196,9 @@ test('an older queued reply does not overwrite a newer one', async () => {
   const { organiser, session, member } = await openSession();
   await replyOffline('Absent');
   // The server dates a write late by its time in transit, so the two edits are a minute apart.
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+  await updateWriteQueue(({ unsent }) => ({
+    unsent: unsent.map((write) => ({ ...write, editedAt: write.editedAt - 60_000 })),
+  }));
   await setReplies(organiser, session, [member.membershipId], 'attending');
 
   network.setOnline(true);
@@ -241,6 +246,44 @@ test('an acknowledged reply whose refetch failed survives a restart', async () =
   await screen.findByText('Offline · Showing saved data');
   await waitForIdleQueries();
   expect(querySelectedButton('Absent')).toBeOnTheScreen();
+});
+
+test('an acknowledged reply gives way to a later edit while the push token is pending', async () => {
+  const context = await createOpenSession();
+  const { organiser, session, member } = context;
+  const adapters = createFakeAdapters();
+  adapters.push.getToken = () => new Promise(() => undefined);
+  await renderApp({ user: member, path: `/sessions/${session.id}`, adapters });
+  await screen.findByText('Pairings');
+  await press('Absent');
+  await waitForServerReply(context, 'absent');
+
+  await setReplies(organiser, session, [member.membershipId], 'undecided');
+
+  expect(
+    await screen.findByRole('button', { name: 'Undecided', selected: true }),
+  ).toBeOnTheScreen();
+});
+
+test('a queue that could not be read at launch is not overwritten by the next write', async () => {
+  const { session } = await openSession();
+  await waitForIdleQueries();
+  await replyOffline('Undecided');
+  const getItem = jest.mocked(AsyncStorage.getItem);
+  const readItem = getItem.getMockImplementation();
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  getItem.mockImplementation((key) =>
+    key === 'hanewa.writeQueue' ? Promise.reject(new Error('Database is locked')) : readItem(key),
+  );
+  await restartApp({ path: `/sessions/${session.id}` });
+  await screen.findByText('Pairings').finally(() => {
+    getItem.mockImplementation(readItem);
+    warn.mockRestore();
+  });
+
+  await press('Absent');
+
+  expect(await screen.findByText(/2 changes not sent yet/)).toBeOnTheScreen();
 });
 
 test('a write that cannot be stored is reported and not shown', async () => {

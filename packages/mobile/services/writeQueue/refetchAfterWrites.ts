@@ -4,7 +4,9 @@ import { isConnectionError } from '../api/errors';
 import { queryClient } from '../queryClient';
 import { updateWriteQueue, useWriteQueueStore } from './writeQueueStore';
 
-function isAwaitingFreshData({ state }: Query): boolean {
+function isAwaitingFreshData({ state, meta }: Query): boolean {
+  // No write overlays these, and iOS may never answer the one for the push token.
+  if (meta?.isPersisted === false) return false;
   const hasGivenUp =
     state.fetchStatus === 'idle' && state.status === 'error' && !isConnectionError(state.error);
   return state.isInvalidated && !hasGivenUp;

@@ -18,6 +18,8 @@ interface StoredQueue {
 export interface WriteQueueState extends StoredQueue {
   /** True from a failed attempt until the queue is empty. */
   isStalled: boolean;
+  /** False until the stored queue has been read. */
+  isRestored: boolean;
 }
 
 export const useWriteQueueStore = create<WriteQueueState>(() => ({
@@ -25,6 +27,7 @@ export const useWriteQueueStore = create<WriteQueueState>(() => ({
   refused: [],
   acknowledged: [],
   isStalled: false,
+  isRestored: false,
 }));
 
 let latestUpdate: Promise<unknown> = Promise.resolve();
@@ -34,6 +37,8 @@ export function updateWriteQueue(
   getChanges: (state: WriteQueueState) => Partial<WriteQueueState>,
 ): Promise<void> {
   async function applyUpdate(): Promise<void> {
+    // After a failed read at launch, saving would overwrite the writes that are still on disk.
+    await restoreWriteQueue();
     const state = useWriteQueueStore.getState();
     const changes = getChanges(state);
     const { unsent, refused, acknowledged } = { ...state, ...changes };
@@ -48,15 +53,20 @@ export function updateWriteQueue(
   return update;
 }
 
+/** Reads the stored queue, unless it is already in memory. */
 export async function restoreWriteQueue(): Promise<void> {
+  if (useWriteQueueStore.getState().isRestored) return;
   const serialized = await AsyncStorage.getItem(STORAGE_KEY);
-  if (serialized === null) return;
+  if (serialized === null) {
+    useWriteQueueStore.setState({ isRestored: true });
+    return;
+  }
 
   const { version, ...queue } = JSON.parse(serialized) as StoredQueue & { version: number };
   if (version !== STORAGE_VERSION) {
     throw new Error(`Stored write queue has version ${version}, expected ${STORAGE_VERSION}`);
   }
-  useWriteQueueStore.setState({ ...queue, isStalled: queue.unsent.length > 0 });
+  useWriteQueueStore.setState({ ...queue, isStalled: queue.unsent.length > 0, isRestored: true });
 }
 
 function discardWrites(shouldDiscard: (write: QueuedWrite) => boolean): Promise<void> {
