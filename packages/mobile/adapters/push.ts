@@ -39,21 +39,27 @@ function toMessage({ request: { content } }: Notifications.Notification): PushMe
   };
 }
 
+/** Android 13 shows no permission prompt until a channel exists. On iOS this does nothing. */
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync('default', {
+    name: i18n.t('notifications.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 export const devicePush: Push = {
   async getPermission() {
     return toPermission(await Notifications.getPermissionsAsync());
   },
 
   async requestPermission() {
-    // Android 13 shows no prompt until a channel exists. On iOS this call does nothing.
-    await Notifications.setNotificationChannelAsync('default', {
-      name: i18n.t('notifications.title'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    await createChannel();
     return toPermission(await Notifications.requestPermissionsAsync());
   },
 
   async getToken() {
+    // Before Android 13 the permission needs no prompt, so `requestPermission` never runs.
+    await createChannel();
     try {
       const { data } = await Notifications.getDevicePushTokenAsync();
       return typeof data === 'string' ? data : null;

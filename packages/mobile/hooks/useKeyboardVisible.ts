@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 export function useKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
 
   useEffect(() => {
     // Android emits only the `Did` events; iOS emits the `Will` events before its animation.

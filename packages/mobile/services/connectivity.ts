@@ -43,6 +43,8 @@ export function watchConnectivity(): () => void {
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
+    // iOS reports no network change that happened in the background.
+    if (appState === 'active') void NetInfo.refresh();
     retryPendingWork();
   });
 

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
-  removeOldestQuery,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
@@ -19,23 +18,30 @@ function getCacheOwner(): string {
   return `${useAuthStore.getState().credentials?.userId}:${Constants.expoConfig?.version}`;
 }
 
+/**
+ * Keeps the most recently fetched queries that fit. The library's `removeOldestQuery` serialises
+ * the whole cache again for each query that it removes, which would block the UI on every save.
+ */
 function serializeCache(client: PersistedClient): string {
   // Saving is throttled, so a snapshot may arrive here after its account has signed out.
   if (client.buster !== getCacheOwner()) return 'null';
-  const serialized = JSON.stringify(client);
-  if (serialized.length > MAX_SERIALIZED_LENGTH) {
-    throw new RangeError(
-      `Query cache length ${serialized.length} exceeds ${MAX_SERIALIZED_LENGTH}`,
-    );
-  }
-  return serialized;
+
+  let remainingLength = MAX_SERIALIZED_LENGTH;
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > remainingLength) return false;
+      remainingLength -= length;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'hanewa.queryCache',
   serialize: serializeCache,
-  retry: removeOldestQuery,
 });
 
 /** Loads the cache on disk if it belongs to the signed-in account, and deletes it otherwise. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
@@ -33,6 +33,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
 
   const submitEmail = form.handleSubmit((values) => {
     const email = normalizeEmail(values.email);
+    // The code step avoids the keyboard only if the keyboard opens after the step has mounted.
+    Keyboard.dismiss();
     requestCode.mutate(email, {
       onSuccess: () => onCodeSent(email),
       onError: (error) => showFormError(form, error),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../../hooks/useAccount';
 import { useMe } from '../../hooks/useMe';
-import { useUnsentWrites } from '../../hooks/usePendingWrites';
+import { useRefusedWrites, useUnsentWrites } from '../../hooks/usePendingWrites';
 import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
@@ -11,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const email = useMe().data?.email;
-  const pendingWriteCount = useUnsentWrites().length;
+  const pendingWriteCount = useUnsentWrites().length + useRefusedWrites().length;
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { clearCache } from '../../services/persistedCache';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,11 +13,13 @@ import { Illustration } from '../ui/Illustration';
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isOnline = useIsOnline();
 
   useEffect(() => SplashScreen.hide(), []);
 
-  // Cached data may be what caused the error. Unsent writes are stored separately and survive.
-  const restart = (): void => void clearCache().finally(retry);
+  // Cached data may have caused the error, but offline it is the only copy of the planned rounds.
+  // Unsent writes are stored separately and survive.
+  const restart = (): void => void (isOnline ? clearCache().finally(retry) : retry());
 
   return (
     <ScrollView style={{ backgroundColor: colors.page }} contentContainerStyle={styles.content}>

@@ -1,4 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +18,10 @@ export interface SheetProps {
   subtitle?: string;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
-  /** Rendered in a portal: contexts provided inside the screen do not reach it. */
+  /**
+   * Rendered in a portal, one render late. Contexts provided inside the screen do not reach it, and
+   * a text input must hold its state inside it, or the late value breaks kana conversion.
+   */
   children?: ReactNode;
 }
 
@@ -36,16 +40,18 @@ export function Sheet({
   const isPresentedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
+  // The portal is above the navigator, so the sheet would cover a screen that a push or link opens.
+  const isPresented = useIsFocused() && visible;
 
   useEffect(() => {
-    if (visible === isPresentedRef.current) return;
-    isPresentedRef.current = visible;
+    if (isPresented === isPresentedRef.current) return;
+    isPresentedRef.current = isPresented;
     Keyboard.dismiss();
-    if (visible) modalRef.current?.present();
+    if (isPresented) modalRef.current?.present();
     else modalRef.current?.dismiss();
-  }, [visible]);
+  }, [isPresented]);
 
-  useBackHandler(visible, onClose);
+  useBackHandler(isPresented, onClose);
 
   function handleDismiss(): void {
     const wasDismissedByUser = isPresentedRef.current;

@@ -3,6 +3,7 @@ import createClient from 'openapi-fetch';
 import { SERVER_URL } from '../../constants/config';
 import { useAuthStore } from '../../store/authStore';
 import { useConnectionStore } from '../../store/connectionStore';
+import { showErrorToast } from '../../utils/toast';
 import { ApiError } from './errors';
 import type { paths } from './schema';
 
@@ -35,8 +36,9 @@ async function sendRequest(request: Request): Promise<Response> {
 
   const response = await fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
   // A late 401 for an earlier token must not sign out whoever has signed in since.
-  if (response.status === 401 && authorization === getCurrentAuthorization()) {
+  if (response.status === 401 && authorization && authorization === getCurrentAuthorization()) {
     useAuthStore.setState({ credentials: null });
+    showErrorToast({ code: 'unauthorized' });
   }
   return response;
 }
