@@ -1,3 +1,6 @@
+-- A visitor reads only the sessions they applied to, not those they answered as a former member.
+ALTER TABLE replies ADD COLUMN is_application boolean NOT NULL DEFAULT false;
+
 -- Clubs whose listings a user no longer wants to see.
 CREATE TABLE club_blocks (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -56,6 +56,7 @@ impl SessionViewer {
                LEFT JOIN clubs c ON c.id = s.club_id
                LEFT JOIN memberships m ON m.club_id = s.club_id AND m.user_id = u.id AND m.left_at IS NULL
                LEFT JOIN replies r ON r.session_id = $3 AND r.membership_id = m.id
+                   AND (m.is_current_member OR r.is_application)
                WHERE t.token_hash = $1 AND t.expires_at > $2"#,
             token_hash.as_bytes(),
             now,

@@ -134,6 +134,31 @@ async fn no_visitor_reads_another_session_of_the_club(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_former_member_who_applies_reads_no_session_from_their_membership(pool: PgPool) {
+    let past_session = create_attended_session(pool).await;
+    let club = &past_session.club;
+    let member = club.add_member("Ren").await;
+    past_session
+        .set_reply(member.membership_id, "attending")
+        .await;
+    member.app.set_time("2027-01-11 12:00");
+    member
+        .post(&club.build_path("/leave"), json!({}))
+        .await
+        .assert_status_success();
+    let session = club.create_session(json!({ "date": "2027-01-17" })).await;
+
+    member.apply_to(&session).await.assert_status_success();
+
+    member
+        .get(&past_session.build_path(""))
+        .await
+        .assert_error(403, "not_a_member");
+    let bodies = read_session_views(&member, &session).await;
+    assert!(!bodies.contains(&past_session.id.to_string()), "{bodies}");
+}
+
+#[sqlx::test]
 async fn an_unapproved_visitor_reads_neither_attendees_nor_notes(pool: PgPool) {
     let session = create_attended_session(pool).await;
 

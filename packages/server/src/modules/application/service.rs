@@ -53,11 +53,11 @@ pub async fn submit_application(
     }
     require_pending_below_limit(&mut transaction, user.user_id, now).await?;
     sqlx::query!(
-        "INSERT INTO replies (session_id, membership_id, state, edited_at, application_message)
-         VALUES ($1, $2, 'pending_visitor', $3, $4)
+        "INSERT INTO replies (session_id, membership_id, state, edited_at, application_message, is_application)
+         VALUES ($1, $2, 'pending_visitor', $3, $4, true)
          ON CONFLICT (session_id, membership_id) DO UPDATE
          SET state = excluded.state, edited_at = excluded.edited_at,
-             application_message = excluded.application_message",
+             application_message = excluded.application_message, is_application = true",
         session_id,
         membership_id,
         now,

@@ -72,7 +72,7 @@ pub async fn find_sessions(
                SELECT count(*) FILTER (WHERE state = 'attending') AS attending, count(wait_position) AS waitlisted
                FROM replies WHERE session_id = s.id
            ) AS counts
-           WHERE m.user_id = $1 AND m.left_at IS NULL AND (m.is_current_member OR own.state IS NOT NULL)
+           WHERE m.user_id = $1 AND m.left_at IS NULL AND (m.is_current_member OR own.is_application)
              AND s.starts_at >= $2 AND s.starts_at < coalesce($3::timestamptz, 'infinity')
            ORDER BY s.starts_at, s.id LIMIT $4"#,
         user_id,
