@@ -7,17 +7,12 @@ use crate::support::{ResponseExt, TestApp, TestClub, TestMember, TestSession, Te
 const PAGE_PATH: &str = "/account-deletion?lang=en";
 
 /// A session in which `member` and three name-only members have played one scored game.
-async fn play_game(club: &TestClub, member: &TestMember) -> TestSession {
+async fn create_played_session(club: &TestClub, member: &TestMember) -> TestSession {
     let session = club.create_session(json!({})).await;
     session.set_reply(member.membership_id, "attending").await;
     session.add_attendees(3).await;
     club.owner.app.set_time("2027-01-10 19:05");
-    let game_id = session.start_round().await[0];
-    let score = json!({ "scoreA": 21, "scoreB": 15 });
-    club.owner
-        .put(&format!("/games/{game_id}/score"), score)
-        .await
-        .assert_status_success();
+    session.play_game().await;
     session
 }
 
@@ -86,10 +81,23 @@ async fn promotes_the_next_person_into_the_freed_place(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn closes_the_open_socket_of_a_deleted_account(pool: PgPool) {
+    let club = TestApp::new(pool).create_club().await;
+    let member = club.add_member("Misaki").await;
+    let session = club.create_session(json!({})).await;
+    let mut socket = member.open_socket(session.id).await;
+    assert_eq!(socket.receive_event().await, "ready");
+
+    member.delete("/me").await.assert_status_success();
+
+    assert_eq!(socket.receive_event().await, "closed 4401");
+}
+
+#[sqlx::test]
 async fn shows_past_games_without_the_deleted_name(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
     let member = club.add_member("Misaki").await;
-    let session = play_game(&club, &member).await;
+    let session = create_played_session(&club, &member).await;
 
     member.delete("/me").await.assert_status_success();
 
@@ -104,7 +112,7 @@ async fn shows_past_games_without_the_deleted_name(pool: PgPool) {
 async fn leaves_the_other_members_and_their_ratings_untouched(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
     let member = club.add_member("Misaki").await;
-    play_game(&club, &member).await;
+    create_played_session(&club, &member).await;
     let mut expected_members = list_members(&club).await;
     expected_members.retain(|entry| entry["displayName"] != "Misaki");
 

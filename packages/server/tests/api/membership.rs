@@ -1,9 +1,11 @@
+mod roles;
+
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{ResponseExt, TestApp, TestClub, TestMember, TestSession, get_id};
+use crate::support::{ResponseExt, TestApp, TestClub, TestMember, get_id};
 
 /// The roster entry of `membership_id`, or null.
 pub async fn find_member(club: &TestClub, membership_id: Uuid) -> Value {
@@ -17,17 +19,6 @@ pub async fn find_member(club: &TestClub, membership_id: Uuid) -> Value {
         .find(|member| get_id(&member["id"]) == membership_id)
         .cloned()
         .unwrap_or_default()
-}
-
-/// Plays one game among the attendees of `session`, who must be exactly four.
-pub async fn play_game(session: &TestSession) {
-    let path = format!("/games/{}/score", session.start_round().await[0]);
-    session
-        .club
-        .owner
-        .put(&path, json!({ "scoreA": 21, "scoreB": 15 }))
-        .await
-        .assert_status_success();
 }
 
 async fn set_role(
@@ -150,7 +141,7 @@ async fn refuses_starting_rating_after_first_game(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
     let session = club.create_session(json!({})).await;
     let player_ids = session.add_attendees(4).await;
-    play_game(&session).await;
+    session.play_game().await;
 
     update_member(&club, player_ids[0], json!({ "startingRating": 1700 }))
         .await
@@ -176,77 +167,6 @@ async fn refuses_member_of_another_club(pool: PgPool) {
     remove_member(&club, &club.owner, foreign_id)
         .await
         .assert_error(404, "member_not_found");
-}
-
-#[sqlx::test]
-async fn transfer_makes_previous_owner_an_admin(pool: PgPool) {
-    let club = TestApp::new(pool).create_club().await;
-    let member = club.add_member("Ren").await;
-
-    set_role(&club, &club.owner, member.membership_id, "owner")
-        .await
-        .assert_status_success();
-
-    assert_eq!(
-        find_member(&club, member.membership_id).await["role"],
-        "owner"
-    );
-    assert_eq!(
-        find_member(&club, club.owner.membership_id).await["role"],
-        "admin"
-    );
-}
-
-#[sqlx::test]
-async fn one_of_two_simultaneous_transfers_succeeds(pool: PgPool) {
-    let club = TestApp::new(pool).create_club().await;
-    let (first, second) = (club.add_member("Ren").await, club.add_member("Yui").await);
-
-    let responses = tokio::join!(
-        set_role(&club, &club.owner, first.membership_id, "owner"),
-        set_role(&club, &club.owner, second.membership_id, "owner"),
-    );
-
-    let mut statuses = [responses.0.status_code(), responses.1.status_code()];
-    statuses.sort();
-    assert_eq!(statuses, [204, 403]);
-}
-
-#[sqlx::test]
-async fn club_never_loses_its_owner(pool: PgPool) {
-    let club = TestApp::new(pool).create_club().await;
-    let admin = add_admin(&club).await;
-    let owner_id = club.owner.membership_id;
-
-    let responses = [
-        club.owner.post(&club.build_path("/leave"), json!({})).await,
-        set_role(&club, &club.owner, owner_id, "member").await,
-        remove_member(&club, &admin, owner_id).await,
-    ];
-
-    for response in responses {
-        response.assert_error(409, "ownership_transfer_required");
-    }
-}
-
-#[sqlx::test]
-async fn name_only_member_cannot_be_organiser(pool: PgPool) {
-    let club = TestApp::new(pool).create_club().await;
-    let membership_id = club.add_name_only_member("Sato", "female").await;
-
-    set_role(&club, &club.owner, membership_id, "owner")
-        .await
-        .assert_error(409, "account_required");
-}
-
-#[sqlx::test]
-async fn admin_cannot_remove_another_admin(pool: PgPool) {
-    let club = TestApp::new(pool).create_club().await;
-    let (admin, other_admin) = (add_admin(&club).await, add_admin(&club).await);
-
-    remove_member(&club, &admin, other_admin.membership_id)
-        .await
-        .assert_error(403, "owner_required");
 }
 
 #[sqlx::test]
@@ -301,7 +221,7 @@ async fn returning_member_gets_record_back_without_admin_role(pool: PgPool) {
     let session = club.create_session(json!({})).await;
     session.set_reply(admin.membership_id, "attending").await;
     session.add_attendees(3).await;
-    play_game(&session).await;
+    session.play_game().await;
     let mut expected = find_member(&club, admin.membership_id).await;
     expected["role"] = json!("member");
     admin
@@ -319,7 +239,7 @@ async fn removed_name_only_member_gets_record_back_when_added_again(pool: PgPool
     let club = TestApp::new(pool).create_club().await;
     let session = club.create_session(json!({})).await;
     let player_id = session.add_attendees(4).await[0];
-    play_game(&session).await;
+    session.play_game().await;
     let expected = find_member(&club, player_id).await;
     remove_member(&club, &club.owner, player_id)
         .await
