@@ -95,6 +95,15 @@ export const scenes: Scene[] = [
     interact: pressButtons('roster.add.title', 'common.moreOptions'),
   },
   { name: 'create', start: '/clubs/new' },
+  {
+    name: 'edit-located',
+    async start() {
+      const user = await createTestUser('美咲');
+      const area = { prefecture: 'tokyo', latitude: 35.68, longitude: 139.77 };
+      const club = await createTestClub(user, { isPublic: true, ...area });
+      return { path: `/clubs/${club.id}/edit`, user };
+    },
+  },
   { name: 'join', start: '/join/K7MW3XQP' },
   { name: 'settings', start: startInClub('/clubs/:clubId/settings') },
   {

@@ -66,4 +66,19 @@ export const scenes: Scene[] = [
       return { path: `/sessions/${session.id}`, user: await createApplicant(session, '凛') };
     },
   },
+  {
+    name: 'blocked-visitors',
+    async start() {
+      const { organiser, club, session } = await createPublicSession({ name: '木曜バドの会' });
+      const { membershipId } = await createApplicant(session, '凛');
+      await organiser.put(`/clubs/${club.id}/blocked-applicants/${membershipId}`);
+      return { path: `/clubs/${club.id}/settings`, user: organiser };
+    },
+    interact: (page, { t }) => pressButton(page, t('visitors.blockApplicant.listTitle')),
+  },
+  {
+    name: 'blocked-clubs-empty',
+    start: '/settings',
+    interact: (page, { t }) => pressButton(page, t('visitors.blockClub.listTitle')),
+  },
 ];

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { PositionResult } from '../adapters/location';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { searchPrefectures } from '../utils/prefectures';
+import { showErrorToast } from '../utils/toast';
 
 type LocatedArea = PositionResult & { prefecture: string | null };
 
@@ -11,7 +12,6 @@ export function useLocateArea(): UseMutationResult<LocatedArea, Error, void> {
   const { location } = useAdapters();
 
   return useMutation({
-    networkMode: 'always',
     mutationFn: async () => {
       const result = await location.requestPosition();
       const regionName =
@@ -19,5 +19,6 @@ export function useLocateArea(): UseMutationResult<LocatedArea, Error, void> {
       const [prefecture] = regionName ? searchPrefectures(regionName) : [];
       return { ...result, prefecture: prefecture?.key ?? null };
     },
+    onError: (error) => showErrorToast(error),
   });
 }

@@ -19,7 +19,7 @@ ul { margin: 0 0 16px; padding-left: 20px; }
     <li>{{ language.select("メールアドレス、名前、アバター、お知らせを削除します。元には戻せません。", "We delete your email address, name, avatar and notifications. This cannot be undone.") }}</li>
     <li>{{ language.select("すべてのクラブから退会し、予定している練習の枠はキャンセル待ちの人にゆずられます。", "You leave all your clubs, and your places in upcoming sessions go to the waitlist.") }}</li>
     <li>{{ language.select("試合と支払いの記録は匿名で残ります。", "Games and payments stay, without your name.") }}</li>
-    <li>{{ language.select("クラブのオーナーは、先に引き継ぐかクラブを削除してください。", "If you own a club, transfer or delete it first.") }}</li>
+    <li>{{ language.select("クラブの代表は、先に引き継ぐかクラブを削除してください。", "If you own a club, transfer or delete it first.") }}</li>
     <li>{{ language.select("PROは自動では解約されません。ストアの設定から解約してください。", "PRO is not cancelled for you: cancel it in the store's settings.") }}</li>
   </ul>
   {% if let Some(error_message) = error_message %}<p class="error" role="alert">{{ error_message }}</p>{% endif %}

@@ -1,6 +1,6 @@
+import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { showErrorToast } from '../../utils/toast';
 import { Banner } from '../ui/Banner';
@@ -9,19 +9,11 @@ interface LocationFailureBannerProps {
   status: 'denied' | 'unavailable';
 }
 
-async function openSystemSettings(): Promise<void> {
-  try {
-    await Linking.openSettings();
-  } catch (error) {
-    showErrorToast(error);
-  }
-}
-
 export function LocationFailureBanner({ status }: LocationFailureBannerProps): ReactElement {
   const { t } = useTranslation();
   const settingsAction = {
     label: t('discovery.location.openSettings'),
-    onPress: () => void openSystemSettings(),
+    onPress: () => void openSettings().catch(showErrorToast),
   };
 
   return (

@@ -20,12 +20,12 @@ export const account = {
     },
   },
   ownedClubs: '先にクラブの引き継ぎが必要です',
-  ownedClubsDetail: 'オーナーをほかのメンバーに引き継ぐか、クラブを削除してください。',
+  ownedClubsDetail: '代表をほかのメンバーに引き継ぐか、クラブを削除してください。',
   confirmTitle: '本当に削除しますか？',
   confirmMessage: '{{email}} のアカウントを完全に削除します。この操作は取り消せません。',
   confirm: '完全に削除する',
   deleted: 'アカウントを削除しました',
   errors: {
-    account_owns_clubs: '先にオーナーを引き継ぐか、クラブを削除してください。',
+    account_owns_clubs: '先に代表を引き継ぐか、クラブを削除してください。',
   },
 };

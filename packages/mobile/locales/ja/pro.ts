@@ -43,7 +43,7 @@ export const pro = {
     title: 'PROクラブ',
     current: 'PROクラブ：{{name}}',
     none: '未選択',
-    description: '選んだクラブでは、運営メンバー全員がPROの運営機能を使えます。',
+    description: '選んだクラブでは、幹事全員がPROの幹事ツールを使えます。',
     noClubs: '運営しているクラブがあると選べます',
     changeableOn: '次に変更できるのは{{date}}です',
     confirmTitle: '「{{name}}」をPROクラブにしますか？',

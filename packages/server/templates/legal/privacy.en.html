@@ -13,7 +13,7 @@
 </ul>
 
 <h2>Location</h2>
-<p>When you look for sessions nearby, your position is used for that search and is neither stored nor logged. A club's area is rounded to about 1 km before it is stored. The map is drawn by your phone's map provider, Apple or Google.</p>
+<p>When you look for sessions nearby, your position is used for that search and is neither stored nor logged. A club's area is rounded to about 1 km before it is stored. The map is drawn by your phone's map provider, Apple or Google. When you set a club's area from your location, your phone asks that provider for the prefecture.</p>
 
 <h2>Who sees it</h2>
 <ul>

@@ -123,7 +123,7 @@ fn translate_refusal(code: &str, language: Language) -> &'static str {
             "Too many attempts. Please try again in an hour.",
         ),
         "account_owns_clubs" => (
-            "クラブのオーナーのため、まだ削除できません。先にアプリでオーナーを引き継ぐか、クラブを削除してください。",
+            "クラブの代表のため、まだ削除できません。先にアプリで代表を引き継ぐか、クラブを削除してください。",
             "You own a club, so your account was not deleted. First transfer or delete the club in the app.",
         ),
         _ => (
