@@ -12,8 +12,8 @@ h1 { margin: 0; }
 .cancelled .time { color: var(--secondary); text-decoration: line-through; }
 .notes { white-space: pre-line; font-size: 14px; }
 .card .notice { margin-top: 12px; padding: 12px; border-radius: 14px; font-size: 14px; }
-.choices { display: flex; gap: 8px; margin-top: 12px; }
-.choices .button { flex: 1; font-size: 14px; white-space: nowrap; }
+.choices { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 12px; }
+.choices .button { flex: 1; padding-inline: 4px; font-size: 14px; line-height: 1.2; word-break: keep-all; overflow-wrap: normal; }
 .button[aria-pressed='true'] { background: var(--accent, var(--primary)); color: var(--on-fill); }
 .neutral { --accent: var(--secondary); --accent-tint: var(--inset); }
 .warning { --accent: var(--warning); --accent-tint: var(--warning-tint); }

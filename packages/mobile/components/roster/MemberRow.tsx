@@ -13,7 +13,7 @@ import { RolePill } from './RolePill';
 interface MemberRowProps {
   member: Member;
   isSelf: boolean;
-  /** Makes the row a radio button. */
+  /** Makes the row a radio button, which replaces the rating. */
   checked?: boolean;
   onPress: () => void;
 }
@@ -43,6 +43,7 @@ export function MemberRow({ member, isSelf, checked, onPress }: MemberRowProps):
       }
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
+        checked === undefined &&
         member.tier !== null && (
           <Row gap="xs">
             <TierBadge tier={member.tier} size={TIER_BADGE_SIZE} />

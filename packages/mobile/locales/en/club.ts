@@ -79,7 +79,7 @@ export const club = {
       'You give up your places in upcoming sessions. Your games and rating are kept, and come back if you rejoin.',
     leaveConfirm: 'Leave',
     left: 'You left {{name}}',
-    ownerCannotLeave: 'To leave the club, transfer ownership first.',
+    ownerCannotLeave: 'Required before you can leave',
     delete: 'Delete club',
     deleteTitle: 'Delete this club?',
     deleteMessage:

@@ -70,7 +70,7 @@ export const roster = {
   },
   merge: {
     title: 'Merge with a duplicate',
-    pick: 'Choose the entry that is the same person as {{name}}.',
+    pick: 'Which entry is also {{name}}?',
     empty: 'There is no entry to merge with.',
     confirmTitle: 'Merge these two entries?',
     confirmMessage:
