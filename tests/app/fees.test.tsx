@@ -110,6 +110,38 @@ test('"Mark all paid" offline skips someone who arrives before it is sent', asyn
   await waitForServer(organiser, session, { paidCount: 1, unpaidCount: 1 });
 });
 
+test('"Mark all paid" offline skips someone who was just marked absent', async () => {
+  const { organiser, session } = await openFees(['Aoi', 'Ren']);
+  network.setOnline(false);
+  await press('Replies', 'tab');
+  await press('Ren, Attending');
+  await press('Mark as absent');
+  await press('Fees', 'tab');
+  await waitForCounts(0, 1);
+
+  await press('Mark all paid');
+  await waitForCounts(1, 0);
+  network.setOnline(true);
+
+  await waitForServer(organiser, session, {
+    payments: [{ player: { displayName: 'Aoi' }, isPaid: true }],
+  });
+});
+
+test('someone who is admitted offline can pay at once', async () => {
+  const { organiser, session } = await openFees(['Aoi']);
+  network.setOnline(false);
+  await press('Replies', 'tab');
+  await press('Mark Organiser as attending');
+  await press('Fees', 'tab');
+
+  await press('Mark Organiser paid, ¥500');
+
+  await waitForCounts(1, 1);
+  network.setOnline(true);
+  await waitForServer(organiser, session, { paidCount: 1, unpaidCount: 1 });
+});
+
 test('a member sees only their own fee, with the payment instructions', async () => {
   const { organiser, club, session } = await createAttendedSession(['Ren']);
   await organiser.put(`/clubs/${club.id}/payment-settings`, { paymentInstructions: 'ID: hanewa' });

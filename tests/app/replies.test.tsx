@@ -8,12 +8,13 @@ import {
   createPlayerNames,
   createTestMember,
   createTestSession,
+  generateRound,
   getClubDate,
   setReplies,
   type TestUser,
 } from '../support/builders';
 import { network, waitForPendingRequests } from './support/network';
-import { fillField, press, renderApp, restartApp } from './support/renderApp';
+import { fillField, press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 
 /** Four places with `attendeeCount` of them taken, and a member who has not replied. */
 async function createSessionOfFour(attendeeCount: number) {
@@ -122,6 +123,24 @@ test('an upcoming session that was never opened is readable offline', async () =
   await restartApp({ adapters, path: `/sessions/${later.id}` });
 
   expect(await screen.findByText('Bring shoes')).toBeOnTheScreen();
+});
+
+test.each([
+  ['pairings', 'board', 'Round 1'],
+  ['fees', 'fees', 'Collected'],
+])('the %s of a session next week are readable offline', async (_, tab, expectedText) => {
+  const { organiser, session } = await createAttendedSession(createPlayerNames(4), {
+    date: getClubDate(6),
+  });
+  await generateRound(organiser, session);
+  await renderApp({ user: organiser });
+  await screen.findAllByText(/Central Gym/);
+  await waitForIdleQueries();
+  network.setOnline(false);
+
+  await restartApp({ path: `/sessions/${session.id}?tab=${tab}` });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('the upcoming list answers every date on one screen', async () => {

@@ -62,6 +62,22 @@ export const scenes: Scene[] = [
     start: ({ organiser }) => startAtNextSession(organiser),
     height: 1600,
   },
+  { name: 'pairings', start: ({ organiser }) => startAtNextSession(organiser, '?tab=board') },
+  {
+    name: 'pairings-empty',
+    async start() {
+      const { user, path } = await createWaitlistedMember();
+      return { user, path: `${path}?tab=board` };
+    },
+  },
+  {
+    name: 'detail-cancelled',
+    async start() {
+      const { organiser, session } = await createAttendedSession(['佐藤', '鈴木']);
+      await organiser.post(`/sessions/${session.id}/cancel`);
+      return { path: `/sessions/${session.id}`, user: organiser };
+    },
+  },
   { name: 'detail-waitlisted', start: createWaitlistedMember },
   {
     name: 'detail-visitor',

@@ -11,6 +11,7 @@ import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
 import { getMonth } from '../utils/calendar';
 import { showErrorToast, showToast } from '../utils/toast';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 type Debt = Schemas['Debt'];
 export type MemberArrears = Schemas['MemberArrears'];
@@ -21,10 +22,12 @@ interface Settlement extends Pick<Schemas['SettleDebtsRequest'], 'isPaid' | 'met
 }
 
 export function useBalances(): UseQueryResult<Schemas['ClubBalance'][]> {
-  return useQuery({
+  const query = useQuery({
     queryKey: ['me', 'balances'],
     queryFn: () => unwrap(api.GET('/api/v1/me/balances')),
   });
+  useRefetchOnFocus(query.refetch);
+  return query;
 }
 
 export function useArrears(clubId: string): UseQueryResult<Schemas['Arrears']> {

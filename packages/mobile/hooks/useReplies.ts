@@ -1,6 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { enqueueWrite } from '../services/writeQueue/writeQueue';
+import type { PendingChoices } from '../utils/pendingCharges';
 import {
   createReplyView,
   type ReplyChoice,
@@ -41,6 +42,14 @@ export function useReplyResolver(): ReplyResolver {
         .map(({ body, status }) => ({ choice: body.state, isUnsent: status === 'unsent' }));
       return createReplyView(stored, pendingReplies);
     },
+    [writes],
+  );
+}
+
+export function usePendingChoices(sessionId: string): PendingChoices {
+  const writes = usePendingWrites(sessionId, REPLY_PATH);
+  return useMemo(
+    () => new Map(writes.map(({ params, body }) => [params.path.membershipId, body.state])),
     [writes],
   );
 }

@@ -8,7 +8,11 @@ import type { WriteOutcome } from '../services/writeQueue/types';
 import { enqueueWrite } from '../services/writeQueue/writeQueue';
 import { applyChargeEdit, invertChargeEdit, type Charge, type ChargeEdit } from '../utils/charges';
 import { describeChargeEdit, showUndoToast } from '../utils/chargeToasts';
+import { addPendingAttendees, removePendingAbsentees } from '../utils/pendingCharges';
+import { useNow } from './useNow';
 import { usePendingWrites, type PendingWrite } from './usePendingWrites';
+import { usePendingChoices } from './useReplies';
+import { useSession } from './useSession';
 
 const PAYMENT_PATH = '/api/v1/sessions/{sessionId}/payments/{membershipId}';
 const MARK_PAID_PATH = '/api/v1/sessions/{sessionId}/payments/mark-all-paid';
@@ -37,15 +41,21 @@ function applyWrite(
   return applyChargeEdit(charges, write.body.membershipIds ?? [], edit, isUnsent);
 }
 
-/** The session's fees, with the queued edits applied. */
+/** The session's fees, with the queued edits and replies applied. */
 export function useSessionPayments(sessionId: string): UseQueryResult<SessionFees> {
   const writes = usePendingWrites(sessionId, WRITE_PATHS);
+  const choices = usePendingChoices(sessionId);
+  const { data: session } = useSession(sessionId);
+  const nowMs = useNow();
   const applyWrites = useCallback(
-    ({ payments, paymentInstructions }: Schemas['SessionPayments']): SessionFees => ({
-      charges: writes.reduce(applyWrite, payments),
-      paymentInstructions,
-    }),
-    [writes],
+    ({ payments, paymentInstructions }: Schemas['SessionPayments']): SessionFees => {
+      const charges = session ? addPendingAttendees(payments, choices, session, nowMs) : payments;
+      return {
+        charges: removePendingAbsentees(writes.reduce(applyWrite, charges), choices),
+        paymentInstructions,
+      };
+    },
+    [writes, choices, session, nowMs],
   );
 
   return useQuery({

@@ -34,8 +34,10 @@ export function isPlaceContested(session: Session, nowMs: number): boolean {
   return session.waitlistCount > 0 && !hasStarted(session, nowMs);
 }
 
-export function getOwnFee({ myRole, fee, visitorFee }: Session): number {
-  return myRole === 'visitor' ? (visitorFee ?? fee) : fee;
+/** What someone in `role` pays unless an organiser sets their amount by hand. */
+export function getStandardFee(session: Session, role: Schemas['MemberRole']): number {
+  if (role === 'visitor') return session.visitorFee ?? session.fee;
+  return session.isCoveredByDues ? 0 : session.fee;
 }
 
 /** Counts calendar days in the club's time zone, whose offset follows from the session's start. */

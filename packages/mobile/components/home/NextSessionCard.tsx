@@ -12,7 +12,7 @@ import type { SessionSummary } from '../../hooks/useSessionLists';
 import { useTheme } from '../../hooks/useTheme';
 import { formatDate, formatTimeRange } from '../../utils/formatDate';
 import { formatYen } from '../../utils/formatNumber';
-import { canReply, countDaysUntil, getOwnFee, hasStarted } from '../../utils/sessionRules';
+import { canReply, countDaysUntil, getStandardFee, hasStarted } from '../../utils/sessionRules';
 import { Avatar } from '../avatar/Avatar';
 import { ReplyButtons } from '../session/ReplyButtons';
 import { ReplyPill } from '../session/ReplyPill';
@@ -42,7 +42,7 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactElement
   const dayName =
     [t('common.today'), t('common.tomorrow')][countDaysUntil(session, nowMs)] ??
     formatDate(session.date, language);
-  const fee = getOwnFee(session);
+  const fee = getStandardFee(session, session.myRole);
   const isPlaying = hasStarted(session, nowMs) && reply.state === 'attending';
 
   return (

@@ -7,7 +7,7 @@ import { useOwnReply } from '../../hooks/useReplies';
 import type { SessionDetail } from '../../hooks/useSession';
 import { formatTimeRange } from '../../utils/formatDate';
 import { formatYen } from '../../utils/formatNumber';
-import { canReply, getOwnFee, hasStarted } from '../../utils/sessionRules';
+import { canReply, getStandardFee, hasStarted } from '../../utils/sessionRules';
 import { PushPrompt } from '../notifications/PushPrompt';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -62,7 +62,14 @@ export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement
             value={session.courtCount}
             unit={t('session.units.courts')}
           />
-          <StatTile label={t('session.fields.fee')} value={formatYen(getOwnFee(session))} />
+          <StatTile
+            label={t(
+              session.isCoveredByDues && !isVisitor
+                ? 'session.coveredByDues'
+                : 'session.fields.fee',
+            )}
+            value={formatYen(getStandardFee(session, session.myRole))}
+          />
           <StatTile
             label={t(session.hasDeuce ? 'session.game' : 'session.noDeuce')}
             value={session.targetPoints}

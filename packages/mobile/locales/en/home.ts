@@ -20,7 +20,7 @@ export const home = {
   },
   upcoming: {
     title: 'Upcoming sessions',
-    replyToAll: 'Reply to all',
+    replyToAll: 'Reply to every date',
     unreplied_one: '{{count}} to answer',
     unreplied_other: '{{count}} to answer',
   },

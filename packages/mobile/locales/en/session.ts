@@ -8,6 +8,7 @@ export const session = {
   visitor: 'Visitor',
   game: 'Game',
   noDeuce: 'No deuce',
+  coveredByDues: 'In your dues',
   visitorFeeCaption: 'Visitors pay {{fee}}',
   attendeeCount_one: '{{count}} attending',
   attendeeCount_other: '{{count}} attending',

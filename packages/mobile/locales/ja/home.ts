@@ -8,7 +8,7 @@ export const home = {
   openBoard: '組み合わせを見る',
   empty: {
     title: '練習の予定はありません',
-    organiserMessage: '練習を作成すると、メンバーがワンタップで出欠を回答できます。',
+    organiserMessage: '練習を作成すると、メンバーが\nワンタップで回答できます。',
     memberMessage: '練習が公開されると、ここに表示されます。',
   },
   calendar: {

@@ -8,6 +8,7 @@ export const session = {
   visitor: 'ビジター',
   game: 'ゲーム',
   noDeuce: 'デュースなし',
+  coveredByDues: '月会費に込み',
   visitorFeeCaption: 'ビジター参加費 {{fee}}',
   attendeeCount_one: '{{count}}名参加',
   attendeeCount_other: '{{count}}名参加',
