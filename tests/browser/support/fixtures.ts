@@ -9,6 +9,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   launchOptions: [({}, provide) => provide(getLaunchOptions()), { scope: 'worker' }],
 
   async openApp({ browser }, provide) {
