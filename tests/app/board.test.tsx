@@ -173,6 +173,30 @@ test('a swap and a start made offline show as not sent, and reach the server lat
   });
 });
 
+test('a player back from a break can be swapped in offline', async () => {
+  const board = await createBoard(5);
+  const availabilityPath = `/sessions/${board.session.id}/availability/${board.membershipIds[4]}`;
+  await board.organiser.put(availabilityPath, { isOnBreak: true });
+  const [{ membershipIds }] = (await generateRound(board.organiser, board.session)).games;
+  const [a, b, c, d] = board.getNames(membershipIds);
+  await board.open();
+  await findCourt(1, [a, b, c, d]);
+  network.setOnline(false);
+
+  await press(a);
+  await press('Player 5, On a break');
+
+  expect(await findCourt(1, ['Player 5', b, c, d])).toBeOnTheScreen();
+});
+
+test('the availability sheet renders only the first rows of a long list', async () => {
+  await (await createBoard(60)).open();
+
+  await press('Late, early, break');
+
+  expect((await screen.findAllByLabelText(/, Break$/)).length).toBeLessThan(60);
+});
+
 test('a finished court takes its next game from those waiting', async () => {
   const board = await createBoard(12);
   const { games } = await createStartedRound(board.organiser, board.session);

@@ -7,7 +7,6 @@ import type { BoardPlayer } from '../../utils/boardView';
 import { showToast } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TimePickerSheet } from '../ui/TimePickerSheet';
 import { AvailabilityRow, type AvailabilityKind } from './AvailabilityRow';
@@ -62,17 +61,15 @@ export function AvailabilitySheet({
         title={t('board.availability.title')}
         subtitle={t('board.availability.description')}
         footer={<Button label={t('common.done')} onPress={onClose} />}
+        list={{
+          data: attendees,
+          keyExtractor: (player) => player.membershipId,
+          renderItem: ({ item }) => (
+            <AvailabilityRow player={item} onToggle={(kind) => toggle(item, kind)} />
+          ),
+        }}
       >
         {attendees.length === 0 && <Text color="textSecondary">{t('board.noAttendees')}</Text>}
-        <Column gap="sm">
-          {attendees.map((player) => (
-            <AvailabilityRow
-              key={player.membershipId}
-              player={player}
-              onToggle={(kind) => toggle(player, kind)}
-            />
-          ))}
-        </Column>
       </Sheet>
       {shownPrompt && (
         <TimePickerSheet

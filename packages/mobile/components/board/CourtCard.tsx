@@ -106,6 +106,7 @@ export const CourtCard = memo(function CourtCard({
           {onRefill && (
             <RefillButton
               courtNumber={number}
+              finishedGameId={game.id}
               isLoading={isRefilling}
               onRefill={onRefill}
               style={styles.action}

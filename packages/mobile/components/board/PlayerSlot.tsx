@@ -2,6 +2,7 @@ import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { Touchable } from '../ui/Touchable';
 import { formatUnavailability } from './boardText';
 import { PlayerChip, type PlayerChipProps } from './PlayerChip';
@@ -13,11 +14,13 @@ const RESTING_MAX_WIDTH = 180;
 export function PlayerSlot(props: Omit<PlayerChipProps, 'isSelected'>): ReactElement {
   const { t } = useTranslation();
   const swap = useContext(SwapContext);
+  const isOnline = useIsOnline();
   const { player, variant, unavailabilityReason } = props;
   const { membershipId, displayName } = player;
   const isAway = variant === 'resting' && unavailabilityReason !== undefined;
 
-  if (!swap || isAway) {
+  // Offline, availability cannot be changed, so a swap is the only way back from a break.
+  if (!swap || (isAway && isOnline)) {
     return (
       <View style={styles[variant]}>
         <PlayerChip {...props} />

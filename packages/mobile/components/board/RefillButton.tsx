@@ -7,6 +7,8 @@ import { Button } from '../ui/Button';
 
 interface RefillButtonProps {
   courtNumber: number;
+  /** Frees the court even if that game's score is still in the write queue. */
+  finishedGameId?: string;
   isLoading: boolean;
   onRefill: PairingMutation['mutate'];
   style?: StyleProp<ViewStyle>;
@@ -14,6 +16,7 @@ interface RefillButtonProps {
 
 export function RefillButton({
   courtNumber,
+  finishedGameId,
   isLoading,
   onRefill,
   style,
@@ -28,7 +31,7 @@ export function RefillButton({
       variant="tinted"
       size="small"
       loading={isLoading}
-      onPress={() => onRefill({ type: 'refill', courtNumber })}
+      onPress={() => onRefill({ type: 'refill', courtNumber, finishedGameId })}
       style={style}
     />
   );

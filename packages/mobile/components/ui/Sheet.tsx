@@ -1,7 +1,7 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '../../constants/theme';
@@ -25,14 +25,23 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export function Sheet({
+interface SheetListProps<Item> {
+  /** Virtualised rows after `children`. */
+  list?: Pick<FlatListProps<Item>, 'data' | 'keyExtractor' | 'renderItem'>;
+}
+
+/** The sheet takes its height from the first render, so these rows must fill a tall screen. */
+const INITIAL_ROW_COUNT = 24;
+
+export function Sheet<Item>({
   visible,
   onClose,
   title,
   subtitle,
   footer,
   children,
-}: SheetProps): ReactElement {
+  list,
+}: SheetProps & SheetListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -59,6 +68,25 @@ export function Sheet({
     if (wasDismissedByUser) onClose();
   }
 
+  const contentPadding = { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding };
+  const content = (
+    <>
+      {title !== undefined && (
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="label" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      )}
+      {children}
+    </>
+  );
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -75,29 +103,21 @@ export function Sheet({
       backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: Math.max(0, (width - layout.contentMaxWidth) / 2) }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+      {list ? (
+        <BottomSheetFlatList
+          {...list}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          ListHeaderComponent={<View style={styles.listHeader}>{content}</View>}
+          contentContainerStyle={[styles.content, styles.list, contentPadding]}
           onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding },
-          ]}
-        >
-          {title !== undefined && (
-            <View style={styles.titles}>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {subtitle !== undefined && (
-                <Text variant="label" color="textSecondary">
-                  {subtitle}
-                </Text>
-              )}
-            </View>
-          )}
-          {children}
-        </View>
-      </BottomSheetScrollView>
+        />
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View onAccessibilityEscape={onClose} style={[styles.content, contentPadding]}>
+            {content}
+          </View>
+        </BottomSheetScrollView>
+      )}
       {/* The sheet takes its height from the scroll content, which reserves the footer's space. */}
       {footer ? (
         <View
@@ -120,6 +140,8 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  list: { gap: spacing.sm },
+  listHeader: { gap: spacing.md, paddingBottom: spacing.xs },
   titles: { gap: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 });

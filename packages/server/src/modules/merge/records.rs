@@ -51,12 +51,15 @@ pub async fn move_replies(
     Ok(session_ids)
 }
 
+/// A discarded game that holds both entries keeps them, until a queued write brings its line-up.
 pub async fn move_games(connection: &mut PgConnection, entries: MergeRequest) -> AppResult<()> {
     sqlx::query!(
         "WITH scorers AS (
              UPDATE games SET scored_by = $1 WHERE scored_by = $2
          )
-         UPDATE game_players SET membership_id = $1 WHERE membership_id = $2",
+         UPDATE game_players SET membership_id = $1
+         WHERE membership_id = $2
+           AND game_id NOT IN (SELECT game_id FROM game_players WHERE membership_id = $1)",
         entries.kept_id,
         entries.retired_id,
     )

@@ -45,7 +45,7 @@ pub async fn merge_entries(
     }
     lock_affected_sessions(connection, club_id, retired_id).await?;
     lock_and_check_entries(connection, club_id, entries).await?;
-    delete_shared_plans(connection, entries).await?;
+    discard_shared_plans(connection, entries, now).await?;
     check_no_shared_game(connection, entries).await?;
 
     let doubly_answered_session_ids = records::move_replies(connection, entries, now).await?;
@@ -108,19 +108,26 @@ async fn lock_and_check_entries(
     }
 }
 
-/// A planned round that places both entries cannot be played by one person.
-async fn delete_shared_plans(
+/// A planned round that holds both entries cannot be played by one person, so it is discarded with
+/// the later ones. They are not deleted, because a queued start or score may still name them.
+async fn discard_shared_plans(
     connection: &mut PgConnection,
     entries: MergeRequest,
+    now: DateTime<Utc>,
 ) -> AppResult<()> {
     sqlx::query!(
-        "DELETE FROM rounds WHERE started_at IS NULL AND id IN (
-             SELECT g.round_id FROM game_players p JOIN games g ON g.id = p.game_id
-             WHERE p.membership_id IN ($1, $2)
-             GROUP BY g.round_id HAVING count(*) > 1 AND bool_and(g.status = 'planned')
-         )",
+        "UPDATE rounds r SET discarded_at = $3
+         FROM (
+             SELECT r.session_id, r.sequence
+             FROM game_players p JOIN games g ON g.id = p.game_id JOIN rounds r ON r.id = g.round_id
+             WHERE p.membership_id IN ($1, $2) AND r.started_at IS NULL AND r.discarded_at IS NULL
+             GROUP BY r.id HAVING count(*) > 1
+         ) shared
+         WHERE r.session_id = shared.session_id AND r.sequence >= shared.sequence
+           AND r.started_at IS NULL AND r.discarded_at IS NULL",
         entries.kept_id,
         entries.retired_id,
+        now,
     )
     .execute(connection)
     .await?;
@@ -136,6 +143,7 @@ async fn check_no_shared_game(
         r#"SELECT EXISTS (
                SELECT FROM game_players kept
                JOIN games kept_game ON kept_game.id = kept.game_id
+               JOIN rounds r ON r.id = kept_game.round_id AND r.started_at IS NOT NULL
                JOIN club_sessions s ON s.id = kept_game.session_id
                JOIN games retired_game ON retired_game.round_id = kept_game.round_id
                JOIN game_players retired ON retired.game_id = retired_game.id AND retired.membership_id = $2

@@ -196,3 +196,26 @@ async fn discarded_round_is_deleted_once_no_queue_can_name_it(pool: PgPool) {
         .await
         .assert_error(404, "not_found");
 }
+
+#[sqlx::test]
+async fn queued_start_is_recorded_after_a_merge_discards_its_round(pool: PgPool) {
+    let board = TestBoard::create(pool, 5, 1).await;
+    let round = board.plan(1).await;
+    let planned_ids = list_player_ids(&round);
+    let played = swap_players(&round, planned_ids[0], board.list_resting_ids(&round)[0]);
+    let merge = json!({ "keptId": planned_ids[0], "retiredId": planned_ids[1] });
+    board
+        .owner
+        .post(&board.session.club.build_path("/merges"), merge)
+        .await
+        .assert_status_success();
+
+    board
+        .start(&round, build_queued_body(&played, 60_000))
+        .await
+        .assert_status_success();
+
+    let mut expected_ids = list_player_ids(&played);
+    expected_ids[1] = planned_ids[0];
+    assert_eq!(board.list_on_court_ids().await, expected_ids);
+}
