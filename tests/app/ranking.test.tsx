@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { createTestClub, createTestMember } from '../support/builders';
 import { createPlayedClub } from '../support/games';
+import { failRequest, network } from './support/network';
 import { press, renderApp } from './support/renderApp';
 
 function queryRankingTab() {
@@ -73,6 +74,25 @@ test('hiding ratings purges the cached ranking', async () => {
 
   await waitFor(() =>
     expect(queryClient.getQueryData(['clubs', club.id, 'ranking'])).toBeUndefined(),
+  );
+});
+
+test('hiding ratings keeps a cached board, without its ratings', async () => {
+  const { organiser, session } = await createPlayedClub('W');
+  const boardKey = ['sessions', session.id, 'board'];
+  const board = await organiser.get(`/sessions/${session.id}/board`);
+  await renderApp({ user: organiser, path: '/ranking' });
+  await screen.findByLabelText(/^Rank 1: Aoi/);
+  network.intercept((request, send) => (request.url.endsWith('/board') ? failRequest() : send()));
+  queryClient.setQueryData(boardKey, board);
+
+  await hideRatingsInSettings();
+
+  await waitFor(() =>
+    expect(queryClient.getQueryData(boardKey)).toMatchObject({
+      players: Array(4).fill({ rating: null }),
+      rounds: [{ games: [{ scoreA: 21, winProbabilityA: null }] }],
+    }),
   );
 });
 

@@ -24,7 +24,9 @@ export function GameNotice({
   const { t } = useTranslation();
   const language = useLanguage();
 
-  if (isUnsent) return <Banner message={t('scoring.notSent')} tone="warning" icon="queued" />;
+  if (isUnsent && status === 'final') {
+    return <Banner message={t('scoring.notSent')} tone="warning" icon="queued" />;
+  }
   if (status === 'void') return <Banner message={t('scoring.voided')} tone="danger" icon="block" />;
   if (status === 'planned') {
     return <Banner message={t('scoring.notStarted')} tone="neutral" icon="time" />;

@@ -116,6 +116,7 @@ function formatStakes(deltas: number[]): string {
   return [...new Set(deltas)].map((delta) => formatDelta(delta)).join('/');
 }
 
+/** Always two lines high, so that both teams' scores and steppers stay level. */
 function StakeLine({ stakes }: Pick<TeamScoreCardProps, 'stakes'>): ReactElement {
   const { t } = useTranslation();
   const outcomes = [
@@ -124,14 +125,16 @@ function StakeLine({ stakes }: Pick<TeamScoreCardProps, 'stakes'>): ReactElement
   ] as const;
 
   return (
-    <Row justify="center" wrap style={styles.stakes}>
+    <Row gap="xs" style={styles.stakes}>
       {outcomes.map(({ label, deltas, color }) => (
-        <Text key={color} variant="caption" color="textSecondary">
-          {`${label} `}
-          <Text variant="figureSmall" color={color}>
+        <View key={color} accessible style={styles.stake}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {label}
+          </Text>
+          <Text variant="figureSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
             {formatStakes(deltas)}
           </Text>
-        </Text>
+        </View>
       ))}
     </Row>
   );
@@ -150,5 +153,6 @@ const styles = StyleSheet.create({
   },
   decrease: { flex: 2 },
   increase: { flex: 3 },
-  stakes: { rowGap: 0, paddingTop: spacing.sm },
+  stakes: { paddingTop: spacing.xs },
+  stake: { flex: 1, alignItems: 'center' },
 });

@@ -25,13 +25,16 @@ pub struct RatedPlayer {
     pub k_factor: Option<i32>,
 }
 
+/// As on the board, a game reads as live once another game's score has started its round.
 pub async fn load_game(connection: &mut PgConnection, game_id: Uuid) -> AppResult<StoredGame> {
     Ok(sqlx::query_as!(
         StoredGame,
-        r#"SELECT id, status, score_a, score_b, finished_at, score_edited_at,
+        r#"SELECT g.id, score_a, score_b, finished_at, score_edited_at,
+                  CASE WHEN g.status = 'planned' AND r.started_at IS NOT NULL
+                       THEN 'live' ELSE g.status END AS "status!",
                   ARRAY(SELECT membership_id FROM game_players WHERE game_id = $1 ORDER BY slot)
                       AS "membership_ids!"
-           FROM games WHERE id = $1"#,
+           FROM games g JOIN rounds r ON r.id = g.round_id WHERE g.id = $1"#,
         game_id,
     )
     .fetch_one(connection)

@@ -135,21 +135,22 @@ async fn apply_lineup(
     request: &ScoreRequest,
 ) -> AppResult<()> {
     let lineup = match &request.membership_ids {
-        Some(ids) if scorer.role.is_organiser() => {
-            Some(resolve_lineup(connection, scorer.club_id, ids).await?)
-        }
-        _ => None,
+        Some(ids) => Some(resolve_lineup(connection, scorer.club_id, ids).await?),
+        None => None,
     };
+    let can_replace_lineup = lineup.is_some() && scorer.role.is_organiser();
     let changed_lineup = lineup.filter(|lineup| *lineup != *game.membership_ids);
     match (game.status, changed_lineup) {
         (GameStatus::Void, _) => Err(AppError::conflict("game_voided", "the game was voided")),
-        (GameStatus::Planned, _) if lineup.is_none() => Err(create_not_started_error()),
+        (GameStatus::Planned, _) if !can_replace_lineup => Err(create_not_started_error()),
         (GameStatus::Final, Some(_)) => Err(AppError::conflict(
             "lineup_conflict",
             "the game already has a score with other membershipIds",
         )),
-        (_, Some(lineup)) => replace_lineups(connection, &[(game.id, lineup)]).await,
-        (_, None) => Ok(()),
+        (_, Some(lineup)) if can_replace_lineup => {
+            replace_lineups(connection, &[(game.id, lineup)]).await
+        }
+        _ => Ok(()),
     }
 }
 

@@ -4,7 +4,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::{TestBoard, build_queued_body, build_round_path, list_player_ids, swap_players};
-use crate::support::ResponseExt;
+use crate::support::{ResponseExt, get_id};
 
 async fn put_lineup(board: &TestBoard, round: &Value, body: Value) -> TestResponse {
     board
@@ -218,4 +218,20 @@ async fn queued_start_is_recorded_after_a_merge_discards_its_round(pool: PgPool)
     let mut expected_ids = list_player_ids(&played);
     expected_ids[1] = planned_ids[0];
     assert_eq!(board.list_on_court_ids().await, expected_ids);
+}
+
+#[sqlx::test]
+async fn round_that_a_queued_score_started_takes_its_other_scores(pool: PgPool) {
+    let board = TestBoard::create(pool, 8, 2).await;
+    let games = &board.plan(1).await["games"];
+    let request = json!({ "scoreA": 21, "scoreB": 15, "membershipIds": games[0]["membershipIds"] });
+    board
+        .owner
+        .submit_score(get_id(&games[0]["id"]), request)
+        .await
+        .assert_status_success();
+
+    board.score(&games[1]).await;
+
+    assert_eq!(board.get_rounds().await[0]["games"][1]["status"], "final");
 }

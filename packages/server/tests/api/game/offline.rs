@@ -84,8 +84,9 @@ async fn records_a_lineup_whose_round_was_replanned(pool: PgPool) {
     let court = TestApp::new(pool).create_court().await;
     let (owner, rounds_path) = (court.get_owner(), court.session.build_path("/rounds"));
     let replaced_round = owner.post(&rounds_path, json!({})).await.expect_json();
+    let regenerate_path = format!("/rounds/{}/regenerate", get_id(&replaced_round["id"]));
     owner
-        .post(&rounds_path, json!({}))
+        .post(&regenerate_path, json!({}))
         .await
         .assert_status_success();
 
@@ -156,6 +157,23 @@ async fn refuses_another_lineup_for_a_final_game(pool: PgPool) {
         .score_game(game_id, 21, 10)
         .await
         .assert_error(409, "lineup_conflict");
+}
+
+#[sqlx::test]
+async fn refuses_a_members_score_for_other_teams_of_a_final_game(pool: PgPool) {
+    let mut court = TestApp::new(pool).create_court().await;
+    let game_id = court.play_game(21, 15).await;
+    let member = court.session.club.add_member("Aoi").await;
+    court
+        .session
+        .set_reply(member.membership_id, "attending")
+        .await;
+    court.players.reverse();
+
+    let request = json!({ "scoreA": 15, "scoreB": 21, "membershipIds": court.players });
+    let response = member.submit_score(game_id, request).await;
+
+    response.assert_error(409, "lineup_conflict");
 }
 
 #[sqlx::test]
