@@ -262,7 +262,9 @@ test('a member sees their own court first, read-only', async () => {
   await board.open(member);
 
   await waitFor(() => expect(queryCourts()[0]).toHaveAccessibleName(/^Court 2, your court/));
-  expect(screen.queryByRole('button', { name: /Start|Ren|Pairing settings/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Start|Ren|Pairing settings/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('an organiser adds a forbidden pair', async () => {

@@ -33,7 +33,7 @@ test('the Women filter ranks women among themselves', async () => {
   await press('Women', 'tab');
 
   expect(await screen.findByLabelText(/^Rank 2: Mei/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/Ren/)).toBeNull();
+  expect(screen.queryByLabelText(/Ren/)).not.toBeOnTheScreen();
 });
 
 test('the ranking of a club without games says how to get ranked', async () => {
@@ -52,17 +52,17 @@ test('the ranking omits a club that hides its ratings', async () => {
   await renderApp({ user: organiser, path: '/ranking' });
 
   expect(await screen.findByText('Morning Club')).toBeOnTheScreen();
-  expect(screen.queryByText('Sunday Shuttle')).toBeNull();
+  expect(screen.queryByText('Sunday Shuttle')).not.toBeOnTheScreen();
 });
 
 test('acceptance check 10: hiding ratings removes the Ranking tab', async () => {
   const { organiser } = await createPlayedClub('W');
   await renderApp({ user: organiser, path: '/profile' });
-  await waitFor(() => expect(queryRankingTab()).not.toBeNull());
+  await waitFor(() => expect(queryRankingTab()).toBeOnTheScreen());
 
   await hideRatingsInSettings();
 
-  await waitFor(() => expect(queryRankingTab()).toBeNull());
+  await waitFor(() => expect(queryRankingTab()).not.toBeOnTheScreen());
 });
 
 test('hiding ratings purges the cached ranking', async () => {
@@ -102,5 +102,5 @@ test('a member cannot switch the ratings', async () => {
   await renderApp({ user: await createTestMember(club, 'Yui'), path: '/settings' });
 
   expect(await screen.findByText('Only organisers can change this')).toBeOnTheScreen();
-  expect(screen.queryByRole('switch', { name: /Show ratings/ })).toBeNull();
+  expect(screen.queryByRole('switch', { name: /Show ratings/ })).not.toBeOnTheScreen();
 });

@@ -200,6 +200,6 @@ test('acceptance check 10: hidden ratings remove the deltas from the result', as
   await press('Submit score');
 
   expect(await (await findResultSheet()).findByText('First Win')).toBeOnTheScreen();
-  expect(screen.queryByText(/^[+−]\d+$/)).toBeNull();
-  expect(screen.queryByText('Win probability')).toBeNull();
+  expect(screen.queryByText(/^[+−]\d+$/)).not.toBeOnTheScreen();
+  expect(screen.queryByText('Win probability')).not.toBeOnTheScreen();
 });

@@ -106,7 +106,7 @@ export const board = {
   },
   availability: {
     title: '遅刻・早退・休憩',
-    description: 'いない時間や休憩中は、組み合わせに入りません。',
+    description: '不在の時間と休憩中は試合に入りません。',
     late: '遅刻',
     early: '早退',
     break: '休憩',
