@@ -5,6 +5,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addNameOnlyMembers } from '../support/builders';
 import { createClosedSession, createProClub } from '../support/feeBuilders';
+import { network } from './support/network';
 import { press, renderApp } from './support/renderApp';
 
 const mockWriteFile = jest.fn();
@@ -36,6 +37,20 @@ test('the byte order mark survives the download and the save', async () => {
   const savedBytes = Buffer.from(mockWriteFile.mock.lastCall[0]);
   expect([...savedBytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(savedBytes.toString()).toContain('山田');
+});
+
+test('an export whose download was cut short is not shared', async () => {
+  const sharedFiles = await openReport('export');
+  network.intercept(async (request, send) => {
+    const response = await send();
+    if (!request.url.includes('/exports/')) return response;
+    return new Response((await response.arrayBuffer()).slice(0, 10), response);
+  });
+
+  await press('Export fees');
+
+  await screen.findByText('Cannot reach the server. Please try again in a moment.');
+  expect(sharedFiles).toHaveLength(0);
 });
 
 test('an export is named for its club, kind and period', async () => {

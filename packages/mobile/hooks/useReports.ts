@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useAdapters } from '../contexts/AdaptersContext';
-import { api, unwrap } from '../services/api/client';
+import { api, unwrap, unwrapFile } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
 import type { DateRange } from '../utils/period';
 import { showErrorToast } from '../utils/toast';
@@ -48,13 +48,13 @@ export function useExportCsv(clubId: string): UseMutationResult<void, Error, Exp
   return useMutation({
     async mutationFn({ kind, range, fileName }) {
       // Reading the body as text would drop the byte order mark that Excel needs.
-      const body = await unwrap(
+      const bytes = await unwrapFile(
         api.GET(`/api/v1/clubs/{clubId}/exports/${kind}`, {
           params: { path: { clubId }, query: range },
           parseAs: 'arrayBuffer',
         }),
       );
-      await sharing.shareFile({ fileName, type: 'csv', bytes: new Uint8Array(body) });
+      await sharing.shareFile({ fileName, type: 'csv', bytes });
     },
     onError: (error) => showErrorToast(error),
   });

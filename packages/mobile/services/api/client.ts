@@ -67,3 +67,15 @@ export async function unwrap<Data>(pendingResult: Promise<ApiResult<Data>>): Pro
   useConnectionStore.setState({ isServerReachable: true });
   throw new ApiError({ ...error, status: response.status });
 }
+
+/** `unwrap` for a download. Android's `fetch` returns a partial body when the connection drops. */
+export async function unwrapFile(
+  pendingResult: Promise<ApiResult<ArrayBuffer>>,
+): Promise<Uint8Array> {
+  const body = await unwrap(pendingResult);
+  const { response } = await pendingResult;
+  if (body.byteLength < Number(response.headers.get('Content-Length'))) {
+    throwConnectionError(response);
+  }
+  return new Uint8Array(body);
+}
