@@ -64,7 +64,7 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactElement
         <Row gap="xs">
           <Icon name="venue" size="sm" color="onHero" />
           <Text variant="label" color="onHero" numberOfLines={2} style={styles.fill}>
-            {fee > 0 ? `${session.venue} · ${formatYen(fee)}` : session.venue}
+            {fee > 0 ? `${formatYen(fee)} · ${session.venue}` : session.venue}
           </Text>
           <View style={styles.avatars}>
             {attendees?.slice(0, PREVIEW_AVATAR_COUNT).map((attendee) => (

@@ -5,7 +5,7 @@ const FEATHER_ANGLES = [-24, 24, -12, 12, 0];
 const BAND = traceBox(35, 70.5, 30, 5.5, 2);
 const CORK = 'M35.5 78.5H64.5V81.5A14.5 14.5 0 0 1 35.5 81.5Z';
 
-export const BRAND_COLOR = '#0F766E';
+const BRAND_COLOR = '#0F766E';
 const RING_COLOR = '#5EEAD4';
 const BAND_COLOR = '#FBBF24';
 
@@ -21,16 +21,12 @@ export function drawShuttle(color: string, bandColor = color, corkColor = color)
 }
 
 /** Draws the Hanewa mark, a shuttle (hane) in a ring (wa), in a 100 × 100 box without a background. */
-export function drawLogoMark(
-  color = WHITE,
-  ringColor = RING_COLOR,
-  bandColor = BAND_COLOR,
-): Shape[] {
+function drawLogoMark(): Shape[] {
   return [
-    strokePath('M40.7 15.2A36 36 0 1 0 84.8 59.3', ringColor, 5.5),
+    strokePath('M40.7 15.2A36 36 0 1 0 84.8 59.3', RING_COLOR, 5.5),
     ...transformShapes(
       'translate(55 45) rotate(45) scale(0.66) translate(-50 -50)',
-      drawShuttle(color, bandColor),
+      drawShuttle(WHITE, BAND_COLOR),
     ),
   ];
 }

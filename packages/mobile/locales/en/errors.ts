@@ -5,7 +5,6 @@ export const errors = {
   unavailable: 'The service is unavailable right now. Please try again in a moment.',
   timeout: 'The server is busy. Please try again in a moment.',
   unauthorized: 'Please sign in again.',
-  forbidden: 'You do not have permission to do this.',
   not_found: 'We could not find this. It may have been deleted.',
   rate_limited: 'Too many attempts. Wait a little and try again.',
   payload_too_large: 'That is too much to send at once. Shorten it and try again.',

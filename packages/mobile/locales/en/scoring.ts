@@ -53,6 +53,7 @@ export const scoring = {
   errors: {
     invalid_score: 'Invalid score',
     invalid_lineup: 'The players of this game are not valid.',
+    attendee_required: 'Only organisers and attendees can enter scores.',
     lineup_conflict: 'This game already has a score for different players.',
     game_not_started: 'This game has not started yet.',
     game_voided: 'This game was voided.',

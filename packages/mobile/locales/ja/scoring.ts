@@ -53,6 +53,7 @@ export const scoring = {
   errors: {
     invalid_score: 'スコアが正しくありません',
     invalid_lineup: '試合のメンバーが正しくありません。',
+    attendee_required: 'スコアを登録できるのは、幹事とこの練習の参加者だけです。',
     lineup_conflict: 'この試合には、別のメンバーのスコアがすでに登録されています。',
     game_not_started: 'この試合はまだ始まっていません。',
     game_voided: 'この試合は無効になっています。',
