@@ -76,7 +76,9 @@ CREATE TABLE games (
     finished_at timestamptz,
     -- When the current score was entered, which decides the last write.
     score_edited_at timestamptz,
-    scored_by uuid REFERENCES memberships ON DELETE SET NULL
+    scored_by uuid REFERENCES memberships ON DELETE SET NULL,
+    -- The players whom a substitute replaced, so that a line-up from before that is recognised.
+    substituted_ids uuid[] NOT NULL DEFAULT '{}'
 );
 CREATE INDEX ON games (session_id);
 CREATE INDEX ON games (round_id);

@@ -134,9 +134,14 @@ pub async fn substitute_player(
     replace_lineups(&mut transaction, &[(game_id, lineup)]).await?;
     // The outgoing player missed the game. The history ignores the incoming player's rest row.
     sqlx::query!(
-        "INSERT INTO round_rests (round_id, membership_id, is_away) VALUES ($1, $2, true) ON CONFLICT DO NOTHING",
+        "WITH rest AS (
+             INSERT INTO round_rests (round_id, membership_id, is_away) VALUES ($1, $2, true)
+             ON CONFLICT DO NOTHING
+         )
+         UPDATE games SET substituted_ids = substituted_ids || $2 WHERE id = $3",
         round.id,
         outgoing_id,
+        game_id,
     )
     .execute(&mut *transaction)
     .await?;

@@ -15,6 +15,7 @@ pub struct StoredGame {
     pub finished_at: Option<DateTime<Utc>>,
     pub score_edited_at: Option<DateTime<Utc>>,
     pub membership_ids: Vec<Uuid>,
+    pub substituted_ids: Vec<Uuid>,
 }
 
 #[derive(Clone, Copy)]
@@ -29,7 +30,7 @@ pub struct RatedPlayer {
 pub async fn load_game(connection: &mut PgConnection, game_id: Uuid) -> AppResult<StoredGame> {
     Ok(sqlx::query_as!(
         StoredGame,
-        r#"SELECT g.id, score_a, score_b, finished_at, score_edited_at,
+        r#"SELECT g.id, score_a, score_b, finished_at, score_edited_at, substituted_ids,
                   CASE WHEN g.status = 'planned' AND r.started_at IS NOT NULL
                        THEN 'live' ELSE g.status END AS "status!",
                   ARRAY(SELECT membership_id FROM game_players WHERE game_id = $1 ORDER BY slot)

@@ -139,7 +139,7 @@ async fn apply_lineup(
         None => None,
     };
     let can_replace_lineup = lineup.is_some() && scorer.role.is_organiser();
-    let changed_lineup = lineup.filter(|lineup| *lineup != *game.membership_ids);
+    let changed_lineup = lineup.filter(|lineup| !is_same_lineup(lineup, game));
     match (game.status, changed_lineup) {
         (GameStatus::Void, _) => Err(AppError::conflict("game_voided", "the game was voided")),
         (GameStatus::Planned, _) if !can_replace_lineup => Err(create_not_started_error()),
@@ -152,6 +152,12 @@ async fn apply_lineup(
         }
         _ => Ok(()),
     }
+}
+
+/// A phone that missed a substitution still names the replaced player in the substitute's slot.
+fn is_same_lineup(lineup: &[Uuid], game: &StoredGame) -> bool {
+    let mut slots = lineup.iter().zip(&game.membership_ids);
+    slots.all(|(sent_id, stored_id)| sent_id == stored_id || game.substituted_ids.contains(sent_id))
 }
 
 /// A first score uses the current ratings and K; an edit reuses the ones stored with the game.

@@ -148,6 +148,31 @@ async fn keeps_the_stored_players_when_a_member_sends_another_lineup(pool: PgPoo
 }
 
 #[sqlx::test]
+async fn keeps_a_substitute_when_an_organiser_sends_the_earlier_lineup(pool: PgPool) {
+    let court = TestApp::new(pool).create_court().await;
+    let (owner, game_id) = (court.get_owner(), court.start_game().await);
+    let earlier_ids = collect_values(
+        &court.get_game(game_id).await["players"],
+        "/player/membershipId",
+    );
+    let substitute_id = court.session.add_attendees(1).await[0];
+    let substitution =
+        json!({ "outgoingMembershipId": earlier_ids[0], "incomingMembershipId": substitute_id });
+    owner
+        .post(&format!("/games/{game_id}/substitutions"), substitution)
+        .await
+        .assert_status_success();
+
+    let request = json!({ "scoreA": 21, "scoreB": 15, "membershipIds": earlier_ids });
+    let game = owner.submit_score(game_id, request).await.expect_json();
+
+    assert_eq!(
+        get_id(&game["players"][0]["player"]["membershipId"]),
+        substitute_id
+    );
+}
+
+#[sqlx::test]
 async fn refuses_another_lineup_for_a_final_game(pool: PgPool) {
     let mut court = TestApp::new(pool).create_court().await;
     let game_id = court.play_game(21, 15).await;
