@@ -16,8 +16,15 @@ import { SERVER_DIRECTORY } from './support/paths';
 import { buildDatabaseUrl } from './support/postgres';
 import { buildReleaseServers, startDevServer } from './support/serverProcess';
 
-/** Their success makes the other routes refuse, so they run last. */
-const FINAL_OPERATIONS = '^(sign_out|delete_|leave_|remove_|cancel_|close_|merge_|void_|.*_role$)';
+/** Operations whose success makes others refuse run in later passes, the caller's own end last. */
+const LATE_OPERATIONS = '(delete_|remove_|cancel_|close_|merge_|void_)';
+const LAST_OPERATIONS = '(sign_out|leave_club|delete_account$|delete_club$|.*_role$)';
+const PASSES = [
+  `^(?!${LATE_OPERATIONS}|${LAST_OPERATIONS})`,
+  `^(?!${LAST_OPERATIONS})${LATE_OPERATIONS}`,
+  `^(?!sign_out)${LAST_OPERATIONS}`,
+  '^sign_out',
+];
 
 runScript(async () => {
   await buildReleaseServers();
@@ -27,7 +34,7 @@ runScript(async () => {
   const directory = await mkdtemp(path.join(tmpdir(), 'hanewa-schema-'));
   await writeFile(path.join(directory, 'schemathesis.toml'), await createConfig(server.origin));
 
-  for (const filter of ['--exclude-operation-id-regex', '--include-operation-id-regex']) {
+  for (const operationPattern of PASSES) {
     const args = [
       'run',
       path.join(SERVER_DIRECTORY, 'openapi.json'),
@@ -37,7 +44,7 @@ runScript(async () => {
       '--phases=coverage,fuzzing',
       '--max-examples=40',
       '--seed=1',
-      `${filter}=${FINAL_OPERATIONS}`,
+      `--include-operation-id-regex=${operationPattern}`,
     ];
     await runCommand('schemathesis', args, { cwd: directory });
   }

@@ -47,7 +47,7 @@ async function startServer(
 ): Promise<ServerProcess> {
   const port = options.port ?? (await findFreePort());
   const origin = `http://127.0.0.1:${port}`;
-  const logPath = path.join(tmpdir(), `${binaryName}.log`);
+  const logPath = path.join(tmpdir(), `${binaryName}-${process.pid}.log`);
   const child = spawn(path.join(RELEASE_DIRECTORY, binaryName), args, {
     stdio: ['ignore', openSync(logPath, 'w'), 'inherit'],
     env: {
