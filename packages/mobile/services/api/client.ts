@@ -71,7 +71,7 @@ export async function unwrap<Data>(pendingResult: Promise<ApiResult<Data>>): Pro
 /** `unwrap` for a download. Android's `fetch` returns a partial body when the connection drops. */
 export async function unwrapFile(
   pendingResult: Promise<ApiResult<ArrayBuffer>>,
-): Promise<Uint8Array> {
+): Promise<Uint8Array<ArrayBuffer>> {
   const body = await unwrap(pendingResult);
   const { response } = await pendingResult;
   if (body.byteLength < Number(response.headers.get('Content-Length'))) {
