@@ -36,6 +36,10 @@ FROM club_sizes, generate_series(0, member_count - 1) AS m;
 INSERT INTO auth_tokens (token_hash, user_id, push_token, expires_at)
 SELECT sha256(convert_to(email, 'UTF8')), id, id::text, now() + interval '365 days' FROM users;
 
+-- These two fill the copied columns, so they run despite the replication role.
+ALTER TABLE memberships ENABLE ALWAYS TRIGGER fill_membership_profile;
+ALTER TABLE game_players ENABLE ALWAYS TRIGGER copy_inserted_lineups;
+
 INSERT INTO memberships (id, club_id, user_id, display_name, gender, role, starting_rating, rating, joined_at)
 SELECT
     md5('member ' || c || ' ' || m)::uuid, md5('club ' || c)::uuid, md5('user ' || c || ' ' || m)::uuid,

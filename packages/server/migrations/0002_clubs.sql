@@ -34,9 +34,12 @@ CREATE TABLE memberships (
     club_id uuid NOT NULL REFERENCES clubs ON DELETE CASCADE,
     -- NULL for a name-only member, a walk-in guest or a deleted account.
     user_id uuid REFERENCES users ON DELETE SET NULL,
-    -- A copy of the user's name and gender, when there is a user.
+    -- With a user, these five are copies of the user's, so that a roster is read from one table.
     display_name text NOT NULL CHECK (char_length(display_name) BETWEEN 1 AND 40),
     gender gender NOT NULL,
+    avatar text,
+    displayed_title_key text,
+    pro_expires_at timestamptz,
     role member_role NOT NULL,
     starting_rating integer NOT NULL DEFAULT 1500,
     -- Invariant: `starting_rating` plus the deltas of the member's final games.

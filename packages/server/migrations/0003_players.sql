@@ -15,10 +15,46 @@ SELECT
     m.*,
     ROW(
         m.id, m.user_id, m.display_name, m.gender, m.role,
-        u.avatar, u.displayed_title_key, u.pro_expires_at
+        m.avatar, m.displayed_title_key, m.pro_expires_at
     )::player AS player
-FROM memberships m
-LEFT JOIN users u ON u.id = m.user_id;
+FROM memberships m;
+
+-- An entry that loses its user keeps its name and gender, and gets NULL in the other copies.
+-- FOR SHARE orders this read and a simultaneous change of the profile, so that neither is missed.
+CREATE FUNCTION fill_membership_profile() RETURNS trigger
+LANGUAGE plpgsql AS $$
+DECLARE
+    profile users;
+BEGIN
+    SELECT * INTO profile FROM users WHERE id = NEW.user_id FOR SHARE;
+    NEW.display_name := coalesce(profile.display_name, NEW.display_name);
+    NEW.gender := coalesce(profile.gender, NEW.gender);
+    NEW.avatar := profile.avatar;
+    NEW.displayed_title_key := profile.displayed_title_key;
+    NEW.pro_expires_at := profile.pro_expires_at;
+    RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER fill_membership_profile BEFORE INSERT OR UPDATE OF user_id ON memberships
+FOR EACH ROW EXECUTE FUNCTION fill_membership_profile();
+
+-- Assigning `user_id` runs the trigger above on each of the user's entries.
+CREATE FUNCTION refresh_membership_profiles() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE memberships SET user_id = NEW.id WHERE user_id = NEW.id;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER refresh_membership_profiles AFTER UPDATE ON users
+FOR EACH ROW WHEN (
+    (OLD.display_name, OLD.gender, OLD.avatar, OLD.displayed_title_key, OLD.pro_expires_at)
+    IS DISTINCT FROM
+    (NEW.display_name, NEW.gender, NEW.avatar, NEW.displayed_title_key, NEW.pro_expires_at)
+)
+EXECUTE FUNCTION refresh_membership_profiles();
 
 -- A club has the organiser tools until the latest expiry among its organisers who have chosen it.
 CREATE VIEW club_entitlements AS

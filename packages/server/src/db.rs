@@ -6,7 +6,7 @@ use anyhow::Context;
 use chrono::{DateTime, Utc};
 use sqlx::migrate::Migrator;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Connection, PgConnection, PgPool};
+use sqlx::{Connection, Executor, PgConnection, PgPool};
 use uuid::Uuid;
 
 use crate::enums::SessionStatus;
@@ -17,16 +17,31 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
 
+/// SQLx does not cancel the statement of a dropped request, so without the timeouts one stuck lock
+/// would occupy the whole pool. JIT compilation takes longer than any statement here runs.
+const CONNECTION_SETTINGS: &str =
+    "SET statement_timeout = '30s'; SET idle_in_transaction_session_timeout = '60s'; SET jit = off";
+
+/// One connection, without the pool's timeouts.
+pub async fn open_connection(database_url: &str) -> anyhow::Result<PgConnection> {
+    PgConnection::connect(database_url)
+        .await
+        .context("cannot connect to PostgreSQL; check that it runs at DATABASE_URL")
+}
+
 pub async fn create_pool(database_url: &str, pool_size: u32) -> anyhow::Result<PgPool> {
     // A pool reports only "timed out" when PostgreSQL is down; one connection reports the cause.
-    let connection = PgConnection::connect(database_url)
-        .await
-        .context("cannot connect to PostgreSQL; check that it runs at DATABASE_URL")?;
-    connection.close().await?;
+    open_connection(database_url).await?.close().await?;
 
     Ok(PgPoolOptions::new()
         .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .after_connect(|connection, _| {
+            Box::pin(async move {
+                connection.execute(CONNECTION_SETTINGS).await?;
+                Ok(())
+            })
+        })
         // A ping costs a round trip, so only a connection that has been idle gets one.
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {

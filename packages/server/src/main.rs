@@ -89,7 +89,10 @@ impl DatabaseArgs {
 async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(args) => serve(*args).await?,
-        Command::Migrate(database) => db::MIGRATOR.run(&database.create_pool().await?).await?,
+        Command::Migrate(database) => {
+            let mut connection = db::open_connection(&database.database_url).await?;
+            db::MIGRATOR.run(&mut connection).await?;
+        }
         Command::PrintOpenapi => println!("{}", http::openapi::create_document().to_pretty_json()?),
         Command::GrantPro {
             email,

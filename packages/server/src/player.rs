@@ -49,9 +49,7 @@ impl PlayerRow {
             display_name: self.display_name,
             gender: self.gender,
             role: self.role,
-            avatar: self
-                .avatar
-                .map(|stored| Avatar::decode(&stored).into_visible(is_pro)),
+            avatar: self.avatar.map(|stored| Avatar::decode(&stored, is_pro)),
             title_key: self.displayed_title_key.filter(|_| is_pro),
         }
     }

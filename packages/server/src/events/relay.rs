@@ -3,10 +3,12 @@
 use std::convert::Infallible;
 use std::time::Duration;
 
+use anyhow::Context;
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
 use sqlx::postgres::PgListener;
+use sqlx::{Executor, PgPool};
 use tokio::sync::broadcast::Receiver;
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::{EventHub, EventKind, Topic};
@@ -15,6 +17,8 @@ const CHANNEL: &str = "hanewa_events";
 /// An event is at most 64 bytes of JSON, and a NOTIFY payload at most 8,000.
 const MAX_BATCH_SIZE: usize = 100;
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
+/// A listener only reads, so it would not notice a database that vanished without closing the socket.
+const PROBE_INTERVAL: Duration = Duration::from_secs(15);
 
 #[derive(Serialize, Deserialize)]
 struct Batch {
@@ -70,7 +74,12 @@ async fn receive_batches(
     listener.listen(CHANNEL).await?;
     // Events sent while this instance was not listening are lost.
     hub.resync_all_sessions();
-    while let Some(notification) = listener.try_recv().await? {
+    loop {
+        let Ok(received) = timeout(PROBE_INTERVAL, listener.try_recv()).await else {
+            timeout(PROBE_INTERVAL, listener.execute("SELECT")).await??;
+            continue;
+        };
+        let notification = received?.context("the connection was lost")?;
         let batch: Batch = serde_json::from_str(notification.payload())?;
         if batch.instance_id != instance_id {
             for (topic, kind) in batch.events {
@@ -78,5 +87,4 @@ async fn receive_batches(
             }
         }
     }
-    anyhow::bail!("the connection was lost")
 }

@@ -10,6 +10,7 @@ use chrono_tz::Tz;
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
+use super::connected::Connected;
 use super::input::find_path_id;
 use super::user::{create_invalid_token_error, read_token_hash};
 use crate::club_time::parse_time_zone;
@@ -39,7 +40,7 @@ pub struct ClubOwner(pub ClubMember);
 /// An organiser of a club that has the PRO organiser tools.
 pub struct ProOrganiser(pub ClubMember);
 
-impl FromRequestParts<AppState> for ClubMember {
+impl FromRequestParts<AppState> for Connected<ClubMember> {
     type Rejection = AppError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> AppResult<Self> {
@@ -47,6 +48,7 @@ impl FromRequestParts<AppState> for ClubMember {
         let club_id = find_path_id(parts, "clubId")
             .await?
             .context("the route has no {clubId}")?;
+        let mut connection = state.pool.acquire().await?;
         let now = state.now();
         let row = sqlx::query!(
             r#"SELECT u.id, u.language, u.pro_expires_at, m.id AS "membership_id?", m.role AS "role?",
@@ -60,7 +62,7 @@ impl FromRequestParts<AppState> for ClubMember {
             now,
             club_id,
         )
-        .fetch_optional(&state.pool)
+        .fetch_optional(&mut *connection)
         .await?
         .ok_or_else(create_invalid_token_error)?;
 
@@ -69,7 +71,7 @@ impl FromRequestParts<AppState> for ClubMember {
         else {
             return Err(create_not_a_member_error());
         };
-        Ok(Self {
+        let member = ClubMember {
             user_id: row.id,
             language: row.language,
             is_pro: is_pro_active(row.pro_expires_at, now),
@@ -78,7 +80,16 @@ impl FromRequestParts<AppState> for ClubMember {
             role,
             hide_ratings,
             time_zone: parse_time_zone(&time_zone)?,
-        })
+        };
+        Ok(Self(member, connection))
+    }
+}
+
+impl FromRequestParts<AppState> for ClubMember {
+    type Rejection = AppError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> AppResult<Self> {
+        Ok(Connected::<Self>::from_request_parts(parts, state).await?.0)
     }
 }
 

@@ -5,10 +5,13 @@ use std::ops::Deref;
 use anyhow::Context;
 use axum::extract::FromRequestParts;
 use axum::http::request::Parts;
+use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::club::{create_not_a_member_error, require_organiser};
+use super::connected::Connected;
 use super::input::find_path_id;
 use super::user::{create_invalid_token_error, read_token_hash};
 use crate::club_time::parse_time_zone;
@@ -41,11 +44,11 @@ pub struct SessionOrganiser(pub SessionViewer);
 
 impl SessionViewer {
     pub async fn authorize(
-        state: &AppState,
+        executor: impl PgExecutor<'_>,
         token_hash: TokenHash,
         session_id: Uuid,
+        now: DateTime<Utc>,
     ) -> AppResult<Self> {
-        let now = state.now();
         let row = sqlx::query!(
             r#"SELECT u.id, u.language, u.pro_expires_at, s.club_id AS "club_id?",
                       c.hide_ratings AS "hide_ratings?", c.time_zone AS "time_zone?",
@@ -62,7 +65,7 @@ impl SessionViewer {
             now,
             session_id,
         )
-        .fetch_optional(&state.pool)
+        .fetch_optional(executor)
         .await?
         .ok_or_else(create_invalid_token_error)?;
 
@@ -114,14 +117,37 @@ impl SessionViewer {
     }
 }
 
-impl FromRequestParts<AppState> for SessionViewer {
+impl FromRequestParts<AppState> for Connected<SessionViewer> {
     type Rejection = AppError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> AppResult<Self> {
         let token_hash = read_token_hash(parts)?;
+        let mut connection = state.pool.acquire().await?;
         // The nil id matches no session, so the token is checked before a 404 is returned.
-        let session_id = find_session_id(parts, state).await?.unwrap_or(Uuid::nil());
-        Self::authorize(state, token_hash, session_id).await
+        let session_id = find_session_id(parts, &mut connection)
+            .await?
+            .unwrap_or(Uuid::nil());
+        let viewer =
+            SessionViewer::authorize(&mut *connection, token_hash, session_id, state.now()).await?;
+        Ok(Self(viewer, connection))
+    }
+}
+
+impl FromRequestParts<AppState> for Connected<SessionParticipant> {
+    type Rejection = AppError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> AppResult<Self> {
+        let Connected(viewer, connection) =
+            Connected::<SessionViewer>::from_request_parts(parts, state).await?;
+        Ok(Self(viewer.into_participant()?, connection))
+    }
+}
+
+impl FromRequestParts<AppState> for SessionViewer {
+    type Rejection = AppError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> AppResult<Self> {
+        Ok(Connected::<Self>::from_request_parts(parts, state).await?.0)
     }
 }
 
@@ -129,9 +155,7 @@ impl FromRequestParts<AppState> for SessionParticipant {
     type Rejection = AppError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> AppResult<Self> {
-        SessionViewer::from_request_parts(parts, state)
-            .await?
-            .into_participant()
+        Ok(Connected::<Self>::from_request_parts(parts, state).await?.0)
     }
 }
 
@@ -161,17 +185,20 @@ impl Deref for SessionOrganiser {
     }
 }
 
-async fn find_session_id(parts: &mut Parts, state: &AppState) -> AppResult<Option<Uuid>> {
+async fn find_session_id(
+    parts: &mut Parts,
+    connection: &mut PgConnection,
+) -> AppResult<Option<Uuid>> {
     if let Some(session_id) = find_path_id(parts, "sessionId").await? {
         return Ok(Some(session_id));
     }
     if let Some(round_id) = find_path_id(parts, "roundId").await? {
         let query = sqlx::query_scalar!("SELECT session_id FROM rounds WHERE id = $1", round_id);
-        return Ok(query.fetch_optional(&state.pool).await?);
+        return Ok(query.fetch_optional(connection).await?);
     }
     let game_id = find_path_id(parts, "gameId")
         .await?
         .context("the route has no {sessionId}, {roundId} or {gameId}")?;
     let query = sqlx::query_scalar!("SELECT session_id FROM games WHERE id = $1", game_id);
-    Ok(query.fetch_optional(&state.pool).await?)
+    Ok(query.fetch_optional(connection).await?)
 }

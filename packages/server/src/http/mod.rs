@@ -7,6 +7,7 @@ mod throttle;
 
 use std::time::Duration;
 
+use anyhow::Context;
 use axum::Router;
 use axum::extract::{DefaultBodyLimit, Request};
 use axum::http::header::CACHE_CONTROL;
@@ -15,6 +16,7 @@ use axum::middleware::{Next, from_fn, from_fn_with_state};
 use axum::response::{IntoResponse, Response};
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::set_header::SetResponseHeaderLayer;
+use tracing::Instrument;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
@@ -43,6 +45,7 @@ pub fn create_router(state: AppState) -> Router {
             AppError::Internal(anyhow::anyhow!("the handler panicked")).into_response()
         }))
         .layer(from_fn(enforce_timeout))
+        .layer(from_fn(finish_writes))
         // Otherwise iOS keeps responses on disk after a sign-out.
         .layer(SetResponseHeaderLayer::if_not_present(
             CACHE_CONTROL,
@@ -72,4 +75,14 @@ async fn enforce_timeout(request: Request, next: Next) -> AppResult<Response> {
                 format!("the request took more than {REQUEST_TIMEOUT:?}"),
             )
         })
+}
+
+/// A handler is dropped when its client disconnects. A write gets its own task, so that a lost
+/// signal cannot stop it between the commit and the event that tells the other phones.
+async fn finish_writes(request: Request, next: Next) -> AppResult<Response> {
+    if request.method().is_safe() {
+        return Ok(next.run(request).await);
+    }
+    let task = tokio::spawn(next.run(request).in_current_span());
+    Ok(task.await.context("the handler's task failed")?)
 }

@@ -1,3 +1,4 @@
+use hanewa_server::db::lock_session;
 use hanewa_server::events::relay::relay_events;
 use serde_json::json;
 use sqlx::PgPool;
@@ -89,4 +90,32 @@ async fn event_reaches_a_socket_on_another_instance(pool: PgPool) {
 
     assert_eq!(sockets[1].receive_event().await, "replies");
     relays.shutdown().await;
+}
+
+async fn wait_until_statement_is_blocked(pool: &PgPool) {
+    const IS_BLOCKED: &str = "SELECT EXISTS (SELECT FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock')";
+    while !sqlx::query_scalar::<_, bool>(IS_BLOCKED)
+        .fetch_one(pool)
+        .await
+        .unwrap()
+    {
+        tokio::time::sleep(std::time::Duration::from_millis(10)).await;
+    }
+}
+
+#[sqlx::test]
+async fn write_of_a_disconnected_client_still_sends_its_event(pool: PgPool) {
+    let session = create_session(&TestApp::new(pool.clone())).await;
+    let mut socket = open_ready_socket(&session.club.owner, &session).await;
+    let mut lock_holder = pool.begin().await.unwrap();
+    lock_session(&mut lock_holder, session.id).await.unwrap();
+
+    tokio::select! {
+        () = session.set_reply(session.club.owner.membership_id, "attending") => panic!("the reply ignored the lock"),
+        () = wait_until_statement_is_blocked(&pool) => {}
+    }
+    lock_holder.rollback().await.unwrap();
+
+    assert_eq!(socket.receive_event().await, "replies");
 }

@@ -34,6 +34,7 @@ mod reply;
 mod reply_link;
 mod report;
 mod roster_import;
+mod roster_profile;
 mod session;
 mod session_lifecycle;
 mod session_visitor;

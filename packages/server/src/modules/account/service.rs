@@ -32,7 +32,7 @@ pub async fn get_account(state: &AppState, user_id: Uuid) -> AppResult<Account> 
         email: row.email,
         display_name: row.display_name,
         gender: row.gender,
-        avatar: Avatar::decode(&row.avatar).into_visible(is_pro),
+        avatar: Avatar::decode(&row.avatar, is_pro),
         title_key: row.displayed_title_key.filter(|_| is_pro),
         language: row.language,
         is_pro,
@@ -82,21 +82,17 @@ pub(super) async fn update_account(
         choose_pro_club(&mut transaction, user.user_id, club_id, state.now()).await?;
     }
     sqlx::query!(
-        "WITH updated AS (
-             UPDATE users SET
-                 display_name = coalesce($2, display_name),
-                 gender = coalesce($3, gender),
-                 avatar = coalesce($4, avatar),
-                 language = coalesce($5, language),
-                 notify_evening_before = coalesce($6, notify_evening_before),
-                 notify_morning_of = coalesce($7, notify_morning_of),
-                 notify_promotion = coalesce($8, notify_promotion),
-                 notify_nudge = coalesce($9, notify_nudge),
-                 notify_by_email = coalesce($10, notify_by_email)
-             WHERE id = $1
-         )
-         UPDATE memberships SET display_name = coalesce($2, display_name), gender = coalesce($3, gender)
-         WHERE user_id = $1 AND ($2 IS NOT NULL OR $3 IS NOT NULL)",
+        "UPDATE users SET
+             display_name = coalesce($2, display_name),
+             gender = coalesce($3, gender),
+             avatar = coalesce($4, avatar),
+             language = coalesce($5, language),
+             notify_evening_before = coalesce($6, notify_evening_before),
+             notify_morning_of = coalesce($7, notify_morning_of),
+             notify_promotion = coalesce($8, notify_promotion),
+             notify_nudge = coalesce($9, notify_nudge),
+             notify_by_email = coalesce($10, notify_by_email)
+         WHERE id = $1",
         user.user_id,
         request.display_name.as_deref(),
         request.gender as Option<Gender>,

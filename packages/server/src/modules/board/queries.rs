@@ -55,14 +55,9 @@ pub async fn load_snapshot(
                                   g.id, g.court_number,
                                   CASE WHEN g.status = 'planned' AND r.started_at IS NOT NULL
                                        THEN 'live' ELSE g.status END,
-                                  g.event, g.score_a, g.score_b, p.membership_ids, p.ratings_before
+                                  g.event, g.score_a, g.score_b, g.membership_ids, g.ratings_before
                               )::board_game
-                              FROM games g, LATERAL (
-                                  SELECT array_agg(membership_id ORDER BY slot) AS membership_ids,
-                                         array_agg(rating_before ORDER BY slot)
-                                             FILTER (WHERE rating_before IS NOT NULL) AS ratings_before
-                                  FROM game_players WHERE game_id = g.id
-                              ) p
+                              FROM games g
                               WHERE g.round_id = r.id
                               ORDER BY g.court_number
                           )

@@ -12,7 +12,9 @@ use super::schema::{
 };
 use super::{lineup, live_game, pair_rule, plan, settings, start, view};
 use crate::error::AppResult;
-use crate::extractors::{ClubOrganiser, Path, SessionOrganiser, SessionParticipant, ValidJson};
+use crate::extractors::{
+    ClubOrganiser, Connected, Path, SessionOrganiser, SessionParticipant, ValidJson,
+};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -36,9 +38,11 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     responses((status = 200, body = Board)))]
 async fn get_board(
     State(state): State<AppState>,
-    participant: SessionParticipant,
+    Connected(participant, mut connection): Connected<SessionParticipant>,
 ) -> AppResult<Json<Board>> {
-    Ok(Json(view::get_board(&state, &participant).await?))
+    Ok(Json(
+        view::get_board(&mut connection, &participant, state.now()).await?,
+    ))
 }
 
 /// Changes the mode, or the club's priority.

@@ -1,5 +1,7 @@
 //! The board as one viewer sees it.
 
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::queries::load_snapshot;
@@ -10,10 +12,13 @@ use crate::enums::ReplyState;
 use crate::error::AppResult;
 use crate::extractors::SessionViewer;
 use crate::modules::game::rating::calculate_win_probability;
-use crate::state::AppState;
 
-pub async fn get_board(state: &AppState, viewer: &SessionViewer) -> AppResult<Board> {
-    let snapshot = load_snapshot(&mut *state.pool.acquire().await?, viewer, state.now()).await?;
+pub async fn get_board(
+    connection: &mut PgConnection,
+    viewer: &SessionViewer,
+    now: DateTime<Utc>,
+) -> AppResult<Board> {
+    let snapshot = load_snapshot(connection, viewer, now).await?;
     Ok(create_board(snapshot, viewer))
 }
 

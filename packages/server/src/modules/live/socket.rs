@@ -109,7 +109,13 @@ async fn authorize(
     token_hash: TokenHash,
     session_id: Uuid,
 ) -> Result<SessionViewer, CloseCode> {
-    let viewer = Box::pin(SessionViewer::authorize(state, token_hash, session_id)).await?;
+    let viewer = Box::pin(SessionViewer::authorize(
+        &state.pool,
+        token_hash,
+        session_id,
+        state.now(),
+    ))
+    .await?;
     Ok(viewer.into_participant()?.0)
 }
 

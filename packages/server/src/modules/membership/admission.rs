@@ -28,7 +28,7 @@ pub async fn admit_user(
         "INSERT INTO memberships AS m (club_id, user_id, display_name, gender, role, joined_at)
          VALUES ($1, $2, $3, $4, $5, $6)
          ON CONFLICT (club_id, user_id) DO UPDATE
-             SET role = $5, left_at = NULL, display_name = $3, gender = $4
+             SET role = $5, left_at = NULL
              WHERE NOT m.is_current_member
          RETURNING id",
         club_id,

@@ -37,7 +37,11 @@ impl MemberRow {
 }
 
 /// Organisers first, then in the order of joining.
-pub async fn list_members(state: &AppState, viewer: &ClubMember) -> AppResult<Vec<Member>> {
+pub async fn list_members(
+    connection: &mut PgConnection,
+    viewer: &ClubMember,
+    now: DateTime<Utc>,
+) -> AppResult<Vec<Member>> {
     let rows = sqlx::query_as!(
         MemberRow,
         r#"SELECT player AS "player!", rating AS "rating!", games_played AS "games_played!"
@@ -45,9 +49,8 @@ pub async fn list_members(state: &AppState, viewer: &ClubMember) -> AppResult<Ve
            ORDER BY role, joined_at, id"#,
         viewer.club_id,
     )
-    .fetch_all(&state.pool)
+    .fetch_all(connection)
     .await?;
-    let now = state.now();
     Ok(rows
         .into_iter()
         .map(|row| row.into_member(viewer.hide_ratings, now))

@@ -7,7 +7,7 @@ use utoipa_axum::routes;
 use super::schema::{Member, MemberPath, NewMember, SetRoleRequest, UpdateMemberRequest};
 use super::{admission, queries, role, service};
 use crate::error::AppResult;
-use crate::extractors::{ClubMember, ClubOrganiser, ClubOwner, Path, ValidJson};
+use crate::extractors::{ClubMember, ClubOrganiser, ClubOwner, Connected, Path, ValidJson};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -23,9 +23,11 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     params(("clubId" = Uuid, Path)), responses((status = 200, body = Vec<Member>)))]
 async fn list_members(
     State(state): State<AppState>,
-    member: ClubMember,
+    Connected(member, mut connection): Connected<ClubMember>,
 ) -> AppResult<Json<Vec<Member>>> {
-    Ok(Json(queries::list_members(&state, &member).await?))
+    Ok(Json(
+        queries::list_members(&mut connection, &member, state.now()).await?,
+    ))
 }
 
 /// Adds a name-only member.

@@ -1,3 +1,4 @@
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::schema::{PlayerReply, SessionDetail, SessionSummary, build_session_url};
@@ -20,7 +21,14 @@ pub async fn get_session_detail(
     state: &AppState,
     viewer: &SessionViewer,
 ) -> AppResult<SessionDetail> {
-    let mut connection = state.pool.acquire().await?;
+    load_session_detail(state, &mut *state.pool.acquire().await?, viewer).await
+}
+
+pub async fn load_session_detail(
+    state: &AppState,
+    connection: &mut PgConnection,
+    viewer: &SessionViewer,
+) -> AppResult<SessionDetail> {
     let session = sqlx::query!(
         r#"SELECT c.name AS club_name, s.starts_at, s.ends_at, s.venue, s.notes, s.status,
                   s.court_count, s.capacity, s.fee, s.visitor_fee, s.target_points, s.has_deuce,
@@ -43,9 +51,8 @@ pub async fn get_session_detail(
         viewer.session_id,
         viewer.club_id,
     )
-    .fetch_all(&mut *connection)
+    .fetch_all(connection)
     .await?;
-    drop(connection);
 
     let count_replies = |state| roster.iter().filter(|row| row.state == Some(state)).count() as i64;
     let summary = SessionSummary {

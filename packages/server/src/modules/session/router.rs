@@ -4,7 +4,7 @@ use axum::http::StatusCode;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use super::detail::get_session_detail;
+use super::detail::{get_session_detail, load_session_detail};
 use super::lifecycle::change_status;
 use super::request::{CalendarRange, CreateSessionRequest, UpdateSessionRequest};
 use super::schema::{CreatedSessions, SessionDefaults, SessionDetail, SessionSummary};
@@ -12,7 +12,7 @@ use super::{calendar, service};
 use crate::enums::SessionStatus;
 use crate::error::AppResult;
 use crate::extractors::{
-    AuthUser, ClubOrganiser, Query, SessionOrganiser, SessionViewer, ValidJson,
+    AuthUser, ClubOrganiser, Connected, Query, SessionOrganiser, SessionViewer, ValidJson,
 };
 use crate::state::AppState;
 
@@ -81,9 +81,11 @@ async fn create_sessions(
     params(("sessionId" = Uuid, Path)), responses((status = 200, body = SessionDetail)))]
 async fn get_session(
     State(state): State<AppState>,
-    viewer: SessionViewer,
+    Connected(viewer, mut connection): Connected<SessionViewer>,
 ) -> AppResult<Json<SessionDetail>> {
-    Ok(Json(get_session_detail(&state, &viewer).await?))
+    Ok(Json(
+        load_session_detail(&state, &mut connection, &viewer).await?,
+    ))
 }
 
 /// Edits a session. A new time or venue notifies everyone who has not declined.
