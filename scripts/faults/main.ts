@@ -1,10 +1,14 @@
-/** `npm run check:faults` breaks the server and its database under load, then checks the data. */
+/**
+ * `npm run check:faults` breaks the server and its database under load, then checks the data. It
+ * ends with two server processes on the same database.
+ */
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { runScript } from '../support/commands';
 import { createDataset } from '../support/dataset';
 import { buildReleaseServers, startProductionServer } from '../support/serverProcess';
 import { startCluster, type Cluster } from './cluster';
+import { checkTwoInstances } from './instances';
 import { countMissingWrites, countViolations } from './invariants';
 import { abandonRequests, CLUB_COUNT, runLoad } from './load';
 
@@ -44,10 +48,17 @@ async function checkFaults(cluster: Cluster): Promise<boolean> {
     };
     const acknowledged = `${ledger.replyWriteIds.length} replies, ${ledger.scoreBByGameId.size} scores`;
     console.log(`${name}: ${acknowledged}, ${ledger.failureCount} failed calls`, violations);
-    violationCount += Object.values(violations).reduce((sum, count) => sum + count);
+    violationCount += sumCounts(violations);
   }
   await server.stop();
-  return violationCount === 0;
+
+  const violations = await checkTwoInstances(databaseUrl);
+  console.log('two instances:', violations);
+  return violationCount + sumCounts(violations) === 0;
+}
+
+function sumCounts(counts: Record<string, number>): number {
+  return Object.values(counts).reduce((sum, count) => sum + count);
 }
 
 async function repeatFault(injectFault: () => Promise<void>): Promise<void> {
