@@ -6,7 +6,9 @@ use anyhow::Context;
 use async_trait::async_trait;
 use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
+use lettre::transport::smtp::AsyncSmtpTransportBuilder;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+use tokio::sync::Mutex;
 use url::Url;
 
 use super::mailer::{Email, Mailer};
@@ -16,7 +18,11 @@ use crate::config::is_loopback;
 const SEND_TIMEOUT: Duration = Duration::from_secs(7);
 
 pub struct SmtpMailer {
-    transport: AsyncSmtpTransport<Tokio1Executor>,
+    transport_builder: AsyncSmtpTransportBuilder,
+    /// lettre reuses the connection of a cancelled send, and then reads that send's late reply as
+    /// the answer to the next command. So each send takes a transport for itself, and returns it only
+    /// on success.
+    idle_transports: Mutex<Vec<AsyncSmtpTransport<Tokio1Executor>>>,
     sender: Mailbox,
 }
 
@@ -32,9 +38,9 @@ impl SmtpMailer {
             "SMTP_URL must use smtps:// or ?tls=required, unless its host is loopback",
         );
         Ok(Self {
-            transport: AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)
-                .context("SMTP_URL is not an SMTP URL")?
-                .build(),
+            transport_builder: AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)
+                .context("SMTP_URL is not an SMTP URL")?,
+            idle_transports: Mutex::default(),
             sender: sender
                 .parse()
                 .context("MAIL_FROM is not an email address")?,
@@ -52,9 +58,12 @@ impl Mailer for SmtpMailer {
             .message_id(None)
             .header(ContentType::TEXT_PLAIN)
             .body(email.body)?;
-        tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
+        let idle_transport = self.idle_transports.lock().await.pop();
+        let transport = idle_transport.unwrap_or_else(|| self.transport_builder.clone().build());
+        tokio::time::timeout(SEND_TIMEOUT, transport.send(message))
             .await
-            .context("the SMTP server did not answer in time")??;
+            .with_context(|| format!("the SMTP server did not answer within {SEND_TIMEOUT:?}"))??;
+        self.idle_transports.lock().await.push(transport);
         Ok(())
     }
 }

@@ -1,4 +1,5 @@
 use hanewa_server::db::lock_session;
+use axum_test::WsMessage;
 use hanewa_server::events::relay::relay_events;
 use serde_json::json;
 use sqlx::PgPool;
@@ -31,12 +32,12 @@ async fn reply_reaches_another_members_socket(pool: PgPool) {
 #[sqlx::test]
 async fn closes_the_socket_of_an_unknown_token(pool: PgPool) {
     let session = create_session(&TestApp::new(pool)).await;
-    let stranger = TestUser {
+    let outsider = TestUser {
         token: "unknown".to_owned(),
         ..session.club.owner.user.clone()
     };
 
-    let mut socket = stranger.open_socket(session.id).await;
+    let mut socket = outsider.open_socket(session.id).await;
 
     assert_eq!(socket.receive_event().await, "closed 4401");
 }
@@ -118,4 +119,40 @@ async fn write_of_a_disconnected_client_still_sends_its_event(pool: PgPool) {
     lock_holder.rollback().await.unwrap();
 
     assert_eq!(socket.receive_event().await, "replies");
+}
+
+#[sqlx::test]
+async fn accepts_a_token_that_follows_a_control_frame(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let session = create_session(&app).await;
+    let mut socket = app.connect_socket(session.id).await;
+
+    socket
+        .send_message(WsMessage::Pong(Default::default()))
+        .await;
+    socket.send_token(&session.club.owner.token).await;
+
+    assert_eq!(socket.receive_event().await, "ready");
+}
+
+#[sqlx::test]
+async fn closes_a_socket_without_a_token_as_disconnected(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let session = create_session(&app).await;
+
+    let mut socket = app.connect_socket(session.id).await;
+
+    assert_eq!(socket.receive_event().await, "closed 1001");
+}
+
+#[sqlx::test]
+async fn closes_the_socket_after_a_message_over_4_kib(pool: PgPool) {
+    let session = create_session(&TestApp::new(pool)).await;
+    let mut socket = open_ready_socket(&session.club.owner, &session).await;
+
+    socket
+        .send_message(WsMessage::text("a".repeat(4 * 1024 + 1)))
+        .await;
+
+    assert_eq!(socket.receive_event().await, "closed 1001");
 }

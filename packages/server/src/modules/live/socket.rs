@@ -29,6 +29,7 @@ struct Credentials {
 struct CloseCode(u16);
 
 impl CloseCode {
+    /// Also for a token that arrives late: after a refusal, the app would delay its reconnect.
     const DISCONNECTED: Self = Self(close_code::AWAY);
     const UNAUTHORIZED: Self = Self(4401);
     const FORBIDDEN: Self = Self(4403);
@@ -53,10 +54,12 @@ pub async fn serve_socket(state: AppState, session_id: Uuid, mut socket: WebSock
         code,
         reason: "".into(),
     };
-    // The peer may be gone already, and then there is nobody to tell.
-    send_message(&mut socket, Message::Close(Some(frame)))
+    if send_message(&mut socket, Message::Close(Some(frame)))
         .await
-        .ok();
+        .is_err()
+    {
+        tracing::debug!(code, "the peer disconnected before the close frame");
+    }
 }
 
 async fn forward_events(
@@ -64,13 +67,15 @@ async fn forward_events(
     session_id: Uuid,
     socket: &mut WebSocket,
 ) -> Result<Infallible, CloseCode> {
-    let token_hash = receive_token(socket).await.ok_or(CloseCode::UNAUTHORIZED)?;
-    let mut viewer = authorize(state, token_hash, session_id).await?;
+    let token_hash = timeout(AUTHENTICATION_TIMEOUT, receive_token(socket))
+        .await
+        .map_err(|_elapsed| CloseCode::DISCONNECTED)??;
+    let mut viewer = authorize_viewer(state, token_hash, session_id).await?;
     let mut session_events = state.events.subscribe(Topic::Session(session_id));
     let mut club_events = state.events.subscribe(Topic::Club(viewer.club_id));
     let mut user_events = state.events.subscribe(Topic::User(viewer.user_id));
     // Access that was revoked between the first check and the subscriptions sent no event here.
-    viewer = authorize(state, token_hash, session_id).await?;
+    viewer = authorize_viewer(state, token_hash, session_id).await?;
     send_event(socket, "ready").await?;
 
     let mut pings = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
@@ -97,14 +102,14 @@ async fn forward_events(
         // A visitor's access follows their reply, so it can change with any reply.
         let is_visitor = viewer.role == MemberRole::Visitor;
         if kind == EventKind::Resync || (is_visitor && kind == EventKind::Replies) {
-            viewer = authorize(state, token_hash, session_id).await?;
+            viewer = authorize_viewer(state, token_hash, session_id).await?;
         }
         send_event(socket, kind).await?;
     }
 }
 
 /// Boxed, so that the query's large future is not part of every idle socket's memory.
-async fn authorize(
+async fn authorize_viewer(
     state: &AppState,
     token_hash: TokenHash,
     session_id: Uuid,
@@ -119,13 +124,16 @@ async fn authorize(
     Ok(viewer.into_participant()?.0)
 }
 
-async fn receive_token(socket: &mut WebSocket) -> Option<TokenHash> {
-    let message = timeout(AUTHENTICATION_TIMEOUT, socket.recv())
-        .await
-        .ok()??
-        .ok()?;
-    let credentials: Credentials = serde_json::from_slice(&message.into_data()).ok()?;
-    Some(TokenHash::from_plain(&credentials.token))
+/// axum also yields control frames, which a client or a proxy may send before the token.
+async fn receive_token(socket: &mut WebSocket) -> Result<TokenHash, CloseCode> {
+    while let Some(Ok(message)) = socket.recv().await {
+        if let Message::Text(text) = message {
+            let credentials: Credentials =
+                serde_json::from_str(&text).map_err(|_malformed| CloseCode::UNAUTHORIZED)?;
+            return Ok(TokenHash::from_plain(&credentials.token));
+        }
+    }
+    Err(CloseCode::DISCONNECTED)
 }
 
 async fn send_event(socket: &mut WebSocket, event_type: impl Serialize) -> Result<(), CloseCode> {
