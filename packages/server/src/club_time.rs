@@ -1,7 +1,7 @@
 //! Dates and times in a club's time zone.
 
 use anyhow::Context;
-use chrono::{DateTime, Datelike, NaiveDate, NaiveTime, TimeZone, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, NaiveTime, TimeZone, Utc, Weekday};
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -76,10 +76,17 @@ pub fn convert_to_instant(
 
 /// Formats `date` as `1月10日（日）` or `Sun 10 Jan`.
 pub fn format_date(date: NaiveDate, language: Language) -> String {
-    const JAPANESE_WEEKDAYS: [char; 7] = ['月', '火', '水', '木', '金', '土', '日'];
     match language {
         Language::Ja => {
-            let weekday = JAPANESE_WEEKDAYS[date.weekday().num_days_from_monday() as usize];
+            let weekday = match date.weekday() {
+                Weekday::Mon => '月',
+                Weekday::Tue => '火',
+                Weekday::Wed => '水',
+                Weekday::Thu => '木',
+                Weekday::Fri => '金',
+                Weekday::Sat => '土',
+                Weekday::Sun => '日',
+            };
             format!("{}月{}日（{weekday}）", date.month(), date.day())
         }
         Language::En => date.format("%a %-d %b").to_string(),

@@ -7,6 +7,10 @@ use url::Url;
 
 const MIN_SECRET_KEY_LENGTH: usize = 32;
 
+// A whole club shares one IP address on a gym's Wi-Fi.
+pub const DEFAULT_REQUEST_RATE_LIMIT: NonZeroU32 = NonZeroU32::new(200).unwrap();
+pub const DEFAULT_SIGN_IN_RATE_LIMIT: u32 = 600;
+
 #[derive(Clone, clap::Args)]
 pub struct Config {
     /// The address to listen on
@@ -26,11 +30,11 @@ pub struct Config {
     pub trusted_proxy_count: usize,
 
     /// Requests per second from one IP address, on each instance
-    #[arg(long, env, default_value = "200")]
+    #[arg(long, env, default_value_t = DEFAULT_REQUEST_RATE_LIMIT)]
     pub request_rate_limit: NonZeroU32,
 
     /// Sign-in codes, and separately failed attempts, per hour from one IP address
-    #[arg(long, env, default_value_t = 600)]
+    #[arg(long, env, default_value_t = DEFAULT_SIGN_IN_RATE_LIMIT)]
     pub sign_in_rate_limit: u32,
 
     #[command(flatten)]

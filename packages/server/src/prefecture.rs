@@ -60,6 +60,10 @@ static PREFECTURES_BY_SPELLING: LazyLock<HashMap<String, Prefecture>> = LazyLock
         .collect()
 });
 
+#[expect(
+    clippy::expect_used,
+    reason = "the file is compiled in, and a test parses it"
+)]
 fn parse_catalogue() -> Vec<CatalogueEntry> {
     serde_json::from_str(CATALOGUE_JSON).expect("the bundled prefectures.json is valid")
 }

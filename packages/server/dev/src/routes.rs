@@ -1,13 +1,12 @@
 //! The `/dev` routes, through which the dev menu and the app's tests reach the fakes.
 
-use axum::extract::State;
+use axum::extract::{Query, State};
 use axum::http::StatusCode;
 use axum::routing::{get, put};
 use axum::{Json, Router};
 use chrono::{DateTime, Utc};
 use hanewa_server::adapters::push::PushMessage;
 use hanewa_server::error::{AppError, AppResult};
-use hanewa_server::extractors::Query;
 use hanewa_server::state::AppState;
 use serde::Deserialize;
 use serde_json::{Value, json};

@@ -10,6 +10,9 @@
 //! 3. Players with the highest rest count play.
 //! 4. The round with the lowest cost wins (see `weights.rs`).
 
+// The generator runs on a request path.
+#![warn(clippy::expect_used, clippy::panic, clippy::unreachable)]
+
 mod availability;
 mod court;
 mod generator;

@@ -15,8 +15,9 @@ use serde::de::DeserializeOwned;
 use uuid::Uuid;
 
 use crate::error::{AppError, AppResult};
-use crate::http::MAX_BODY_BYTES;
 use crate::state::AppState;
+
+pub const MAX_BODY_BYTES: usize = 256 * 1024;
 
 #[derive(FromRequestParts)]
 #[from_request(via(axum::extract::Path), rejection(AppError))]

@@ -9,7 +9,7 @@ mod user;
 
 pub use club::{ClubMember, ClubOrganiser, ClubOwner, ProOrganiser, require_organiser_tools};
 pub use connected::Connected;
-pub use input::{ClientIp, Path, Query, ValidJson};
+pub use input::{ClientIp, MAX_BODY_BYTES, Path, Query, ValidJson};
 pub use language::PreferredLanguage;
 pub use session::{SessionOrganiser, SessionParticipant, SessionViewer};
 pub use user::{AuthUser, ProUser};

@@ -21,10 +21,10 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use crate::error::{AppError, AppResult};
+use crate::extractors::MAX_BODY_BYTES;
 use crate::modules;
 use crate::state::AppState;
 
-pub const MAX_BODY_BYTES: usize = 256 * 1024;
 /// Below the app's own 10 seconds, so that the app gets an answer.
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(9);
 

@@ -9,6 +9,7 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::error::AppError;
+pub use crate::modules::notification::outbox::drain_outbox;
 use crate::modules::{board, due, notification, session, template};
 use crate::state::AppState;
 

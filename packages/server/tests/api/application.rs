@@ -135,12 +135,20 @@ async fn refuses_a_21st_pending_application(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn approval_makes_the_visitor_attend_and_notifies_them(pool: PgPool) {
+async fn approval_makes_the_visitor_attend(pool: PgPool) {
     let session = create_session(pool).await;
 
     let visitor = session.add_approved_visitor().await;
 
     assert_eq!(get_own_state(&visitor, &session).await, "attending");
+}
+
+#[sqlx::test]
+async fn approval_notifies_the_visitor(pool: PgPool) {
+    let session = create_session(pool).await;
+
+    let visitor = session.add_approved_visitor().await;
+
     assert_eq!(
         visitor.get_notification_types().await,
         ["applicationApproved"]
@@ -218,17 +226,23 @@ async fn rejection_notifies_the_visitor(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_rejected_visitor_can_neither_reapply_nor_erase_the_rejection(pool: PgPool) {
+async fn a_rejected_visitor_cannot_reapply(pool: PgPool) {
     let session = create_session(pool).await;
     let visitor = session.add_rejected_visitor().await;
 
-    visitor
-        .apply_to(&session)
-        .await
-        .assert_error(409, "application_rejected");
-    withdraw_application(&visitor, &session)
-        .await
-        .assert_error(409, "application_rejected");
+    let response = visitor.apply_to(&session).await;
+
+    response.assert_error(409, "application_rejected");
+}
+
+#[sqlx::test]
+async fn a_rejected_visitor_cannot_withdraw(pool: PgPool) {
+    let session = create_session(pool).await;
+    let visitor = session.add_rejected_visitor().await;
+
+    let response = withdraw_application(&visitor, &session).await;
+
+    response.assert_error(409, "application_rejected");
 }
 
 #[sqlx::test]

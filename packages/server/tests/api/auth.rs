@@ -1,5 +1,6 @@
 use axum_test::TestResponse;
 use chrono::TimeDelta;
+use hanewa_server::config::{DEFAULT_REQUEST_RATE_LIMIT, DEFAULT_SIGN_IN_RATE_LIMIT};
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -63,10 +64,14 @@ async fn other_spelling_of_an_address_reaches_the_same_account(pool: PgPool) {
 async fn accepts_a_code_in_full_width_digits_with_separators(pool: PgPool) {
     let app = TestApp::new(pool);
     let code = receive_code(&app).await;
-    let to_full_width = |digit| char::from_u32(digit as u32 - '0' as u32 + '０' as u32).unwrap();
+    let convert_to_full_width =
+        |digit| char::from_u32(digit as u32 - '0' as u32 + '０' as u32).unwrap();
     let typed_code = format!(
         "{} - {}",
-        code[..4].chars().map(to_full_width).collect::<String>(),
+        code[..4]
+            .chars()
+            .map(convert_to_full_width)
+            .collect::<String>(),
         &code[4..]
     );
 
@@ -140,7 +145,7 @@ async fn new_code_does_not_reset_the_hourly_failure_count(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn failures_are_forgotten_after_an_hour(pool: PgPool) {
+async fn failure_count_expires_after_an_hour(pool: PgPool) {
     let app = TestApp::new(pool);
     fail_verification(&app, 20).await;
 
@@ -207,4 +212,34 @@ async fn token_in_use_outlives_its_first_year(pool: PgPool) {
     app.fakes.clock.advance(TimeDelta::days(300));
 
     user.get("/me").await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn answers_known_and_unknown_addresses_alike(pool: PgPool) {
+    let app = TestApp::new(pool);
+    app.sign_in(EMAIL).await;
+
+    let mut answers = Vec::new();
+    for email in [EMAIL, "unknown@example.com"] {
+        let responses = [
+            request_code(&app, email).await,
+            verify_code(&app, email, WRONG_CODE).await,
+        ];
+        answers.push(responses.map(|response| (response.status_code(), response.text())));
+    }
+
+    assert_eq!(answers[0], answers[1]);
+}
+
+#[sqlx::test]
+async fn default_limits_let_60_members_sign_in_from_one_ip_address(pool: PgPool) {
+    let app = TestApp::with_setup(pool, |config, _| {
+        config.sign_in_rate_limit = DEFAULT_SIGN_IN_RATE_LIMIT;
+        config.request_rate_limit = DEFAULT_REQUEST_RATE_LIMIT;
+    });
+
+    for number in 1..=60 {
+        let user = app.sign_in(&format!("member-{number}@example.com")).await;
+        user.get("/me").await.assert_status_ok();
+    }
 }

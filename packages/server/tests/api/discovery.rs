@@ -181,7 +181,7 @@ async fn refuses_a_search_without_exactly_one_valid_area(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn accepts_a_vanishingly_small_distance(pool: PgPool) {
+async fn accepts_a_distance_whose_square_underflows(pool: PgPool) {
     let app = TestApp::new(pool);
     let session = app.create_public_session(json!({})).await;
     session

@@ -14,7 +14,7 @@ async fn invite_page_opens_the_app_with_the_code(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn session_page_shows_a_stranger_nothing_about_the_session(pool: PgPool) {
+async fn session_page_shows_an_outsider_nothing_about_the_session(pool: PgPool) {
     let app = TestApp::new(pool);
     let session = app.create_club().await.create_session(json!({})).await;
     let unknown_id = uuid::Uuid::new_v4().to_string();

@@ -1,5 +1,5 @@
-use hanewa_server::db::lock_session;
 use axum_test::WsMessage;
+use hanewa_server::db::lock_session;
 use hanewa_server::events::relay::relay_events;
 use serde_json::json;
 use sqlx::PgPool;

@@ -20,6 +20,7 @@ mod http;
 mod legal;
 mod link;
 mod live;
+mod logging;
 mod membership;
 mod merge;
 mod moderation;

@@ -50,14 +50,6 @@ async fn remove_member(club: &TestClub, caller: &TestMember, membership_id: Uuid
         .await
 }
 
-async fn add_admin(club: &TestClub) -> TestMember {
-    let admin = club.add_member("Admin").await;
-    set_role(club, &club.owner, admin.membership_id, "admin")
-        .await
-        .assert_status_success();
-    admin
-}
-
 #[sqlx::test]
 async fn name_only_member_starts_at_1500_without_account(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
@@ -217,7 +209,7 @@ async fn removed_member_stays_in_past_session(pool: PgPool) {
 #[sqlx::test]
 async fn returning_member_gets_record_back_without_admin_role(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
-    let admin = add_admin(&club).await;
+    let admin = club.add_admin().await;
     let session = club.create_session(json!({})).await;
     session.set_reply(admin.membership_id, "attending").await;
     session.add_attendees(3).await;
@@ -282,7 +274,7 @@ async fn visitor_who_joins_keeps_entry_and_place(pool: PgPool) {
 #[sqlx::test]
 async fn leaving_releases_pro_club_lock(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
-    let admin = add_admin(&club).await;
+    let admin = club.add_admin().await;
     admin.grant_pro().await;
     admin
         .patch("/me", json!({ "proClubId": club.id }))

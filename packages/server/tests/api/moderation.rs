@@ -1,5 +1,4 @@
-use hanewa_server::modules::moderation::report::{list_reports, set_club_unlisted};
-use hanewa_server::modules::moderation::schema::ReportReason;
+use hanewa_server::operator::{ReportReason, list_reports, set_club_unlisted};
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;

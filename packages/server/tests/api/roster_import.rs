@@ -100,15 +100,20 @@ async fn preview_reports_unreadable_row_with_number_and_cause(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn preview_accepts_500_rows_and_refuses_501(pool: PgPool) {
+async fn preview_accepts_500_rows_below_a_header(pool: PgPool) {
+    let club = TestApp::new(pool).create_club().await;
+    let text = format!("名前,性別\n{}", "山田,男\n".repeat(500));
+
+    preview_roster(&club, &text).await.assert_status_success();
+}
+
+#[sqlx::test]
+async fn preview_refuses_501_rows(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
 
-    preview_roster(&club, &format!("名前,性別\n{}", "山田,男\n".repeat(500)))
-        .await
-        .assert_status_success();
-    preview_roster(&club, &"山田\n".repeat(501))
-        .await
-        .assert_field_error("text", "too_many_rows");
+    let response = preview_roster(&club, &"山田\n".repeat(501)).await;
+
+    response.assert_field_error("text", "too_many_rows");
 }
 
 #[sqlx::test]

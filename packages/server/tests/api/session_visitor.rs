@@ -1,4 +1,4 @@
-//! What a visitor may read of a session, and how far replying gets them.
+//! What a visitor may read of a session, and which replies they may send.
 
 use axum_test::TestResponse;
 use serde_json::{Value, json};
@@ -8,44 +8,13 @@ use crate::support::{ResponseExt, TestApp, TestMember, TestSession, get_id};
 
 /// A session with one attendee and one absent member, and a visitor who has applied to it.
 async fn create_application(pool: PgPool) -> (TestSession, TestMember) {
-    let app = TestApp::new(pool);
-    let club = app.create_club().await;
-    let changes = json!({ "isPublic": true, "prefecture": "Tokyo" });
-    club.owner
-        .patch(&club.build_path(""), changes)
-        .await
-        .assert_status_success();
-    let session = club
-        .create_session(json!({ "notes": "Door code 1234" }))
+    let session = TestApp::new(pool)
+        .create_public_session(json!({ "notes": "Door code 1234" }))
         .await;
     let member_ids = session.add_attendees(2).await;
     session.set_reply(member_ids[1], "absent").await;
-
-    let user = app.create_user("Visitor").await;
-    let application = user
-        .post(&session.build_path("/applications"), json!({}))
-        .await;
-    let membership_id = get_id(&application.expect_json()["membershipId"]);
-    (
-        session,
-        TestMember {
-            user,
-            membership_id,
-        },
-    )
-}
-
-async fn decide_application(session: &TestSession, visitor: &TestMember, decision: &str) {
-    let path = session.build_path(&format!(
-        "/applications/{}/{decision}",
-        visitor.membership_id
-    ));
-    session
-        .club
-        .owner
-        .post(&path, json!({}))
-        .await
-        .assert_status_success();
+    let visitor = session.add_applicant().await;
+    (session, visitor)
 }
 
 async fn send_reply(session: &TestSession, visitor: &TestMember, state: &str) -> TestResponse {
@@ -76,7 +45,10 @@ async fn applicant_sees_no_names_or_notes(pool: PgPool) {
 #[sqlx::test]
 async fn approved_visitor_sees_only_the_attendees(pool: PgPool) {
     let (session, visitor) = create_application(pool).await;
-    decide_application(&session, &visitor, "approve").await;
+    session
+        .review_application(&visitor, "approve")
+        .await
+        .assert_status_success();
 
     let detail = visitor.get(&session.build_path("")).await.expect_json();
 
@@ -120,7 +92,10 @@ async fn applicant_cannot_admit_themselves(pool: PgPool) {
 #[sqlx::test]
 async fn rejected_visitor_cannot_admit_themselves(pool: PgPool) {
     let (session, visitor) = create_application(pool).await;
-    decide_application(&session, &visitor, "reject").await;
+    session
+        .review_application(&visitor, "reject")
+        .await
+        .assert_status_success();
 
     send_reply(&session, &visitor, "attending")
         .await
@@ -130,7 +105,10 @@ async fn rejected_visitor_cannot_admit_themselves(pool: PgPool) {
 #[sqlx::test]
 async fn visitor_who_declined_cannot_readmit_themselves(pool: PgPool) {
     let (session, visitor) = create_application(pool).await;
-    decide_application(&session, &visitor, "approve").await;
+    session
+        .review_application(&visitor, "approve")
+        .await
+        .assert_status_success();
     send_reply(&session, &visitor, "absent")
         .await
         .assert_status_success();

@@ -1,4 +1,5 @@
 use axum_test::TestResponse;
+use hanewa_server::http::openapi::create_document;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
@@ -281,4 +282,16 @@ async fn deleting_a_template_keeps_its_sessions(pool: PgPool) {
         .assert_status_success();
 
     assert_eq!(list_dates(&club).await, FIRST_SUNDAYS);
+}
+
+#[test]
+fn request_schema_requires_only_the_settings_without_a_default() {
+    let document = serde_json::to_value(create_document()).unwrap();
+
+    let request = &document["components"]["schemas"]["SaveTemplateRequest"];
+
+    assert_eq!(
+        request["properties"]["settings"]["required"],
+        json!(["startTime", "endTime", "venue", "courtCount"])
+    );
 }

@@ -57,7 +57,7 @@ impl FullSession {
         states
     }
 
-    async fn update(&self, changes: Value) -> Value {
+    async fn update_settings(&self, changes: Value) -> Value {
         self.club
             .owner
             .patch(&self.build_path(""), changes)
@@ -111,7 +111,7 @@ async fn tells_organisers_when_a_name_only_member_is_promoted(pool: PgPool) {
     let session = FullSession::create(pool).await;
     session.add_attendees(1).await;
 
-    session.update(json!({ "capacity": 7 })).await;
+    session.update_settings(json!({ "capacity": 7 })).await;
 
     assert_eq!(
         session.club.owner.get_notification_types().await,
@@ -174,7 +174,7 @@ async fn rejoining_the_waitlist_goes_to_its_end(pool: PgPool) {
 async fn raised_capacity_promotes_into_the_new_places(pool: PgPool) {
     let session = FullSession::create(pool).await;
 
-    session.update(json!({ "capacity": 5 })).await;
+    session.update_settings(json!({ "capacity": 5 })).await;
 
     assert_eq!(session.get_states().await, ["attending", "#1"]);
 }
@@ -183,7 +183,7 @@ async fn raised_capacity_promotes_into_the_new_places(pool: PgPool) {
 async fn cleared_capacity_promotes_everyone(pool: PgPool) {
     let session = FullSession::create(pool).await;
 
-    session.update(json!({ "capacity": null })).await;
+    session.update_settings(json!({ "capacity": null })).await;
 
     assert_eq!(session.get_states().await, ["attending", "attending"]);
 }
@@ -191,9 +191,9 @@ async fn cleared_capacity_promotes_everyone(pool: PgPool) {
 #[sqlx::test]
 async fn lowered_capacity_demotes_nobody(pool: PgPool) {
     let session = FullSession::create(pool).await;
-    session.update(json!({ "capacity": 6 })).await;
+    session.update_settings(json!({ "capacity": 6 })).await;
 
-    let detail = session.update(json!({ "capacity": 4 })).await;
+    let detail = session.update_settings(json!({ "capacity": 4 })).await;
 
     assert_eq!(detail["attendingCount"], 6);
 }
@@ -201,8 +201,8 @@ async fn lowered_capacity_demotes_nobody(pool: PgPool) {
 #[sqlx::test]
 async fn promotes_nobody_while_attendance_is_at_the_lowered_capacity(pool: PgPool) {
     let session = FullSession::create(pool).await;
-    session.update(json!({ "capacity": 5 })).await;
-    session.update(json!({ "capacity": 4 })).await;
+    session.update_settings(json!({ "capacity": 5 })).await;
+    session.update_settings(json!({ "capacity": 4 })).await;
 
     session.set_reply(session.attendee_ids[0], "absent").await;
 
@@ -237,7 +237,9 @@ async fn postponing_a_started_session_resumes_promotion(pool: PgPool) {
     session.app.set_time("2027-01-10 19:00");
     session.set_reply(session.attendee_ids[0], "absent").await;
 
-    session.update(json!({ "date": "2027-01-17" })).await;
+    session
+        .update_settings(json!({ "date": "2027-01-17" }))
+        .await;
 
     assert_eq!(session.get_states().await, ["attending", "#1"]);
 }
@@ -287,4 +289,32 @@ async fn waitlists_a_guest_before_the_start(pool: PgPool) {
         .await;
 
     assert_eq!(reply.expect_json()["waitPosition"], 3);
+}
+
+#[sqlx::test]
+async fn promotion_toggle_does_not_stop_the_notice_about_a_name_only_member(pool: PgPool) {
+    let session = FullSession::create(pool).await;
+    session.add_attendees(1).await;
+    let owner = &session.club.owner;
+    owner.register_push_token().await;
+    let changes = json!({ "notificationPreferences": { "promotion": false } });
+    owner.patch("/me", changes).await.assert_status_ok();
+
+    session.update_settings(json!({ "capacity": 7 })).await;
+    session.app.drain_outbox().await;
+
+    assert_eq!(owner.find_pushes("memberPromoted").len(), 1);
+}
+
+#[sqlx::test]
+async fn waitlisted_member_gets_the_reminder(pool: PgPool) {
+    let session = FullSession::create(pool).await;
+    session.app.set_time("2027-01-09 19:00");
+
+    session.app.run_jobs().await;
+
+    assert_eq!(
+        session.first.get_notification_types().await,
+        ["eveningBefore"]
+    );
 }

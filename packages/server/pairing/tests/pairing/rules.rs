@@ -187,3 +187,28 @@ fn regenerating_avoids_the_rejected_foursomes() {
             .all(|&game| sort_foursome(game) != sort_foursome(games[0]))
     );
 }
+
+#[test]
+fn preferred_pair_outranks_mixed_teams() {
+    let mut session = TestSession::with_genders(2, 2, 1, Mode::Mixed);
+    session.add_rules(PairKind::Prefer, &[[0, 1]]);
+
+    let games = session.play_rounds(1);
+
+    assert_eq!(count_partnerships(&games, [0, 1]), 1);
+}
+
+#[test]
+fn seed_breaks_a_tie_for_the_first_rest() {
+    let get_resting_ids = |seed| {
+        let session = TestSession {
+            seed,
+            ..TestSession::with_ratings(&[1500; 5], 1)
+        };
+        session.generate_round().unwrap().resting_ids
+    };
+
+    let resting_ids: HashSet<_> = (0..50).flat_map(get_resting_ids).collect();
+
+    assert_eq!(resting_ids.len(), 5);
+}

@@ -11,11 +11,11 @@ use axum::{Form, Router};
 use serde::Deserialize;
 
 use super::service::delete_account_by_email;
+use crate::email_address::EmailAddress;
 use crate::enums::Language;
 use crate::error::{AppError, AppResult};
 use crate::extractors::{ClientIp, PreferredLanguage};
 use crate::modules::auth::code::{consume_code, send_code};
-use crate::modules::auth::email_address::EmailAddress;
 use crate::state::AppState;
 use crate::web::render_page;
 

@@ -1,9 +1,9 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use crate::email_address::EmailAddress;
 use crate::enums::Language;
 use crate::error::{AppError, AppResult};
-use crate::modules::auth::email_address::EmailAddress;
 use crate::modules::membership::service::remove_memberships;
 use crate::state::AppState;
 

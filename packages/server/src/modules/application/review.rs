@@ -1,6 +1,6 @@
 //! The organiser's side: listing, approving and rejecting applications.
 
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgTransaction};
 use uuid::Uuid;
 
 use super::schema::{Application, ApplicationStatus};
@@ -72,16 +72,7 @@ pub async fn approve_application(
         ReplyState::Waitlisted => NotificationContent::ApplicationWaitlisted,
         _ => NotificationContent::ApplicationApproved,
     };
-    notify_members(
-        &mut transaction,
-        &[membership_id],
-        Some(session_id),
-        content,
-        now,
-    )
-    .await?;
-    transaction.commit().await?;
-    state.events.publish(session_id, EventKind::Replies);
+    commit_decision(state, transaction, session_id, membership_id, content).await?;
     Ok(ApplicationStatus {
         membership_id,
         state: reply.state,
@@ -115,9 +106,22 @@ pub async fn reject_application(
     .execute(&mut *transaction)
     .await?;
     let content = NotificationContent::ApplicationRejected;
+    commit_decision(state, transaction, session_id, membership_id, content).await?;
+    Ok(())
+}
+
+/// Notifies the applicant with `content`, commits, and publishes the change.
+async fn commit_decision(
+    state: &AppState,
+    mut transaction: PgTransaction<'_>,
+    session_id: Uuid,
+    applicant_id: Uuid,
+    content: NotificationContent,
+) -> AppResult<()> {
+    let now = state.now();
     notify_members(
         &mut transaction,
-        &[membership_id],
+        &[applicant_id],
         Some(session_id),
         content,
         now,

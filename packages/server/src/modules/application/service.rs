@@ -184,7 +184,7 @@ async fn require_pending_below_limit(
 fn create_member_error() -> AppError {
     AppError::conflict(
         "already_club_member",
-        "a member replies to a session instead of applying",
+        "the user is a member of the session's club, and must reply instead of applying",
     )
 }
 

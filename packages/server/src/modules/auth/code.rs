@@ -7,8 +7,8 @@ use chrono::TimeDelta;
 use hmac::{Hmac, KeyInit, Mac};
 use sha2::Sha256;
 
-use super::email_address::EmailAddress;
 use crate::adapters::mailer::Email;
+use crate::email_address::EmailAddress;
 use crate::enums::Language;
 use crate::error::{AppError, AppResult};
 use crate::rate_limit::{RateLimit, RateLimitKind};

@@ -4,9 +4,9 @@ use axum::http::StatusCode;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use super::email_address::EmailAddress;
 use super::schema::{RequestCodeRequest, SignInResponse, VerifyCodeRequest};
 use super::{code, service};
+use crate::email_address::EmailAddress;
 use crate::error::AppResult;
 use crate::extractors::{AuthUser, ClientIp, PreferredLanguage, ValidJson};
 use crate::state::AppState;

@@ -1,9 +1,9 @@
 use std::net::IpAddr;
 
 use super::code::consume_code;
-use super::email_address::EmailAddress;
 use super::schema::SignInResponse;
 use crate::avatar::Avatar;
+use crate::email_address::EmailAddress;
 use crate::enums::Language;
 use crate::error::AppResult;
 use crate::extractors::AuthUser;

@@ -4,8 +4,8 @@ use uuid::Uuid;
 
 use super::schema::ProStatus;
 use crate::adapters::entitlement::Entitlement;
+use crate::email_address::EmailAddress;
 use crate::error::{AppError, AppResult};
-use crate::modules::auth::email_address::EmailAddress;
 use crate::player::is_pro_active;
 use crate::state::AppState;
 

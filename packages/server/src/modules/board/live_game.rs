@@ -1,5 +1,6 @@
 //! Changes to the courts while a round is being played.
 
+use anyhow::Context;
 use uuid::Uuid;
 
 use super::generator::{RoundInput, generate_rounds};
@@ -48,7 +49,9 @@ pub async fn refill_court(
 
     let rounds = generate_rounds(&mut transaction, &snapshot, inputs).await?;
     insert_rounds(&mut transaction, &snapshot, &rounds).await?;
-    let refill = &rounds[0];
+    let refill = rounds
+        .first()
+        .context("no round was generated for the refill")?;
     mark_round_started(
         &mut transaction,
         refill.id,

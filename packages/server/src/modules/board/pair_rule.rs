@@ -37,15 +37,16 @@ pub async fn set_pair_rule(
     kind: PairRuleKind,
 ) -> AppResult<()> {
     let mut connection = state.pool.acquire().await?;
-    let mut membership_ids =
-        resolve_membership_ids(&mut connection, club_id, &membership_ids).await?;
-    membership_ids.sort();
-    if membership_ids[0] == membership_ids[1] {
-        return Err(AppError::unprocessable(
-            "invalid_pair",
-            "a pair needs two different memberships",
-        ));
-    }
+    let resolved_ids = resolve_membership_ids(&mut connection, club_id, &membership_ids).await?;
+    let (first_id, second_id) = match *resolved_ids {
+        [left_id, right_id] if left_id != right_id => {
+            (left_id.min(right_id), left_id.max(right_id))
+        }
+        _ => {
+            let message = "firstMembershipId and secondMembershipId name the same member";
+            return Err(AppError::unprocessable("invalid_pair", message));
+        }
+    };
     let result = sqlx::query!(
         "INSERT INTO pair_rules (club_id, first_membership_id, second_membership_id, kind)
          SELECT $1, $2, $3, $4
@@ -55,8 +56,8 @@ pub async fn set_pair_rule(
          )
          ON CONFLICT (first_membership_id, second_membership_id) DO UPDATE SET kind = excluded.kind",
         club_id,
-        membership_ids[0],
-        membership_ids[1],
+        first_id,
+        second_id,
         kind as PairRuleKind,
         MAX_RULE_COUNT,
     )

@@ -54,6 +54,7 @@ pub async fn start_round(
     let attendance = snapshot.get_attendance(snapshot.get_minute_at(started_at));
     mark_round_started(&mut transaction, round_id, &attendance, started_at).await?;
     renumber_rounds(&mut transaction, snapshot.session_id).await?;
+    mark_replacement_plan_stale(&mut transaction, round_id).await?;
     transaction.commit().await?;
     state.events.publish(organiser.session_id, EventKind::Board);
     Ok(())
@@ -67,12 +68,12 @@ fn require_startable(snapshot: &Snapshot, round_id: Uuid) -> AppResult<()> {
     let available_ids = snapshot
         .get_attendance(snapshot.estimate_minute(0))
         .available_ids;
-    let lineups = snapshot.planned_rounds[0].list_lineups();
-    match lineups
-        .as_flattened()
-        .iter()
-        .find(|id| !available_ids.contains(id))
-    {
+    let next_round = snapshot.planned_rounds.iter().take(1);
+    let unavailable_id = next_round
+        .flat_map(|round| &round.games)
+        .flat_map(|game| game.membership_ids)
+        .find(|id| !available_ids.contains(id));
+    match unavailable_id {
         Some(id) => Err(AppError::conflict(
             "player_unavailable",
             format!("membership {id} is unavailable"),
@@ -92,6 +93,24 @@ async fn renumber_rounds(connection: &mut PgConnection, session_id: Uuid) -> App
          ) ordered
          WHERE r.id = ordered.id AND r.number <> ordered.number",
         session_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// If `started_round_id` had been discarded, the current plan was generated without its rests and
+/// partnerships. A round is stale while its `available_ids` differ from the attendance, so clearing
+/// them keeps it stale until it is regenerated.
+async fn mark_replacement_plan_stale(
+    connection: &mut PgConnection,
+    started_round_id: Uuid,
+) -> AppResult<()> {
+    sqlx::query!(
+        "UPDATE rounds SET available_ids = '{}'
+         WHERE session_id = (SELECT session_id FROM rounds WHERE id = $1 AND discarded_at IS NOT NULL)
+           AND started_at IS NULL AND discarded_at IS NULL",
+        started_round_id,
     )
     .execute(connection)
     .await?;

@@ -6,6 +6,7 @@ use axum::response::{IntoResponse, Response};
 use csv::{Terminator, WriterBuilder};
 use unicode_normalization::UnicodeNormalization;
 
+use crate::enums::Language;
 use crate::error::AppResult;
 
 /// Without it, Japanese Excel decodes the file as Shift_JIS.
@@ -16,39 +17,52 @@ pub struct CsvFile {
     bytes: Vec<u8>,
 }
 
-impl CsvFile {
-    pub fn build<Row>(
-        name: &'static str,
-        columns: &[Column<'_, Row>],
-        rows: &[Row],
-    ) -> AppResult<Self> {
+/// Builds a file column by column, with one record for each of `rows`.
+pub struct CsvBuilder<'a, Row> {
+    rows: &'a [Row],
+    language: Language,
+    header: Vec<&'static str>,
+    records: Vec<Vec<String>>,
+}
+
+impl<'a, Row> CsvBuilder<'a, Row> {
+    pub fn new(rows: &'a [Row], language: Language) -> Self {
+        Self {
+            rows,
+            language,
+            header: Vec::new(),
+            records: vec![Vec::new(); rows.len()],
+        }
+    }
+
+    pub fn add_column<Cell: ToString>(
+        mut self,
+        japanese_label: &'static str,
+        english_label: &'static str,
+        get_cell: impl Fn(&Row) -> Cell,
+    ) -> Self {
+        self.header
+            .push(self.language.select(japanese_label, english_label));
+        for (record, row) in self.records.iter_mut().zip(self.rows) {
+            record.push(get_cell(row).to_string());
+        }
+        self
+    }
+
+    pub fn build(self, name: &'static str) -> AppResult<CsvFile> {
         let mut writer = WriterBuilder::new()
             .terminator(Terminator::CRLF)
             .from_writer(Vec::from(BYTE_ORDER_MARK));
         writer
-            .write_record(columns.iter().map(|column| column.header))
+            .write_record(self.header)
             .context("cannot write the CSV header")?;
-        for row in rows {
+        for record in self.records {
             writer
-                .write_record(columns.iter().map(|column| (column.format_cell)(row)))
-                .context("cannot write a CSV row")?;
+                .write_record(record)
+                .context("cannot write a CSV record")?;
         }
         let bytes = writer.into_inner().context("cannot flush the CSV writer")?;
-        Ok(Self { name, bytes })
-    }
-}
-
-pub struct Column<'a, Row> {
-    header: &'static str,
-    format_cell: Box<dyn Fn(&Row) -> String + 'a>,
-}
-
-impl<'a, Row> Column<'a, Row> {
-    pub fn new<Cell: ToString>(header: &'static str, get_cell: impl Fn(&Row) -> Cell + 'a) -> Self {
-        Self {
-            header,
-            format_cell: Box::new(move |row| get_cell(row).to_string()),
-        }
+        Ok(CsvFile { name, bytes })
     }
 }
 

@@ -1,4 +1,4 @@
-//! The words that exports use for enum values.
+//! The words that exports use for enum and boolean values.
 
 use crate::enums::{Gender, Language, MemberRole, PaymentMethod, ReplyState};
 
@@ -35,5 +35,13 @@ pub fn format_method(method: Option<PaymentMethod>, language: Language) -> &'sta
         Some(PaymentMethod::Cash) => language.select("現金", "Cash"),
         Some(PaymentMethod::Paypay) => "PayPay",
         None => "",
+    }
+}
+
+pub fn format_presence(is_present: bool, language: Language) -> &'static str {
+    if is_present {
+        language.select("あり", "Yes")
+    } else {
+        language.select("なし", "No")
     }
 }

@@ -1,42 +1,12 @@
-use chrono::{DateTime, NaiveDate, Utc};
+use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
 
-use super::csv_file::{Column, CsvFile, escape_text};
-use super::labels::{format_gender, format_method, format_reply, format_role};
-use crate::enums::{Gender, MemberRole, PaymentMethod, ReplyState};
+use super::csv_file::{CsvBuilder, CsvFile, escape_text};
+use super::labels::{format_gender, format_method, format_presence, format_reply, format_role};
 use crate::error::AppResult;
 use crate::extractors::ProOrganiser;
 use crate::modules::report::period::Period;
 use crate::state::AppState;
-
-struct RosterRow {
-    display_name: String,
-    gender: Gender,
-    role: MemberRole,
-    has_account: bool,
-    joined_at: DateTime<Utc>,
-    left_at: Option<DateTime<Utc>>,
-    games_played: i32,
-    rating: i32,
-}
-
-struct AttendanceRow {
-    starts_at: DateTime<Utc>,
-    venue: String,
-    display_name: String,
-    role: MemberRole,
-    state: ReplyState,
-}
-
-struct FeeRow {
-    date: NaiveDate,
-    /// `None` for monthly dues.
-    venue: Option<String>,
-    display_name: String,
-    amount: i32,
-    paid_at: Option<DateTime<Utc>>,
-    method: Option<PaymentMethod>,
-}
 
 /// One row for each person who was a member at some time in `period`.
 pub async fn export_roster(
@@ -44,8 +14,7 @@ pub async fn export_roster(
     organiser: &ProOrganiser,
     period: Period,
 ) -> AppResult<CsvFile> {
-    let rows = sqlx::query_as!(
-        RosterRow,
+    let rows = sqlx::query!(
         r#"SELECT display_name, gender, role, user_id IS NOT NULL AS "has_account!", joined_at, left_at,
                   games_played, rating
            FROM memberships
@@ -60,45 +29,26 @@ pub async fn export_roster(
     .await?;
 
     let (language, time_zone) = (organiser.language, organiser.time_zone);
-    let select = |japanese, english| language.select(japanese, english);
-    let mut columns = vec![
-        Column::new(select("名前", "Name"), |row: &RosterRow| {
-            escape_text(&row.display_name)
-        }),
-        Column::new(select("性別", "Gender"), |row: &RosterRow| {
+    let mut builder = CsvBuilder::new(&rows, language)
+        .add_column("名前", "Name", |row| escape_text(&row.display_name))
+        .add_column("性別", "Gender", |row| {
             format_gender(row.gender, language)
-        }),
-        Column::new(select("役割", "Role"), |row: &RosterRow| {
-            format_role(row.role, language)
-        }),
-        Column::new(
-            select("アプリ利用", "Uses the app"),
-            |row: &RosterRow| {
-                if row.has_account {
-                    select("あり", "Yes")
-                } else {
-                    select("なし", "No")
-                }
-            },
-        ),
-        Column::new(select("入会日", "Joined"), |row: &RosterRow| {
+        })
+        .add_column("役割", "Role", |row| format_role(row.role, language))
+        .add_column("アプリ利用", "Uses the app", |row| {
+            format_presence(row.has_account, language)
+        })
+        .add_column("入会日", "Joined", |row| {
             format_local_date(Some(row.joined_at), time_zone)
-        }),
-        Column::new(select("退会日", "Left"), |row: &RosterRow| {
+        })
+        .add_column("退会日", "Left", |row| {
             format_local_date(row.left_at, time_zone)
-        }),
-        Column::new(
-            select("通算試合数", "Total games"),
-            |row: &RosterRow| row.games_played,
-        ),
-    ];
+        })
+        .add_column("通算試合数", "Total games", |row| row.games_played);
     if !organiser.hide_ratings {
-        columns.push(Column::new(
-            select("レート", "Rating"),
-            |row: &RosterRow| row.rating,
-        ));
+        builder = builder.add_column("レート", "Rating", |row| row.rating);
     }
-    CsvFile::build("roster", &columns, &rows)
+    builder.build("roster")
 }
 
 /// One row for each reply to a session in `period` that was not cancelled.
@@ -107,12 +57,11 @@ pub async fn export_attendance(
     organiser: &ProOrganiser,
     period: Period,
 ) -> AppResult<CsvFile> {
-    let rows = sqlx::query_as!(
-        AttendanceRow,
+    let rows = sqlx::query!(
         "SELECT s.starts_at, s.venue, m.display_name, m.role, r.state
          FROM club_sessions s
          JOIN replies r ON r.session_id = s.id AND r.state NOT IN ('pending_visitor', 'rejected')
-         JOIN memberships m ON m.id = r.membership_id
+         JOIN memberships m ON m.id = r.membership_id AND m.club_id = $1
          WHERE s.club_id = $1 AND s.starts_at >= $2 AND s.starts_at < $3 AND s.status <> 'cancelled'
          ORDER BY s.starts_at, s.id, r.state, m.display_name",
         organiser.club_id,
@@ -123,28 +72,18 @@ pub async fn export_attendance(
     .await?;
 
     let (language, time_zone) = (organiser.language, organiser.time_zone);
-    let select = |japanese, english| language.select(japanese, english);
-    let columns = [
-        Column::new(select("日付", "Date"), |row: &AttendanceRow| {
+    CsvBuilder::new(&rows, language)
+        .add_column("日付", "Date", |row| {
             format_local_date(Some(row.starts_at), time_zone)
-        }),
-        Column::new(select("開始時刻", "Start"), |row: &AttendanceRow| {
+        })
+        .add_column("開始時刻", "Start", |row| {
             row.starts_at.with_timezone(&time_zone).format("%H:%M")
-        }),
-        Column::new(select("会場", "Venue"), |row: &AttendanceRow| {
-            escape_text(&row.venue)
-        }),
-        Column::new(select("名前", "Name"), |row: &AttendanceRow| {
-            escape_text(&row.display_name)
-        }),
-        Column::new(select("役割", "Role"), |row: &AttendanceRow| {
-            format_role(row.role, language)
-        }),
-        Column::new(select("出欠", "Reply"), |row: &AttendanceRow| {
-            format_reply(row.state, language)
-        }),
-    ];
-    CsvFile::build("attendance", &columns, &rows)
+        })
+        .add_column("会場", "Venue", |row| escape_text(&row.venue))
+        .add_column("名前", "Name", |row| escape_text(&row.display_name))
+        .add_column("役割", "Role", |row| format_role(row.role, language))
+        .add_column("出欠", "Reply", |row| format_reply(row.state, language))
+        .build("attendance")
 }
 
 /// One row for each fee that is paid or owed, and for the dues of each month that starts in `period`.
@@ -154,8 +93,7 @@ pub async fn export_fees(
     period: Period,
 ) -> AppResult<CsvFile> {
     // `OFFSET 0` makes the planner evaluate the view per session instead of for every club.
-    let rows = sqlx::query_as!(
-        FeeRow,
+    let rows = sqlx::query!(
         r#"SELECT (billed_at AT TIME ZONE $4)::date AS "date!", venue, m.display_name,
                   amount AS "amount!", paid_at, method
            FROM (
@@ -167,7 +105,7 @@ pub async fn export_fees(
                SELECT month::timestamp AT TIME ZONE $4, NULL, membership_id, amount, paid_at, method
                FROM monthly_dues WHERE club_id = $1
            ) AS charges
-           JOIN memberships m ON m.id = charges.membership_id
+           JOIN memberships m ON m.id = charges.membership_id AND m.club_id = $1
            WHERE billed_at >= $2 AND billed_at < $3 AND amount > 0
            ORDER BY billed_at, venue, m.display_name"#,
         organiser.club_id,
@@ -179,36 +117,28 @@ pub async fn export_fees(
     .await?;
 
     let (language, time_zone) = (organiser.language, organiser.time_zone);
-    let select = |japanese, english| language.select(japanese, english);
-    let columns = [
-        Column::new(select("日付", "Date"), |row: &FeeRow| row.date),
-        Column::new(select("種類", "Type"), |row: &FeeRow| match row.venue {
-            Some(_) => select("参加費", "Session fee"),
-            None => select("月会費", "Monthly dues"),
-        }),
-        Column::new(select("会場", "Venue"), |row: &FeeRow| {
+    CsvBuilder::new(&rows, language)
+        .add_column("日付", "Date", |row| row.date)
+        .add_column("種類", "Type", |row| match row.venue {
+            Some(_) => language.select("参加費", "Session fee"),
+            None => language.select("月会費", "Monthly dues"),
+        })
+        .add_column("会場", "Venue", |row| {
             escape_text(row.venue.as_deref().unwrap_or_default())
-        }),
-        Column::new(select("名前", "Name"), |row: &FeeRow| {
-            escape_text(&row.display_name)
-        }),
-        Column::new(select("金額（円）", "Amount (JPY)"), |row: &FeeRow| {
-            row.amount
-        }),
-        Column::new(select("状態", "Status"), |row: &FeeRow| {
-            match row.paid_at {
-                Some(_) => select("支払い済み", "Paid"),
-                None => select("未払い", "Unpaid"),
-            }
-        }),
-        Column::new(select("支払い方法", "Method"), |row: &FeeRow| {
+        })
+        .add_column("名前", "Name", |row| escape_text(&row.display_name))
+        .add_column("金額（円）", "Amount (JPY)", |row| row.amount)
+        .add_column("状態", "Status", |row| match row.paid_at {
+            Some(_) => language.select("支払い済み", "Paid"),
+            None => language.select("未払い", "Unpaid"),
+        })
+        .add_column("支払い方法", "Method", |row| {
             format_method(row.method, language)
-        }),
-        Column::new(select("支払い日", "Paid on"), |row: &FeeRow| {
+        })
+        .add_column("支払い日", "Paid on", |row| {
             format_local_date(row.paid_at, time_zone)
-        }),
-    ];
-    CsvFile::build("fees", &columns, &rows)
+        })
+        .build("fees")
 }
 
 /// Formats `instant` as `YYYY-MM-DD`, which Excel reads as a date in every locale.

@@ -130,8 +130,8 @@ pub async fn check_member_limit(connection: &mut PgConnection, club_id: Uuid) ->
     Ok(())
 }
 
-/// Refuses a user who has no room for a club besides those other than `club_id`. It locks the user,
-/// so call it before locking the club.
+/// Refuses a user who already belongs to `MAX_CLUB_COUNT` clubs other than `club_id`. It locks the
+/// user, so call it before locking the club.
 pub async fn check_club_limit(
     connection: &mut PgConnection,
     user_id: Uuid,

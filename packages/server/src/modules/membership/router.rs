@@ -1,3 +1,4 @@
+use anyhow::Context;
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
@@ -38,12 +39,12 @@ async fn add_member(
     organiser: ClubOrganiser,
     ValidJson(request): ValidJson<NewMember>,
 ) -> AppResult<(StatusCode, Json<Member>)> {
-    let membership_ids =
-        admission::add_name_only_members(&state, organiser.club_id, &[request]).await?;
-    Ok((
-        StatusCode::CREATED,
-        Json(queries::get_member(&state, &organiser, membership_ids[0]).await?),
-    ))
+    let membership_id = admission::add_name_only_members(&state, organiser.club_id, &[request])
+        .await?
+        .pop()
+        .context("no member was added")?;
+    let member = queries::get_member(&state, &organiser, membership_id).await?;
+    Ok((StatusCode::CREATED, Json(member)))
 }
 
 /// Edits a name-only member, or sets a starting rating.

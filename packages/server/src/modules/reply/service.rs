@@ -115,7 +115,7 @@ pub async fn release_upcoming_places(
     membership_ids: &[Uuid],
     now: DateTime<Utc>,
 ) -> AppResult<Vec<Uuid>> {
-    // Every upcoming session is locked, so that no first reply slips in before the commit.
+    // Every upcoming session is locked, so that no first reply is inserted before the commit.
     let upcoming_ids = sqlx::query_scalar!(
         "SELECT id FROM club_sessions
          WHERE club_id IN (SELECT club_id FROM memberships WHERE id = ANY ($1)) AND starts_at > $2

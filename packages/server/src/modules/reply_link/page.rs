@@ -24,7 +24,7 @@ use crate::text::format_yen;
 use crate::token::TokenHash;
 use crate::web::render_page;
 
-/// What the previous form post left to say. It is in the address, so that a reload posts nothing.
+/// The result of the previous form post. It is in the URL, so that a reload posts nothing.
 #[derive(Deserialize)]
 struct Notice {
     /// The session that the notice is about.

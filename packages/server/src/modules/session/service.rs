@@ -94,9 +94,9 @@ pub async fn create_sessions(
     .execute(&mut *connection)
     .await?;
 
-    let upcoming_ids = &ids[ends.partition_point(|&ends_at| ends_at <= now)..];
-    if let Some(&first_id) = upcoming_ids.first() {
-        let count = upcoming_ids.len();
+    let ended_count = ends.partition_point(|&ends_at| ends_at <= now);
+    if let Some(&first_id) = ids.get(ended_count) {
+        let count = ids.len() - ended_count;
         let content = NotificationContent::SessionCreated { count };
         announce_session(connection, first_id, batch.organiser_id, content, now).await?;
     }

@@ -6,7 +6,8 @@ use chrono::{Datelike, NaiveDate};
 use chrono_tz::Tz;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+use utoipa::openapi::{RefOr, Schema};
+use utoipa::{PartialSchema, ToSchema};
 
 use crate::club_time::{LocalTime, Schedule, convert_to_instant};
 use crate::error::{AppError, AppResult};
@@ -15,7 +16,7 @@ use crate::text::Text;
 const SUPPORTED_YEARS: RangeInclusive<i32> = 2000..=2100;
 const TARGET_POINTS: [i32; 3] = [11, 15, 21];
 
-/// A response has every field. A request may omit those that `CreateSessionRequest` makes optional.
+/// The settings of a session or a template.
 // Templates store it as JSON, so a field is never renamed, and a new one needs a default.
 #[derive(Clone, Debug, Serialize, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -54,6 +55,18 @@ pub struct SessionSettings {
     #[serde(default = "get_default_has_deuce")]
     #[schema(required)]
     pub has_deuce: bool,
+}
+
+/// The derived schema describes a response, which has every field. This one describes a request,
+/// which may omit the fields that have a default.
+pub fn build_settings_request_schema() -> RefOr<Schema> {
+    let mut schema = SessionSettings::schema();
+    if let RefOr::T(Schema::Object(object)) = &mut schema {
+        object.required = ["startTime", "endTime", "venue", "courtCount"]
+            .map(String::from)
+            .into();
+    }
+    schema
 }
 
 pub(super) fn get_default_target_points() -> i32 {

@@ -2,7 +2,7 @@ use super::weekly::{HORIZON_DAYS, extend_series};
 use crate::error::AppResult;
 use crate::state::AppState;
 
-/// A day's run waits until this club-local hour, so that its notifications wake nobody.
+/// A day's run waits until this club-local hour, so that no notification is sent at night.
 const EARLIEST_HOUR: i32 = 9;
 
 pub async fn create_weekly_sessions(state: &AppState) -> AppResult<()> {

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::modules::session::schema::CreatedSessions;
-use crate::modules::session::settings::SessionSettings;
+use crate::modules::session::settings::{SessionSettings, build_settings_request_schema};
 use crate::text::Text;
 
 #[derive(Serialize, ToSchema)]
@@ -41,6 +41,7 @@ pub struct SaveTemplateRequest {
     /// The first date of the weekly sessions; today by default.
     pub start_date: Option<NaiveDate>,
     /// Its field errors are named without a prefix, as for a session.
+    #[schema(required, schema_with = build_settings_request_schema)]
     pub settings: SessionSettings,
 }
 

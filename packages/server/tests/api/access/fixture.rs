@@ -15,16 +15,9 @@ pub struct Fixture {
 
 impl Fixture {
     pub async fn create(app: &TestApp) -> Self {
-        let club = app.create_club().await;
+        let club = app.create_public_club().await;
         let owner = &club.owner;
         club.enable_organiser_tools().await;
-        owner
-            .patch(
-                &club.build_path(""),
-                json!({ "isPublic": true, "prefecture": "tokyo" }),
-            )
-            .await
-            .assert_status_ok();
         let session = club.create_session(json!({})).await;
         let attendee_ids = session.add_attendees(4).await;
         let round = owner
@@ -37,46 +30,20 @@ impl Fixture {
             .await
             .assert_status_success();
 
-        let (member, organiser) = (
-            club.add_member("Member").await,
-            club.add_member("Organiser").await,
-        );
+        let member = club.add_member("Member").await;
+        let organiser = club.add_admin().await;
         session.set_reply(member.membership_id, "attending").await;
         session
             .set_reply(organiser.membership_id, "attending")
             .await;
-        let role_path = club.build_path(&format!("/members/{}/role", organiser.membership_id));
-        owner
-            .put(&role_path, json!({ "role": "admin" }))
-            .await
-            .assert_status_success();
 
-        let (applicant, visitor) = (
-            app.create_user("Applicant").await,
-            app.create_user("Visitor").await,
-        );
-        let applications_path = session.build_path("/applications");
-        applicant
-            .post(&applications_path, json!({}))
-            .await
-            .assert_status_success();
-        let application = visitor
-            .post(&applications_path, json!({}))
-            .await
-            .expect_json();
-        let approval_path = format!(
-            "{applications_path}/{}/approve",
-            get_id(&application["membershipId"])
-        );
-        owner
-            .post(&approval_path, json!({}))
-            .await
-            .assert_status_success();
+        let applicant = session.add_applicant().await;
+        let visitor = session.add_approved_visitor().await;
 
         let users = vec![
             (Caller::Outsider, app.create_club().await.owner.user),
-            (Caller::Applicant, applicant),
-            (Caller::Visitor, visitor),
+            (Caller::Applicant, applicant.user),
+            (Caller::Visitor, visitor.user),
             (Caller::Member, member.user),
             (Caller::Organiser, organiser.user),
             (Caller::Owner, owner.user.clone()),
@@ -102,7 +69,7 @@ impl Fixture {
     }
 
     /// Calls `route`, written as `METHOD /path/{parameter}`.
-    pub async fn call(&self, caller: Caller, route: &str) -> TestResponse {
+    pub async fn call_route(&self, caller: Caller, route: &str) -> TestResponse {
         let (method, template) = route.split_once(' ').unwrap();
         let path = (self.path_parameters.iter()).fold(template.to_owned(), |path, (name, id)| {
             path.replace(name, &id.to_string())

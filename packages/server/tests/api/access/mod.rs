@@ -20,7 +20,7 @@ fn list_rules() -> impl Iterator<Item = (Caller, &'static str)> {
         .flat_map(|(caller, routes)| routes.iter().map(|route| (*caller, *route)))
 }
 
-/// A member's card answers 404 to a stranger, so that its id reveals nothing.
+/// A member's card answers 404 to an outsider, so that its id reveals nothing.
 fn is_refusal(route: &str, response: &TestResponse) -> bool {
     let status = response.status_code().as_u16();
     matches!(status, 401 | 403) || (status == 404 && route == "GET /members/{membershipId}")
@@ -29,7 +29,7 @@ fn is_refusal(route: &str, response: &TestResponse) -> bool {
 async fn assert_refused_above(pool: PgPool, caller: Caller) {
     let fixture = Fixture::create(&TestApp::new(pool)).await;
     for (_, route) in list_rules().filter(|(required, _)| *required > caller) {
-        let response = fixture.call(caller, route).await;
+        let response = fixture.call_route(caller, route).await;
         assert!(
             is_refusal(route, &response),
             "{route} answered {}",
@@ -104,7 +104,7 @@ async fn accepts_the_least_privileged_caller_of_every_route(pool: PgPool) {
     let app = TestApp::new(pool);
     let mut fixture = Fixture::create(&app).await;
     for (caller, route) in list_rules() {
-        let response = fixture.call(caller, route).await;
+        let response = fixture.call_route(caller, route).await;
 
         let status = response.status_code();
         assert!(

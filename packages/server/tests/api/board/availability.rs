@@ -13,7 +13,7 @@ async fn player_on_a_break_is_not_picked(pool: PgPool) {
         .await
         .assert_status_success();
 
-    board.plan(3).await;
+    board.plan_rounds(3).await;
 
     assert!(
         board
@@ -33,7 +33,7 @@ async fn planned_rounds_are_fifteen_minutes_apart_for_late_and_early_players(poo
         .await
         .assert_status_success();
 
-    board.plan(4).await;
+    board.plan_rounds(4).await;
 
     let rounds = board.get_rounds().await;
     let is_playing: Vec<bool> = rounds
@@ -51,7 +51,7 @@ async fn plan_ends_when_too_few_players_remain(pool: PgPool) {
         .await
         .assert_status_success();
 
-    board.plan(6).await;
+    board.plan_rounds(6).await;
 
     assert_eq!(board.get_rounds().await.len(), 2);
 }
@@ -73,7 +73,7 @@ async fn refuses_a_departure_before_the_arrival(pool: PgPool) {
 #[sqlx::test]
 async fn player_who_declines_is_flagged_and_blocks_the_start(pool: PgPool) {
     let board = TestBoard::create(pool, 5, 1).await;
-    let round = board.plan(1).await;
+    let round = board.plan_rounds(1).await;
     let declining_id = list_player_ids(&round)[0];
 
     board.session.set_reply(declining_id, "absent").await;
@@ -81,7 +81,7 @@ async fn player_who_declines_is_flagged_and_blocks_the_start(pool: PgPool) {
     let expected = json!([{ "membershipId": declining_id, "reason": "notAttending" }]);
     assert_eq!(board.get_rounds().await[0]["unavailablePlayers"], expected);
     board
-        .start(&round, json!({}))
+        .start_round(&round, json!({}))
         .await
         .assert_error(409, "player_unavailable");
 }
@@ -89,7 +89,7 @@ async fn player_who_declines_is_flagged_and_blocks_the_start(pool: PgPool) {
 #[sqlx::test]
 async fn new_attendee_makes_the_plan_stale(pool: PgPool) {
     let board = TestBoard::create(pool, 4, 1).await;
-    assert_eq!(board.plan(1).await["isStale"], false);
+    assert_eq!(board.plan_rounds(1).await["isStale"], false);
 
     board.session.add_attendees(1).await;
 
@@ -107,7 +107,7 @@ async fn late_arrival_plays_in_their_first_round(pool: PgPool) {
     board.play_round().await;
     board.app.set_time("2027-01-10 19:30");
 
-    let round = board.plan(1).await;
+    let round = board.plan_rounds(1).await;
 
     assert!(list_player_ids(&round).contains(&board.attendee_ids[0]));
 }

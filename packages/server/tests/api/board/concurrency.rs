@@ -10,7 +10,7 @@ use super::{
 async fn simultaneous_generating_gives_everyone_the_same_round(pool: PgPool) {
     let board = TestBoard::create(pool, 9, 2).await;
 
-    let rounds = join_all((0..6).map(|_| board.plan(1))).await;
+    let rounds = join_all((0..6).map(|_| board.plan_rounds(1))).await;
 
     assert!(rounds.iter().all(|round| round["id"] == rounds[0]["id"]));
     assert_eq!(board.get_rounds().await.len(), 1);
@@ -19,9 +19,9 @@ async fn simultaneous_generating_gives_everyone_the_same_round(pool: PgPool) {
 #[sqlx::test]
 async fn simultaneous_regenerating_leaves_one_planned_round(pool: PgPool) {
     let board = TestBoard::create(pool, 9, 2).await;
-    let round = board.plan(1).await;
+    let round = board.plan_rounds(1).await;
 
-    join_all((0..6).map(|_| board.regenerate(&round))).await;
+    join_all((0..6).map(|_| board.regenerate_round(&round))).await;
 
     assert_eq!(board.get_rounds().await.len(), 1);
 }
@@ -29,8 +29,8 @@ async fn simultaneous_regenerating_leaves_one_planned_round(pool: PgPool) {
 #[sqlx::test]
 async fn simultaneous_swaps_of_one_resting_player_put_them_on_one_court(pool: PgPool) {
     let board = TestBoard::create(pool, 9, 2).await;
-    let admin = board.add_admin().await;
-    let round = board.plan(1).await;
+    let admin = board.session.club.add_admin().await;
+    let round = board.plan_rounds(1).await;
     let (ids, resting_id) = (list_player_ids(&round), board.list_resting_ids(&round)[0]);
     let swaps = [ids[0], ids[4]].map(|id| swap_players(&round, id, resting_id));
     let path = build_round_path(&round, "/lineup");
@@ -47,9 +47,9 @@ async fn simultaneous_swaps_of_one_resting_player_put_them_on_one_court(pool: Pg
 #[sqlx::test]
 async fn simultaneous_starts_start_one_round_once(pool: PgPool) {
     let board = TestBoard::create(pool, 9, 2).await;
-    let round = board.plan(2).await;
+    let round = board.plan_rounds(2).await;
 
-    let responses = join_all((0..6).map(|_| board.start(&round, json!({})))).await;
+    let responses = join_all((0..6).map(|_| board.start_round(&round, json!({})))).await;
 
     assert!(
         responses
@@ -73,7 +73,7 @@ async fn simultaneous_refills_of_two_courts_share_no_player(pool: PgPool) {
         |index| json!({ "courtNumber": index + 1, "finishedGameId": round["games"][index]["id"] }),
     );
 
-    join_all(bodies.map(|body| board.refill(body))).await;
+    join_all(bodies.map(|body| board.refill_court(body))).await;
 
     assert_eq!(board.get_rounds().await.len(), 3);
     assert_eq!(count_distinct(&board.list_on_court_ids().await), 8);

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::{TestBoard, count_distinct, list_game_player_ids, list_player_ids};
 use crate::support::{ResponseExt, get_id};
 
-async fn substitute(board: &TestBoard, game: &Value, incoming_id: Uuid) -> TestResponse {
+async fn substitute_player(board: &TestBoard, game: &Value, incoming_id: Uuid) -> TestResponse {
     let body = json!({ "outgoingMembershipId": game["membershipIds"][0], "incomingMembershipId": incoming_id });
     board
         .owner
@@ -21,10 +21,10 @@ async fn substitute(board: &TestBoard, game: &Value, incoming_id: Uuid) -> TestR
 async fn refill_takes_those_waiting_and_leaves_the_other_court_alone(pool: PgPool) {
     let board = TestBoard::create(pool, 12, 2).await;
     let round = board.play_round().await;
-    board.score(&round["games"][0]).await;
+    board.score_game(&round["games"][0]).await;
 
     board
-        .refill(json!({ "courtNumber": 1 }))
+        .refill_court(json!({ "courtNumber": 1 }))
         .await
         .assert_status_success();
 
@@ -45,7 +45,7 @@ async fn refill_draws_on_the_four_who_just_finished(pool: PgPool) {
     let round = board.play_round().await;
 
     board
-        .refill(json!({ "courtNumber": 2, "finishedGameId": round["games"][1]["id"] }))
+        .refill_court(json!({ "courtNumber": 2, "finishedGameId": round["games"][1]["id"] }))
         .await
         .assert_status_success();
 
@@ -58,7 +58,7 @@ async fn refill_refuses_a_court_whose_game_is_running(pool: PgPool) {
     board.play_round().await;
 
     board
-        .refill(json!({ "courtNumber": 1 }))
+        .refill_court(json!({ "courtNumber": 1 }))
         .await
         .assert_error(409, "court_occupied");
 }
@@ -66,11 +66,13 @@ async fn refill_refuses_a_court_whose_game_is_running(pool: PgPool) {
 #[sqlx::test]
 async fn refill_replans_the_planned_rounds(pool: PgPool) {
     let board = TestBoard::create(pool, 12, 2).await;
-    board.score(&board.play_round().await["games"][0]).await;
-    let planned_round = board.plan(2).await;
+    board
+        .score_game(&board.play_round().await["games"][0])
+        .await;
+    let planned_round = board.plan_rounds(2).await;
 
     board
-        .refill(json!({ "courtNumber": 1 }))
+        .refill_court(json!({ "courtNumber": 1 }))
         .await
         .assert_status_success();
 
@@ -99,7 +101,7 @@ async fn evening_of_refills_keeps_game_counts_close(pool: PgPool) {
             .rfind(|game| game["courtNumber"] == court_index + 1)
             .unwrap();
         board
-            .refill(json!({ "courtNumber": court_index + 1, "finishedGameId": game["id"] }))
+            .refill_court(json!({ "courtNumber": court_index + 1, "finishedGameId": game["id"] }))
             .await
             .assert_status_success();
     }
@@ -123,7 +125,7 @@ async fn substitute_takes_the_outgoing_players_slot(pool: PgPool) {
     let round = board.play_round().await;
     let resting_id = board.list_resting_ids(&round)[0];
 
-    substitute(&board, &round["games"][0], resting_id)
+    substitute_player(&board, &round["games"][0], resting_id)
         .await
         .assert_status_success();
 
@@ -135,7 +137,7 @@ async fn refuses_a_substitute_who_is_on_another_court(pool: PgPool) {
     let board = TestBoard::create(pool, 8, 2).await;
     let round = board.play_round().await;
 
-    let response = substitute(
+    let response = substitute_player(
         &board,
         &round["games"][0],
         list_game_player_ids(&round["games"][1])[0],
@@ -149,9 +151,9 @@ async fn refuses_a_substitute_who_is_on_another_court(pool: PgPool) {
 async fn refuses_a_substitute_in_a_scored_game(pool: PgPool) {
     let board = TestBoard::create(pool, 5, 1).await;
     let round = board.play_round().await;
-    board.score(&round["games"][0]).await;
+    board.score_game(&round["games"][0]).await;
 
-    let response = substitute(
+    let response = substitute_player(
         &board,
         &round["games"][0],
         board.list_resting_ids(&round)[0],

@@ -40,20 +40,7 @@ impl TestBoard {
         }
     }
 
-    async fn add_admin(&self) -> TestMember {
-        let admin = self.session.club.add_member("Admin").await;
-        let path = self
-            .session
-            .club
-            .build_path(&format!("/members/{}/role", admin.membership_id));
-        self.owner
-            .put(&path, json!({ "role": "admin" }))
-            .await
-            .assert_status_success();
-        admin
-    }
-
-    async fn get(&self) -> Value {
+    async fn get_board(&self) -> Value {
         self.owner
             .get(&self.session.build_path("/board"))
             .await
@@ -61,7 +48,7 @@ impl TestBoard {
     }
 
     async fn get_rounds(&self) -> Vec<Value> {
-        self.get().await["rounds"].as_array().unwrap().clone()
+        self.get_board().await["rounds"].as_array().unwrap().clone()
     }
 
     async fn request_plan(&self, round_count: usize) -> TestResponse {
@@ -74,29 +61,31 @@ impl TestBoard {
     }
 
     /// Returns the next round to start.
-    async fn plan(&self, round_count: usize) -> Value {
+    async fn plan_rounds(&self, round_count: usize) -> Value {
         self.request_plan(round_count).await.expect_json()
     }
 
-    async fn start(&self, round: &Value, body: Value) -> TestResponse {
+    async fn start_round(&self, round: &Value, body: Value) -> TestResponse {
         self.owner
             .post(&build_round_path(round, "/start"), body)
             .await
     }
 
     async fn play_round(&self) -> Value {
-        let round = self.plan(1).await;
-        self.start(&round, json!({})).await.assert_status_success();
+        let round = self.plan_rounds(1).await;
+        self.start_round(&round, json!({}))
+            .await
+            .assert_status_success();
         round
     }
 
-    async fn regenerate(&self, round: &Value) -> TestResponse {
+    async fn regenerate_round(&self, round: &Value) -> TestResponse {
         self.owner
             .post(&build_round_path(round, "/regenerate"), json!({}))
             .await
     }
 
-    async fn refill(&self, body: Value) -> TestResponse {
+    async fn refill_court(&self, body: Value) -> TestResponse {
         self.owner
             .post(&self.session.build_path("/refills"), body)
             .await
@@ -113,7 +102,7 @@ impl TestBoard {
             .await
     }
 
-    async fn score(&self, game: &Value) {
+    async fn score_game(&self, game: &Value) {
         let path = format!("/games/{}/score", get_id(&game["id"]));
         self.owner
             .put(&path, json!({ "scoreA": 21, "scoreB": 15 }))

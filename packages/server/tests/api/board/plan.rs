@@ -9,9 +9,17 @@ use crate::support::ResponseExt;
 async fn fills_every_court_with_distinct_attendees(pool: PgPool) {
     let board = TestBoard::create(pool, 9, 2).await;
 
-    let round = board.plan(1).await;
+    let round = board.plan_rounds(1).await;
 
     assert_eq!(count_distinct(&list_player_ids(&round)), 8);
+}
+
+#[sqlx::test]
+async fn planned_game_of_equal_teams_has_an_even_win_probability(pool: PgPool) {
+    let board = TestBoard::create(pool, 4, 1).await;
+
+    let round = board.plan_rounds(1).await;
+
     assert_eq!(round["games"][0]["winProbabilityA"], 0.5);
 }
 
@@ -57,7 +65,7 @@ async fn everyone_rests_once_in_five_rounds_despite_regenerating(pool: PgPool) {
 
     for _ in 0..5 {
         board
-            .regenerate(&board.plan(1).await)
+            .regenerate_round(&board.plan_rounds(1).await)
             .await
             .assert_status_success();
         resting_ids.extend(board.list_resting_ids(&board.play_round().await));
@@ -69,9 +77,9 @@ async fn everyone_rests_once_in_five_rounds_despite_regenerating(pool: PgPool) {
 #[sqlx::test]
 async fn planning_ahead_projects_rests_through_earlier_planned_rounds(pool: PgPool) {
     let board = TestBoard::create(pool, 5, 1).await;
-    board.plan(2).await;
+    board.plan_rounds(2).await;
 
-    board.plan(5).await;
+    board.plan_rounds(5).await;
 
     let resting_ids: Vec<Uuid> = board
         .get_rounds()
@@ -85,10 +93,13 @@ async fn planning_ahead_projects_rests_through_earlier_planned_rounds(pool: PgPo
 #[sqlx::test]
 async fn regenerating_replaces_the_round_and_later_ones_only(pool: PgPool) {
     let board = TestBoard::create(pool, 8, 2).await;
-    board.plan(3).await;
+    board.plan_rounds(3).await;
     let before = board.get_rounds().await;
 
-    board.regenerate(&before[1]).await.assert_status_success();
+    board
+        .regenerate_round(&before[1])
+        .await
+        .assert_status_success();
 
     let after = board.get_rounds().await;
     let kept: Vec<_> = after
@@ -108,7 +119,7 @@ async fn refuses_to_regenerate_a_started_round(pool: PgPool) {
     let round = board.play_round().await;
 
     board
-        .regenerate(&round)
+        .regenerate_round(&round)
         .await
         .assert_error(409, "round_started");
 }
@@ -116,7 +127,7 @@ async fn refuses_to_regenerate_a_started_round(pool: PgPool) {
 #[sqlx::test]
 async fn discarding_removes_the_round_and_later_ones(pool: PgPool) {
     let board = TestBoard::create(pool, 4, 1).await;
-    board.plan(3).await;
+    board.plan_rounds(3).await;
     let second_round = board.get_rounds().await.remove(1);
 
     board
@@ -131,11 +142,11 @@ async fn discarding_removes_the_round_and_later_ones(pool: PgPool) {
 #[sqlx::test]
 async fn refuses_to_start_rounds_out_of_order(pool: PgPool) {
     let board = TestBoard::create(pool, 4, 1).await;
-    board.plan(2).await;
+    board.plan_rounds(2).await;
     let second_round = board.get_rounds().await.remove(1);
 
     board
-        .start(&second_round, json!({}))
+        .start_round(&second_round, json!({}))
         .await
         .assert_error(409, "round_out_of_order");
 }
@@ -152,7 +163,7 @@ async fn next_round_frees_the_court_of_an_unscored_game_which_still_takes_a_scor
         (&game["status"], &game["isCurrent"]),
         (&json!("live"), &json!(false))
     );
-    board.score(game).await;
+    board.score_game(game).await;
 }
 
 #[sqlx::test]
@@ -160,7 +171,7 @@ async fn scored_game_keeps_the_win_probability_from_before_the_result(pool: PgPo
     let board = TestBoard::create(pool, 4, 1).await;
     let round = board.play_round().await;
 
-    board.score(&round["games"][0]).await;
+    board.score_game(&round["games"][0]).await;
 
     let game = &board.get_rounds().await[0]["games"][0];
     assert_eq!(
@@ -179,8 +190,32 @@ async fn hidden_ratings_leave_no_rating_or_probability_on_the_board(pool: PgPool
         .await
         .assert_status_success();
 
-    let round = board.plan(1).await;
+    let round = board.plan_rounds(1).await;
 
     assert!(round["games"][0]["winProbabilityA"].is_null());
-    assert!(board.get().await["players"][0]["rating"].is_null());
+    assert!(board.get_board().await["players"][0]["rating"].is_null());
+}
+
+#[sqlx::test]
+async fn pairing_balances_teams_by_hidden_ratings(pool: PgPool) {
+    let board = TestBoard::create(pool, 4, 1).await;
+    let club = &board.session.club;
+    for (id, rating) in board.attendee_ids.iter().zip([2000, 1600, 1400, 1000]) {
+        let path = club.build_path(&format!("/members/{id}"));
+        board
+            .owner
+            .patch(&path, json!({ "startingRating": rating }))
+            .await
+            .assert_status_success();
+    }
+    club.hide_ratings().await;
+
+    let lineup = list_player_ids(&board.plan_rounds(1).await);
+
+    let (strongest_id, weakest_id) = (board.attendee_ids[0], board.attendee_ids[3]);
+    assert!(
+        lineup
+            .chunks(2)
+            .any(|team| team.contains(&strongest_id) && team.contains(&weakest_id))
+    );
 }

@@ -41,7 +41,7 @@ async fn court_count_can_change_mid_session(pool: PgPool) {
         .await
         .assert_status_success();
 
-    assert_eq!(list_player_ids(&board.plan(1).await).len(), 12);
+    assert_eq!(list_player_ids(&board.plan_rounds(1).await).len(), 12);
 }
 
 #[sqlx::test]
@@ -59,7 +59,7 @@ async fn gender_split_mode_gives_mens_and_womens_doubles(pool: PgPool) {
         .await
         .assert_status_success();
 
-    let round = board.plan(1).await;
+    let round = board.plan_rounds(1).await;
 
     let mut events = [0, 1].map(|index| round["games"][index]["event"].as_str().unwrap());
     events.sort();
@@ -84,11 +84,11 @@ async fn priority_pauses_during_a_lapse_and_returns_with_a_renewal(pool: PgPool)
         .assert_status_success();
 
     board.owner.expire_pro().await;
-    let lapsed = board.get().await;
+    let lapsed = board.get_board().await;
     board.owner.grant_pro().await;
 
     assert_eq!(lapsed["priority"], "balanced");
-    assert_eq!(board.get().await["priority"], "variety");
+    assert_eq!(board.get_board().await["priority"], "variety");
 }
 
 #[sqlx::test]

@@ -1,7 +1,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{add_admin, find_member, remove_member, set_role};
+use super::{find_member, remove_member, set_role};
 use crate::support::{ResponseExt, TestApp};
 
 #[sqlx::test]
@@ -41,7 +41,7 @@ async fn one_of_two_simultaneous_transfers_succeeds(pool: PgPool) {
 #[sqlx::test]
 async fn club_never_loses_its_owner(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
-    let admin = add_admin(&club).await;
+    let admin = club.add_admin().await;
     let owner_id = club.owner.membership_id;
 
     let responses = [
@@ -68,7 +68,7 @@ async fn name_only_member_cannot_be_organiser(pool: PgPool) {
 #[sqlx::test]
 async fn admin_cannot_remove_another_admin(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
-    let (admin, other_admin) = (add_admin(&club).await, add_admin(&club).await);
+    let (admin, other_admin) = (club.add_admin().await, club.add_admin().await);
 
     remove_member(&club, &admin, other_admin.membership_id)
         .await

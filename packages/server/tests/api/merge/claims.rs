@@ -41,17 +41,25 @@ async fn approved_claim_leaves_one_entry_with_12_games_and_600_yen_owing(pool: P
 }
 
 #[sqlx::test]
-async fn claim_notifies_organiser_once_and_approval_notifies_claimant(pool: PgPool) {
+async fn repeated_claim_notifies_organiser_once(pool: PgPool) {
     let duplicate = Duplicate::create(pool).await;
+    duplicate.submit_claim().await;
 
     duplicate.submit_claim().await;
-    duplicate.submit_claim().await;
-    duplicate.approve_claim().await.assert_status_success();
 
     assert_eq!(
         duplicate.club.owner.get_notification_types().await,
         ["claimRequested"]
     );
+}
+
+#[sqlx::test]
+async fn approval_notifies_claimant(pool: PgPool) {
+    let duplicate = Duplicate::create(pool).await;
+    duplicate.submit_claim().await;
+
+    duplicate.approve_claim().await.assert_status_success();
+
     assert_eq!(
         duplicate.member.get_notification_types().await,
         ["claimApproved"]

@@ -8,8 +8,7 @@ use hanewa_dev::fakes::Fakes;
 use hanewa_dev::routes::create_dev_router;
 use hanewa_server::adapters::Adapters;
 use hanewa_server::config::Config;
-use hanewa_server::jobs::run_due_jobs;
-use hanewa_server::modules::notification::outbox::drain_outbox;
+use hanewa_server::jobs::{drain_outbox, run_due_jobs};
 use hanewa_server::state::AppState;
 use sqlx::PgPool;
 

@@ -63,6 +63,16 @@ impl TestClub {
             .await
     }
 
+    pub async fn add_admin(&self) -> TestMember {
+        let admin = self.add_member("Admin").await;
+        let path = self.build_path(&format!("/members/{}/role", admin.membership_id));
+        self.owner
+            .put(&path, json!({ "role": "admin" }))
+            .await
+            .assert_status_success();
+        admin
+    }
+
     pub async fn join(&self, user: TestUser) -> TestMember {
         user.post("/clubs/join", json!({ "inviteCode": self.invite_code }))
             .await

@@ -2,7 +2,7 @@
 
 use std::collections::HashSet;
 
-use super::labels::{Label, is_heading, parse_gender, parse_label};
+use super::labels::{Label, is_detail_label, is_heading, parse_gender, parse_label};
 use super::name::is_name_like;
 use super::records::Record;
 use crate::enums::Gender;
@@ -42,6 +42,28 @@ impl NameColumn {
     }
 }
 
+/// Returns the index of the record that labels the columns, if there is one.
+pub fn find_header_index(records: &[Record]) -> Option<usize> {
+    records.iter().position(is_header).or_else(|| {
+        let index = count_title_rows(records);
+        let (first_row, body) = records.get(index..)?.split_first()?;
+        is_header_without_name_label(first_row, body).then_some(index)
+    })
+}
+
+/// Recognises `あだ名, 電話番号` or `No., プレイヤー` by the label of another column. A first row that has
+/// only unknown words stays a member, since a name can be any word.
+fn is_header_without_name_label(record: &Record, body: &[Record]) -> bool {
+    let is_number = |cell: &str| cell.chars().all(char::is_numeric);
+    let is_label = |(index, cell): (usize, &String)| {
+        is_detail_label(cell) || (is_heading(cell) && is_column_of(body, index, is_number))
+    };
+    let is_value = |cell: &String| parse_gender(cell).is_some() || cell.contains(char::is_numeric);
+    record.cells.len() > 1
+        && record.cells.iter().enumerate().any(is_label)
+        && !record.cells.iter().any(is_value)
+}
+
 /// Whether `record` labels the columns of a table. A single label above a list is a heading.
 pub fn is_header(record: &Record) -> bool {
     let has_gender_value = record.cells.iter().any(|cell| parse_gender(cell).is_some());
@@ -67,10 +89,11 @@ pub fn count_title_rows(records: &[Record]) -> usize {
     else {
         return 0;
     };
-    (0..first_row_index)
-        .rfind(|&index| {
-            records[index].cells.len() == 1
-                || records[index + 1].row_number > records[index].row_number + 1
+    records
+        .array_windows()
+        .take(first_row_index)
+        .rposition(|[record, next_record]| {
+            record.cells.len() == 1 || next_record.row_number > record.row_number + 1
         })
         .map_or(0, |index| index + 1)
 }
@@ -90,7 +113,7 @@ fn read_header(header: &Record, body: &[Record]) -> Vec<NameColumn> {
     let labels: Vec<_> = header.cells.iter().map(|cell| parse_label(cell)).collect();
     let find_indexes = |expected: Label| -> Vec<usize> {
         (0..labels.len())
-            .filter(|&index| labels[index] == Some(expected))
+            .filter(|&index| labels.get(index) == Some(&Some(expected)))
             .collect()
     };
     let name_indexes = find_name_indexes(header, find_indexes);
@@ -138,9 +161,10 @@ fn find_name_indexes(
     .find(|indexes| !indexes.is_empty())
     .unwrap_or_default();
     // Only a repeated label is another block: `氏名` and `表示名` describe one person.
+    let first_label = candidates.first().map(|&index| header.get_cell(index));
     candidates
         .iter()
-        .filter(|&&index| header.cells[index] == header.cells[candidates[0]])
+        .filter(|&&index| Some(header.get_cell(index)) == first_label)
         .map(|&index| vec![index])
         .collect()
 }
@@ -197,7 +221,8 @@ fn infer_layout(body: &[Record]) -> Layout {
 }
 
 fn infer_gender_index(body: &[Record]) -> Option<usize> {
-    let is_gender = |cell: &str| parse_gender(cell).is_some_and(|g| g != Gender::Unspecified);
+    let is_gender =
+        |cell: &str| parse_gender(cell).is_some_and(|gender| gender != Gender::Unspecified);
     (0..MAX_INFERRED_COLUMN_COUNT).find(|&index| is_column_of(body, index, is_gender))
 }
 

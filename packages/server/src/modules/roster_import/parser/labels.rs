@@ -1,6 +1,7 @@
 //! The words that rosters use for headers, genders and headings, as comparison keys.
 
-use super::name::get_comparison_key;
+use unicode_normalization::UnicodeNormalization;
+
 use crate::enums::Gender;
 
 const FULL_NAME_LABELS: &str = "氏名 名前 お名前 なまえ 姓名 フルネーム メンバー名 会員名 部員名 選手名 \
@@ -11,6 +12,8 @@ const FAMILY_NAME_LABELS: &str = "姓 名字 苗字 氏 lastname familyname surn
 const GIVEN_NAME_LABELS: &str = "名 下の名前 firstname givenname";
 const GENDER_LABELS: &str = "性別 男女 性 gender sex";
 
+const DETAIL_LABELS: &str = "ふりがな フリガナ よみがな 電話 電話番号 連絡先 メール メールアドレス 住所 年齢 \
+    生年月日 学年 所属 レベル 区分 役割 役職 備考 メモ phone email address age level role notes remarks";
 const MALE_WORDS: &str = "男 男性 男子 おとこ だんせい メンズ m male man men ♂";
 const FEMALE_WORDS: &str =
     "女 女性 女子 おんな じょせい レディース f w female woman women ladies ♀";
@@ -52,6 +55,11 @@ pub fn parse_label(cell: &str) -> Option<Label> {
     .find_map(|(words, label)| contains_word(words, &key).then_some(label))
 }
 
+/// Whether `cell` labels a column that the import does not read.
+pub fn is_detail_label(cell: &str) -> bool {
+    contains_word(DETAIL_LABELS, &get_word_key(cell))
+}
+
 pub fn parse_gender(text: &str) -> Option<Gender> {
     let key = get_word_key(text);
     [
@@ -83,6 +91,14 @@ pub fn is_heading(text: &str) -> bool {
                 .iter()
                 .any(|word| word.ends_with("リスト") || is_heading_word(word))
             || (words.iter().all(|word| is_label(word)) && !text.ends_with(char::is_numeric)))
+}
+
+/// Returns a key that is equal for spellings that differ only in width, case or spaces.
+pub fn get_comparison_key(text: &str) -> String {
+    text.nfkc()
+        .filter(|character| !character.is_whitespace())
+        .flat_map(char::to_lowercase)
+        .collect()
 }
 
 /// Returns the comparison key of `text` without punctuation: `【男性】` gives `男性`.

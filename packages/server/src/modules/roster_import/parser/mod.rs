@@ -15,7 +15,7 @@ use utoipa::ToSchema;
 
 use crate::enums::Gender;
 use columns::{GenderSource, NameColumn};
-pub use name::get_comparison_key;
+pub use labels::get_comparison_key;
 use records::Record;
 
 const MAX_EXCERPT_LENGTH: usize = 60;
@@ -60,7 +60,7 @@ pub enum SkipCause {
 
 pub fn parse_roster(text: &str) -> Result<ParsedRoster, csv::Error> {
     let records = records::read_records(text)?;
-    let header_index = records.iter().position(columns::is_header);
+    let header_index = columns::find_header_index(&records);
     let mut roster = ParsedRoster::default();
     if header_index.is_none() && list::is_list(&records) {
         roster.read_list(&records);
@@ -69,9 +69,11 @@ pub fn parse_roster(text: &str) -> Result<ParsedRoster, csv::Error> {
 
     let title_length = header_index.unwrap_or_else(|| columns::count_title_rows(&records));
     let (title, table) = records.split_at(title_length);
-    let body = &table[usize::from(header_index.is_some())..];
-    let layout = columns::find_layout(header_index.map(|index| &records[index]), body);
-
+    let (header, body) = match table {
+        [header, body @ ..] if header_index.is_some() => (Some(header), body),
+        body => (None, body),
+    };
+    let layout = columns::find_layout(header, body);
     for record in title {
         roster.skip_record(record, SkipCause::Heading);
     }

@@ -31,14 +31,6 @@ pub fn read_name(text: &str) -> Result<String, SkipCause> {
     }
 }
 
-/// Returns a key that is equal for spellings that differ only in width, case or spaces.
-pub fn get_comparison_key(text: &str) -> String {
-    text.nfkc()
-        .filter(|character| !character.is_whitespace())
-        .flat_map(char::to_lowercase)
-        .collect()
-}
-
 /// Rejects numbers, dates, member ids such as `A001`, addresses and spreadsheet errors.
 pub fn is_name_like(text: &str) -> bool {
     let text = strip_list_marker(text);
@@ -81,7 +73,7 @@ fn compose_characters(text: &str) -> String {
     for segment in text.split_inclusive(is_compatibility_ideograph) {
         let prefix = segment.trim_end_matches(is_compatibility_ideograph);
         composed.extend(prefix.nfc());
-        composed.push_str(&segment[prefix.len()..]);
+        composed.extend(segment.strip_prefix(prefix));
     }
     composed
 }

@@ -35,7 +35,9 @@ pub fn read_records(text: &str) -> Result<Vec<Record>, csv::Error> {
     while reader.read_record(&mut fields)? {
         let end = reader.position().clone();
         // The reader's position precedes the empty lines that it skips.
-        let consumed = &text[start.byte() as usize..end.byte() as usize];
+        let consumed = text
+            .get(start.byte() as usize..end.byte() as usize)
+            .unwrap_or_default();
         let source = consumed.trim_start_matches('\n');
         if source.chars().any(char::is_alphanumeric) {
             records.push(Record {

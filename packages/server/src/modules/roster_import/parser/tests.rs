@@ -141,6 +141,32 @@ fn skips_title_above_table_without_header() {
 }
 
 #[test]
+fn recognises_header_with_unknown_name_label_by_another_label() {
+    assert_members_with_gender("あだ名,区分\n山田 太郎,男\n佐藤 花子,女\n髙橋 健,男");
+}
+
+#[test]
+fn recognises_header_with_unknown_name_label_by_its_number_column() {
+    assert_members_without_gender("No.,プレイヤー\n1,山田 太郎\n2,佐藤 花子\n3,髙橋 健");
+}
+
+#[test]
+fn keeps_first_row_that_has_only_unknown_words() {
+    assert_entries(
+        "山田,未記入\n佐藤,女",
+        &[("山田", Unspecified), ("佐藤", Female)],
+    );
+}
+
+#[test]
+fn keeps_first_row_whose_answer_is_no() {
+    assert_entries(
+        "Ken,No\nAoi,Yes",
+        &[("Ken", Unspecified), ("Aoi", Unspecified)],
+    );
+}
+
+#[test]
 fn reads_single_table_row() {
     assert_entries("1\t山田 太郎\t男", &[(NAMES[0], Male)]);
 }
