@@ -161,3 +161,15 @@ test('a club is deleted only once its name is typed', async () => {
   await waitFor(async () => expect(await owner.get('/clubs')).toEqual([]));
   expect(await screen.findByText('Start with a club')).toBeOnTheScreen();
 });
+
+test("an organiser clears the club's area", async () => {
+  const owner = await createTestUser();
+  const club = await createTestClub(owner, { prefecture: 'tokyo' });
+  await renderApp({ user: owner, path: `/clubs/${club.id}/edit` });
+
+  await press('Clear the area');
+  await press('Save');
+
+  await screen.findByText('Saved');
+  expect(await owner.get(`/clubs/${club.id}`)).toMatchObject({ prefecture: null });
+});

@@ -57,3 +57,20 @@ test('an unknown link shows the not-found screen', async () => {
 
   expect(await screen.findByText('This page does not exist')).toBeOnTheScreen();
 });
+
+test('a session link offers a non-member the join screen', async () => {
+  const { session } = await createOpenSession();
+  await renderApp({ user: await createTestUser(), path: `/sessions/${session.id}` });
+
+  await press('Join with code');
+
+  expect(await screen.findByText('Enter your invite code')).toBeOnTheScreen();
+});
+
+test.each(['edit', 'duplicate'])("a member cannot open a session's %s link", async (action) => {
+  const { member, session } = await createOpenSession();
+
+  await renderApp({ user: member, path: `/sessions/${session.id}/${action}` });
+
+  expect(await screen.findByText('For organisers only')).toBeOnTheScreen();
+});

@@ -155,7 +155,7 @@ test('an empty inbox says what will appear in it', async () => {
 test.each([
   ['Evening before', 'eveningBefore'],
   ['Morning of', 'morningOf'],
-  ['Promotion', 'promotion'],
+  ['Waitlist', 'promotion'],
   ['Nudge', 'nudge'],
   ['Email', 'email'],
 ])('the "%s" switch turns that notification off', async (label, preference) => {

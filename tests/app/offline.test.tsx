@@ -131,5 +131,5 @@ test('a removed member no longer sees the cached session', async () => {
 
   await restartApp({ path: `/sessions/${session.id}` });
 
-  expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
+  expect(await screen.findByText('For club members only')).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ import {
 import { network, waitForPendingRequests } from './support/network';
 import { fillField, press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 
-/** Four places with `attendeeCount` of them taken, and a member who has not replied. */
+/** A session of capacity 4 with `attendeeCount` attendees, and a member who has not replied. */
 async function createSessionOfFour(attendeeCount: number) {
   const setup = await createAttendedSession(createPlayerNames(attendeeCount), { capacity: 4 });
   const member = await createTestMember(setup.club, 'Misaki');

@@ -1,4 +1,5 @@
 import { getDateColor, listWeeks } from '@hanewa/mobile/utils/calendar';
+import { getLocalTime, hasPassed } from '@hanewa/mobile/utils/localTime';
 import { createReplyView, REPLY_CHOICES } from '@hanewa/mobile/utils/replyView';
 import { shiftEndTime } from '@hanewa/mobile/utils/sessionForm';
 import { canReply, countDaysUntil } from '@hanewa/mobile/utils/sessionRules';
@@ -12,7 +13,7 @@ const session = {
   myRole: 'member',
 };
 
-test('no sequence of pending replies gives a place to someone without one', () => {
+test('no sequence of pending replies admits someone whom the server has not', () => {
   const pendingReply = fc.record({
     choice: fc.constantFrom(...REPLY_CHOICES),
     isUnsent: fc.boolean(),
@@ -33,13 +34,13 @@ test('no sequence of pending replies gives a place to someone without one', () =
   );
 });
 
-test('a place that a pending reply gave up is only requested again', () => {
+test('attending after a pending withdrawal is only a request', () => {
   const reply = createReplyView({ state: 'attending', waitPosition: null }, [
     { choice: 'absent', isUnsent: true },
     { choice: 'attending', isUnsent: true },
   ]);
 
-  expect(reply).toMatchObject({ state: 'absent', isPlaceRequested: true });
+  expect(reply).toMatchObject({ state: 'absent', isAttendanceRequested: true });
 });
 
 test('from the start only organisers can reply', () => {
@@ -74,4 +75,20 @@ test('a new start time keeps the length, within the day', () => {
 
   expect(shiftEndTime(range, '06:45')).toBe('09:15');
   expect(shiftEndTime(range, '23:00')).toBe('23:55');
+});
+
+test("the local time follows the given time zone, not the device's", () => {
+  const instantMs = Date.parse('2027-01-09T15:05:00Z');
+
+  expect(getLocalTime(instantMs, 'Asia/Tokyo')).toEqual({ date: '2027-01-10', time: '00:05' });
+  expect(getLocalTime(instantMs, 'Europe/London')).toEqual({ date: '2027-01-09', time: '15:05' });
+});
+
+test.each([
+  ['2027-01-09', '23:00', true],
+  ['2027-01-10', '12:00', true],
+  ['2027-01-10', '12:01', false],
+  ['2027-01-11', '06:00', false],
+])('at noon on 2027-01-10, whether %s %s has passed is %s', (date, time, expected) => {
+  expect(hasPassed({ date, time }, { date: '2027-01-10', time: '12:00' })).toBe(expected);
 });

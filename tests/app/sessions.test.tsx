@@ -64,6 +64,31 @@ describe('editor', () => {
     expect(screen.getByDisplayValue('North Gym')).toBeOnTheScreen();
   });
 
+  test('warns that a session on a past date closes by itself', async () => {
+    const { organiser, club } = await createEmptyClub();
+
+    await renderApp({
+      user: organiser,
+      path: `/sessions/new?clubId=${club.id}&date=${getClubDate(-2)}`,
+    });
+
+    expect(await screen.findByText(/closes right away/)).toBeOnTheScreen();
+  });
+
+  test('saves a session on a past date without sharing it', async () => {
+    const { organiser, club } = await createEmptyClub();
+    const { sharing } = await renderApp({
+      user: organiser,
+      path: `/sessions/new?clubId=${club.id}&date=${getClubDate(-2)}`,
+    });
+
+    await fillField(/^Venue/, 'North Gym');
+    await press('Save as a record');
+
+    await screen.findByRole('tab', { name: 'Replies' });
+    expect(sharing.sharedTexts).toEqual([]);
+  });
+
   test('starts from the last choices', async () => {
     const { organiser, club, editorPath } = await createEmptyClub();
     await createTestSession(organiser, club, { venue: 'North Gym', targetPoints: 15 });

@@ -17,7 +17,7 @@ import { failRequest, network } from './support/network';
 import { press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 import { signInWithCode } from './support/signIn';
 
-const QUEUED_TOAST = 'Saved on this phone. It will be sent once you are connected.';
+const QUEUED_TOAST = 'Saved. It will be sent once online.';
 
 async function openSession(overrides: object = {}) {
   const context = await createOpenSession(overrides);
@@ -311,4 +311,13 @@ test('a discarded write leaves the queue', async () => {
   await press('Discard');
 
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+});
+
+test('the list of unsent writes says whose reply waits, and what it is', async () => {
+  await openSession();
+  await replyOffline('Absent');
+
+  await press(/1 change not sent yet/);
+
+  expect(await screen.findByText('Aoi: Absent')).toBeOnTheScreen();
 });

@@ -57,5 +57,15 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: t('pro.club.confirm') }).waitFor();
     },
   },
-  { name: 'delete', start: startOwner('/delete-account') },
+  {
+    name: 'sign-out',
+    start: startOwner('/settings'),
+    interact: (page, { t }) =>
+      page.getByRole('button', { name: t('settings.signOut.action') }).click(),
+  },
+  {
+    name: 'delete',
+    start: async () => ({ path: '/delete-account', user: await createTestUser() }),
+  },
+  { name: 'delete-locked', start: startOwner('/delete-account') },
 ];

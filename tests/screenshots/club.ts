@@ -43,6 +43,14 @@ function startInClub(route: string) {
   };
 }
 
+function startInNewClub(route: string) {
+  return async () => {
+    const user = await createTestUser('美咲');
+    const club = await createTestClub(user, { name: 'サンデーシャトル' });
+    return { user, path: route.replace(':clubId', club.id) };
+  };
+}
+
 function pressButtons(...keys: string[]) {
   return async (page: Page, { t }: SceneContext) => {
     for (const key of keys)
@@ -68,15 +76,9 @@ async function openReplyPage(page: Page) {
 
 export const scenes: Scene[] = [
   { name: 'tab', start: '/club', height: 1300 },
+  { name: 'tab-member', start: ({ member }) => ({ path: '/club', user: member }) },
   { name: 'none', start: async () => ({ path: '/club', user: await createTestUser() }) },
-  {
-    name: 'new-club',
-    start: async () => {
-      const user = await createTestUser('美咲');
-      await createTestClub(user);
-      return { path: '/club', user };
-    },
-  },
+  { name: 'new-club', start: startInNewClub('/club') },
   { name: 'claim-request', start: startInClub('/club') },
   {
     name: 'qr-code',
@@ -89,6 +91,14 @@ export const scenes: Scene[] = [
     interact: (page) => page.getByText('サンデーシャトル').click(),
   },
   { name: 'search', start: startInClub('/club'), interact: pressButtons('roster.openSearch') },
+  {
+    name: 'search-empty',
+    start: startInClub('/club'),
+    async interact(page, context) {
+      await pressButtons('roster.openSearch')(page, context);
+      await page.getByRole('textbox').fill('中村');
+    },
+  },
   {
     name: 'add-member',
     start: startInClub('/club'),
@@ -112,7 +122,24 @@ export const scenes: Scene[] = [
     interact: pressButtons('club.settings.delete'),
   },
   { name: 'transfer', start: startInClub('/clubs/:clubId/transfer') },
+  { name: 'transfer-empty', start: startInNewClub('/clubs/:clubId/transfer') },
   { name: 'tools', start: startInClub('/clubs/:clubId/tools') },
+  {
+    name: 'tools-locked',
+    async start() {
+      const { club, member } = await createSampleClub();
+      return { path: `/clubs/${club.id}/tools`, user: member };
+    },
+  },
+  { name: 'claim-empty', start: startInNewClub('/clubs/:clubId/claim') },
+  {
+    name: 'picker-selected',
+    async start({ organiser }) {
+      const [club] = await organiser.get('/clubs');
+      return { path: `/clubs/${club.id}/transfer` };
+    },
+    interact: (page) => page.getByRole('radio').nth(1).click(),
+  },
   { name: 'claim', start: startInClub('/clubs/:clubId/claim') },
   { name: 'merge', start: startInClub('/clubs/:clubId/merge?membershipId=:membershipId') },
   { name: 'import', start: startInClub('/clubs/:clubId/import') },

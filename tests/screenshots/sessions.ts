@@ -4,11 +4,14 @@ import {
   createAttendedSession,
   createTestClub,
   createTestMember,
+  createTestSession,
   createTestUser,
   getClubDate,
+  setProExpiry,
   setReplies,
   type TestUser,
 } from '../support/builders';
+import { createClosedSession, createProClub } from '../support/feeBuilders';
 import type { Scene } from './runner/scene';
 
 async function findNextSession(user: TestUser) {
@@ -36,6 +39,28 @@ async function createWaitlistedMember() {
   return { user, path: `/sessions/${session.id}` };
 }
 
+async function startWithoutSessions(route: string) {
+  const user = await createTestUser('美咲');
+  const club = await createTestClub(user, { name: 'サンデーシャトル' });
+  return { user, path: route.replace(':clubId', club.id) };
+}
+
+async function startAtLapsedTemplates() {
+  const { organiser, club } = await createProClub({ name: 'サンデーシャトル' });
+  const settings = {
+    startTime: '19:00',
+    endTime: '21:00',
+    venue: '中央体育館',
+    courtCount: 2,
+    fee: 600,
+  };
+  const path = `/clubs/${club.id}/templates`;
+  await organiser.post(path, { name: '日曜の夜練', settings, weekday: 0, repeatWeekly: true });
+  await organiser.post(path, { name: '祝日の特別練習', settings });
+  await setProExpiry(organiser, -1);
+  return { user: organiser, path };
+}
+
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).last().click();
 }
@@ -47,15 +72,9 @@ export const scenes: Scene[] = [
     start: async () => ({ ...(await createWaitlistedMember()), path: '/' }),
   },
   { name: 'home-no-clubs', start: async () => ({ path: '/', user: await createTestUser() }) },
-  {
-    name: 'home-no-sessions',
-    async start() {
-      const user = await createTestUser();
-      await createTestClub(user);
-      return { path: '/', user };
-    },
-  },
+  { name: 'home-no-sessions', start: () => startWithoutSessions('/') },
   { name: 'upcoming', start: ({ member }) => ({ path: '/upcoming', user: member }) },
+  { name: 'upcoming-empty', start: () => startWithoutSessions('/upcoming') },
   { name: 'detail', start: ({ member }) => startAtNextSession(member) },
   {
     name: 'detail-organiser',
@@ -77,6 +96,42 @@ export const scenes: Scene[] = [
       await organiser.post(`/sessions/${session.id}/cancel`);
       return { path: `/sessions/${session.id}`, user: organiser };
     },
+  },
+  {
+    name: 'detail-closed',
+    async start() {
+      const { organiser, club } = await createProClub();
+      const session = await createClosedSession(organiser, club, [], -2);
+      return { path: `/sessions/${session.id}`, user: organiser };
+    },
+  },
+  {
+    name: 'detail-covered-by-dues',
+    async start() {
+      const { organiser, club } = await createProClub();
+      await organiser.put(`/clubs/${club.id}/due-settings`, { amount: 2000, replacesFees: true });
+      const user = await createTestMember(club, '悠斗');
+      const session = await createTestSession(organiser, club, { visitorFee: 800 });
+      return { path: `/sessions/${session.id}`, user };
+    },
+  },
+  {
+    name: 'detail-locked',
+    async start() {
+      const { session } = await createAttendedSession([]);
+      return { path: `/sessions/${session.id}`, user: await createTestUser() };
+    },
+  },
+  {
+    name: 'give-up',
+    start: ({ organiser }) => startAtNextSession(organiser),
+    interact: (page, { t }) =>
+      page.getByRole('button', { name: t('session.states.undecided'), exact: true }).click(),
+  },
+  {
+    name: 'proxy-reply',
+    start: ({ organiser }) => startAtNextSession(organiser),
+    interact: (page) => pressButton(page, '健太'),
   },
   { name: 'detail-waitlisted', start: createWaitlistedMember },
   {
@@ -108,8 +163,14 @@ export const scenes: Scene[] = [
     interact: (page, { t }) => pressButton(page, t('common.moreOptions')),
     height: 1600,
   },
+  {
+    name: 'editor-past',
+    start: () => startWithoutSessions(`/sessions/new?clubId=:clubId&date=${getClubDate(-2)}`),
+  },
   { name: 'edit', start: ({ organiser }) => startAtNextSession(organiser, '/edit') },
   { name: 'templates', start: ({ organiser }) => startAtTemplates(organiser) },
+  { name: 'templates-empty', start: () => startWithoutSessions('/clubs/:clubId/templates') },
+  { name: 'templates-locked', start: startAtLapsedTemplates },
   { name: 'template-editor', start: ({ organiser }) => startAtTemplates(organiser, '/new') },
   {
     name: 'calendar-subscription',

@@ -3,7 +3,7 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
 import type { MemberPath } from './useMembers';
-import { useRosterMutation } from './useRosterMutation';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export type Claim = Schemas['Claim'];
 
@@ -16,7 +16,7 @@ export function useClaims(clubId: string): UseQueryResult<Claim[]> {
 }
 
 export function useSubmitClaim(clubId: string): UseMutationResult<unknown, Error, string> {
-  return useRosterMutation((claimedId) =>
+  return useInvalidatingMutation((claimedId) =>
     unwrap(
       api.POST('/api/v1/clubs/{clubId}/claims', {
         params: { path: { clubId } },
@@ -28,7 +28,7 @@ export function useSubmitClaim(clubId: string): UseMutationResult<unknown, Error
 
 /** `path` names the claimant. */
 export function useApproveClaim(path: MemberPath): UseMutationResult<unknown, Error, string> {
-  return useRosterMutation((claimedId) =>
+  return useInvalidatingMutation((claimedId) =>
     unwrap(
       api.POST('/api/v1/clubs/{clubId}/claims/{membershipId}/approve', {
         params: { path },
@@ -39,7 +39,7 @@ export function useApproveClaim(path: MemberPath): UseMutationResult<unknown, Er
 }
 
 export function useDeleteClaim(path: MemberPath): UseMutationResult<unknown, Error, void> {
-  return useRosterMutation(() =>
+  return useInvalidatingMutation(() =>
     unwrap(api.DELETE('/api/v1/clubs/{clubId}/claims/{membershipId}', { params: { path } })),
   );
 }

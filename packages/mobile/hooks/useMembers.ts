@@ -2,7 +2,7 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
-import { useRosterMutation } from './useRosterMutation';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export type Member = Schemas['Member'];
 
@@ -27,7 +27,7 @@ export function useMembers(clubId: string): UseQueryResult<Member[]> {
 export function useAddMember(
   clubId: string,
 ): UseMutationResult<Member, Error, Schemas['NewMember']> {
-  return useRosterMutation((body) =>
+  return useInvalidatingMutation((body) =>
     unwrap(api.POST('/api/v1/clubs/{clubId}/members', { params: { path: { clubId } }, body })),
   );
 }
@@ -35,13 +35,13 @@ export function useAddMember(
 export function useUpdateMember(
   path: MemberPath,
 ): UseMutationResult<Member, Error, Schemas['UpdateMemberRequest']> {
-  return useRosterMutation((body) =>
+  return useInvalidatingMutation((body) =>
     unwrap(api.PATCH('/api/v1/clubs/{clubId}/members/{membershipId}', { params: { path }, body })),
   );
 }
 
 export function useSetMemberRole(clubId: string): UseMutationResult<unknown, Error, RoleChange> {
-  return useRosterMutation(({ membershipId, role }) =>
+  return useInvalidatingMutation(({ membershipId, role }) =>
     unwrap(
       api.PUT('/api/v1/clubs/{clubId}/members/{membershipId}/role', {
         params: { path: { clubId, membershipId } },
@@ -52,7 +52,7 @@ export function useSetMemberRole(clubId: string): UseMutationResult<unknown, Err
 }
 
 export function useRemoveMember(path: MemberPath): UseMutationResult<unknown, Error, void> {
-  return useRosterMutation(() =>
+  return useInvalidatingMutation(() =>
     unwrap(api.DELETE('/api/v1/clubs/{clubId}/members/{membershipId}', { params: { path } })),
   );
 }
@@ -60,7 +60,7 @@ export function useRemoveMember(path: MemberPath): UseMutationResult<unknown, Er
 export function useMergeMembers(
   clubId: string,
 ): UseMutationResult<unknown, Error, Schemas['MergeRequest']> {
-  return useRosterMutation((body) =>
+  return useInvalidatingMutation((body) =>
     unwrap(api.POST('/api/v1/clubs/{clubId}/merges', { params: { path: { clubId } }, body })),
   );
 }

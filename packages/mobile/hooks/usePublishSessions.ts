@@ -4,7 +4,7 @@ import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
 import { getWeekday } from '../utils/calendar';
 import type { SessionSettings } from '../utils/sessionForm';
-import { useScheduleMutation } from './useSession';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export interface Publication {
   /** In ascending order. */
@@ -20,7 +20,7 @@ export function usePublishSessions(
 ): UseMutationResult<Schemas['CreatedSessions'] | null, Error, Publication> {
   const params = { path: { clubId } };
 
-  return useScheduleMutation(async ({ dates, settings, weeklyTemplateName }: Publication) => {
+  return useInvalidatingMutation(async ({ dates, settings, weeklyTemplateName }: Publication) => {
     const [date, ...additionalDates] = dates;
     if (weeklyTemplateName === undefined) {
       const body = { ...settings, date, additionalDates };

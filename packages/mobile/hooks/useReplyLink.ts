@@ -3,7 +3,7 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
 import type { MemberPath } from './useMembers';
-import { useRosterMutation } from './useRosterMutation';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 const REPLY_LINKS_PATH = '/api/v1/clubs/{clubId}/members/{membershipId}/reply-links';
 
@@ -21,9 +21,9 @@ export function useReplyLinkStatus(
 export function useCreateReplyLink(
   path: MemberPath,
 ): UseMutationResult<Schemas['ReplyLink'], Error, void> {
-  return useRosterMutation(() => unwrap(api.POST(REPLY_LINKS_PATH, { params: { path } })));
+  return useInvalidatingMutation(() => unwrap(api.POST(REPLY_LINKS_PATH, { params: { path } })));
 }
 
 export function useRevokeReplyLinks(path: MemberPath): UseMutationResult<unknown, Error, void> {
-  return useRosterMutation(() => unwrap(api.DELETE(REPLY_LINKS_PATH, { params: { path } })));
+  return useInvalidatingMutation(() => unwrap(api.DELETE(REPLY_LINKS_PATH, { params: { path } })));
 }

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
-import { useRosterMutation } from './useRosterMutation';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export function usePreviewRoster(
   clubId: string,
@@ -21,7 +21,7 @@ export function usePreviewRoster(
 export function useImportRoster(
   clubId: string,
 ): UseMutationResult<Schemas['RosterImport'], Error, Schemas['NewMember'][]> {
-  return useRosterMutation((members) =>
+  return useInvalidatingMutation((members) =>
     unwrap(
       api.POST('/api/v1/clubs/{clubId}/roster-imports', {
         params: { path: { clubId } },

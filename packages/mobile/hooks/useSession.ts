@@ -1,5 +1,4 @@
 import {
-  useMutation,
   useQuery,
   useQueryClient,
   type UseMutationResult,
@@ -8,6 +7,7 @@ import {
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export type SessionDetail = Schemas['SessionDetail'];
 export type StatusAction = 'close' | 'cancel' | 'reopen';
@@ -40,19 +40,11 @@ export function useSessionDefaults(clubId: string): UseQueryResult<Schemas['Sess
   });
 }
 
-/** Sessions show in calendars, fees and reports, so a change refetches every query. */
-export function useScheduleMutation<Data, Variables>(
-  mutationFn: (variables: Variables) => Promise<Data>,
-): UseMutationResult<Data, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: () => void queryClient.invalidateQueries() });
-}
-
 function useSessionMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<SessionDetail>,
 ): UseMutationResult<SessionDetail, Error, Variables> {
   const queryClient = useQueryClient();
-  return useScheduleMutation(async (variables: Variables) => {
+  return useInvalidatingMutation(async (variables: Variables) => {
     const session = await mutationFn(variables);
     queryClient.setQueryData(createSessionQuery(session.id).queryKey, session);
     return session;
@@ -78,7 +70,7 @@ export function useChangeSessionStatus(
 export function useAddGuest(
   sessionId: string,
 ): UseMutationResult<Schemas['Reply'], Error, Schemas['AddGuestRequest']> {
-  return useScheduleMutation((body) =>
+  return useInvalidatingMutation((body) =>
     unwrap(
       api.POST('/api/v1/sessions/{sessionId}/guests', { params: { path: { sessionId } }, body }),
     ),

@@ -2,7 +2,7 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
-import { useScheduleMutation } from './useSession';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export type SessionTemplate = Schemas['SessionTemplate'];
 
@@ -19,7 +19,7 @@ export function useSaveTemplate(
   clubId: string,
   templateId: string | undefined,
 ): UseMutationResult<Schemas['SavedTemplate'], Error, Schemas['SaveTemplateRequest']> {
-  return useScheduleMutation((body) =>
+  return useInvalidatingMutation((body) =>
     unwrap(
       templateId === undefined
         ? api.POST('/api/v1/clubs/{clubId}/templates', { params: { path: { clubId } }, body })
@@ -32,7 +32,7 @@ export function useSaveTemplate(
 }
 
 export function useDeleteTemplate(clubId: string): UseMutationResult<unknown, Error, string> {
-  return useScheduleMutation((templateId) =>
+  return useInvalidatingMutation((templateId) =>
     unwrap(
       api.DELETE('/api/v1/clubs/{clubId}/templates/{templateId}', {
         params: { path: { clubId, templateId } },

@@ -7,7 +7,7 @@ export interface ReplyView {
   state: Schemas['ReplyState'] | 'notReplied';
   waitPosition: number | null;
   /** An "attending" that the server has not answered. `state` stays as it was until it has. */
-  isPlaceRequested: boolean;
+  isAttendanceRequested: boolean;
   isUnsent: boolean;
 }
 
@@ -21,17 +21,17 @@ export type StoredReply = Pick<Schemas['Reply'], 'state' | 'waitPosition'> | nul
 export const REPLY_CHOICES: readonly ReplyChoice[] = ['attending', 'undecided', 'absent'];
 
 /** The button that `reply` corresponds to. */
-export function getChoice({ state, isPlaceRequested }: ReplyView): ReplyChoice | null {
-  if (isPlaceRequested || state === 'attending' || state === 'waitlisted') return 'attending';
+export function getChoice({ state, isAttendanceRequested }: ReplyView): ReplyChoice | null {
+  if (isAttendanceRequested || state === 'attending' || state === 'waitlisted') return 'attending';
   return state === 'undecided' || state === 'absent' ? state : null;
 }
 
 function applyPendingReply(reply: ReplyView, { choice, isUnsent }: PendingReply): ReplyView {
   if (choice !== 'attending') {
-    return { state: choice, waitPosition: null, isPlaceRequested: false, isUnsent };
+    return { state: choice, waitPosition: null, isAttendanceRequested: false, isUnsent };
   }
   const isAdmitted = reply.state === 'attending' || reply.state === 'waitlisted';
-  return { ...reply, isPlaceRequested: !isAdmitted, isUnsent };
+  return { ...reply, isAttendanceRequested: !isAdmitted, isUnsent };
 }
 
 /** `pendingReplies` are oldest first. */
@@ -39,7 +39,7 @@ export function createReplyView(stored: StoredReply, pendingReplies: PendingRepl
   return pendingReplies.reduce(applyPendingReply, {
     state: stored?.state ?? 'notReplied',
     waitPosition: stored?.waitPosition ?? null,
-    isPlaceRequested: false,
+    isAttendanceRequested: false,
     isUnsent: false,
   });
 }

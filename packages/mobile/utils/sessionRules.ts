@@ -29,8 +29,8 @@ export function wouldBeWaitlisted(session: Session, nowMs: number): boolean {
   return isFull(session) && !hasStarted(session, nowMs);
 }
 
-/** Whether an attendee who withdraws cannot simply take the place back. */
-export function isPlaceContested(session: Session, nowMs: number): boolean {
+/** Whether a withdrawal would promote someone, so that it cannot be undone. */
+export function hasActiveWaitlist(session: Session, nowMs: number): boolean {
   return session.waitlistCount > 0 && !hasStarted(session, nowMs);
 }
 

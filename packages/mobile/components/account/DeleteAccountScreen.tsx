@@ -12,7 +12,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { SectionHeader } from '../ui/SectionHeader';
 
 const CONSEQUENCES = [
   { key: 'profile', icon: 'person' },
@@ -75,7 +75,7 @@ export function DeleteAccountScreen(): ReactElement {
           </ListCard>
         </>
       )}
-      <Text>{t('account.intro')}</Text>
+      <SectionHeader title={t('account.intro')} />
       <ListCard>
         {CONSEQUENCES.map(({ key, icon }) => (
           <ListRow

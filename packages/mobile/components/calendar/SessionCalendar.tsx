@@ -16,7 +16,7 @@ interface SessionCalendarProps {
   today: string;
   /** Stands in for a month that was never loaded, so that the weeks ahead are readable offline. */
   upcomingSessions: SessionSummary[];
-  /** Already shown above the calendar, so the selection starts at the session after it. */
+  /** Already shown above the calendar, so the selection prefers the session after it. */
   featuredSessionId?: string;
 }
 
@@ -35,9 +35,8 @@ export function SessionCalendar({
 
   const sessions = query.data ?? upcomingSessions.filter(({ date }) => getMonth(date) === month);
   const firstDate = month === getMonth(today) ? today : `${month}-01`;
-  const nextSession = sessions.find(
-    ({ id, date }) => date >= firstDate && id !== featuredSessionId,
-  );
+  const laterSessions = sessions.filter(({ date }) => date >= firstDate);
+  const nextSession = laterSessions.find(({ id }) => id !== featuredSessionId) ?? laterSessions[0];
   const selectedDate = pickedDate ?? nextSession?.date ?? firstDate;
   const daySessions = sessions.filter(({ date }) => date === selectedDate);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '../../hooks/useClubs';
@@ -10,9 +10,9 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { Disclosure } from '../ui/Disclosure';
+import { FormSwitchRow } from '../ui/FormSwitchRow';
 import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
-import { SwitchRow } from '../ui/SwitchRow';
 
 export interface ClubDetails extends Area {
   name: string;
@@ -36,6 +36,8 @@ interface ClubFormProps {
   onSaved: (club: Club) => void;
 }
 
+export const NO_AREA: Area = { latitude: null, longitude: null, prefecture: null };
+
 const NAME_RULES = createTextRules({ required: true, maxLength: 40 });
 const TIME_ZONE_RULES = createTextRules({ required: true, maxLength: 64 });
 
@@ -52,7 +54,7 @@ export function ClubForm({
     defaultValues: { name, isPublic, timeZone, area: { latitude, longitude, prefecture } },
   });
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { field: publicField } = useController({ control: form.control, name: 'isPublic' });
+  const isPublicSelected = useWatch({ control: form.control, name: 'isPublic' });
   const { field: areaField } = useController({ control: form.control, name: 'area' });
   const hasArea = areaField.value.latitude !== null || areaField.value.prefecture !== null;
 
@@ -79,18 +81,26 @@ export function ClubForm({
         />
       </Card>
       <Card>
-        <SwitchRow
+        <FormSwitchRow
+          control={form.control}
+          name="isPublic"
           icon="public"
           title={t('club.form.isPublic')}
           subtitle={t('club.form.isPublicHint')}
-          padded={false}
-          value={publicField.value}
-          onChange={publicField.onChange}
         />
-        {publicField.value && !hasArea && (
+        {isPublicSelected && !hasArea && (
           <Banner tone="warning" message={t('club.form.areaMissing')} />
         )}
         <AreaField value={areaField.value} onChange={areaField.onChange} />
+        {areaField.value.prefecture !== null && (
+          <Button
+            label={t('club.form.clearArea')}
+            variant="text"
+            tone="neutral"
+            size="small"
+            onPress={() => areaField.onChange(NO_AREA)}
+          />
+        )}
       </Card>
       <Disclosure hasError={errors.timeZone !== undefined}>
         <FormTextField

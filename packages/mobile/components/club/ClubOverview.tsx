@@ -75,7 +75,7 @@ export function ClubOverview({ club, clubs, onSelectClub }: ClubOverviewProps): 
         canManage &&
         !isSearching && (
           <Button
-            label={t('club.createSession')}
+            label={t('session.create')}
             icon="calendarAdd"
             onPress={() => router.push(`/sessions/new?clubId=${club.id}`)}
           />

@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateClub } from '../../hooks/useClubs';
 import { showToast } from '../../utils/toast';
-import { ClubForm, type ClubDetails } from './ClubForm';
+import { ClubForm, NO_AREA, type ClubDetails } from './ClubForm';
 import { returnToClubTab } from './navigation';
 
 const NEW_CLUB_DETAILS: ClubDetails = {
   name: '',
   isPublic: false,
   timeZone: 'Asia/Tokyo',
-  latitude: null,
-  longitude: null,
-  prefecture: null,
+  ...NO_AREA,
 };
 
 export function CreateClubScreen(): ReactElement {

@@ -57,7 +57,6 @@ export function DeleteClubRow({ club: { id, name } }: DeleteClubRowProps): React
               getSearchKey(text) === getSearchKey(name) || t('club.settings.deleteMismatch'),
           }}
           label={t('club.settings.deleteField')}
-
           autoCorrect={false}
         />
       </ConfirmSheet>

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateClub, type Club } from '../../hooks/useClubs';
-import { showToast } from '../../utils/toast';
-import { navigateBack } from '../ui/ScreenHeader';
+import { leaveSavedForm } from '../ui/leaveSavedForm';
 import { ClubForm } from './ClubForm';
 
 interface EditClubScreenProps {
@@ -20,10 +19,7 @@ export function EditClubScreen({ club }: EditClubScreenProps): ReactElement {
       submitLabel={t('common.save')}
       initialDetails={club}
       mutation={updateClub}
-      onSaved={() => {
-        showToast(t('common.saved'));
-        navigateBack();
-      }}
+      onSaved={leaveSavedForm}
     />
   );
 }

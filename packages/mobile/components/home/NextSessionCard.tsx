@@ -58,13 +58,20 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactElement
           </Text>
           <Icon name="forward" color="onHero" />
         </Row>
-        <Text variant="figureDisplay" color="onHero">
-          {formatTimeRange(session.startTime, session.endTime)}
-        </Text>
+        <Row align="baseline" wrap>
+          <Text variant="figureDisplay" color="onHero">
+            {formatTimeRange(session.startTime, session.endTime)}
+          </Text>
+          {fee > 0 && (
+            <Text variant="figure" color="onHero">
+              {formatYen(fee)}
+            </Text>
+          )}
+        </Row>
         <Row gap="xs">
           <Icon name="venue" size="sm" color="onHero" />
           <Text variant="label" color="onHero" numberOfLines={2} style={styles.fill}>
-            {fee > 0 ? `${formatYen(fee)} · ${session.venue}` : session.venue}
+            {session.venue}
           </Text>
           <View style={styles.avatars}>
             {attendees?.slice(0, PREVIEW_AVATAR_COUNT).map((attendee) => (

@@ -16,6 +16,7 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
 import { QueryState } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScreenList } from '../ui/ScreenList';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -33,6 +34,24 @@ export function UpcomingScreen({ clubId }: UpcomingScreenProps): ReactElement {
   const query = useUpcomingSessions();
   const sessions = query.data?.filter((session) => !clubId || session.clubId === clubId) ?? [];
 
+  if (sessions.length === 0) {
+    return (
+      <Screen title={t('home.upcoming.title')} onRefresh={query.refetch}>
+        <QueryState query={query}>
+          {() => (
+            <>
+              <EmptyState
+                illustration={<Illustration name="calendar" />}
+                title={t('home.empty.title')}
+                message={t('home.empty.memberMessage')}
+              />
+              <NewSessionButton label={t('session.create')} size="large" />
+            </>
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
   return (
     <ScreenFrame
       title={t('home.upcoming.title')}
@@ -57,20 +76,6 @@ export function UpcomingScreen({ clubId }: UpcomingScreenProps): ReactElement {
             </Card>
           </Column>
         )}
-        ListEmptyComponent={
-          <QueryState query={query}>
-            {() => (
-              <>
-                <EmptyState
-                  illustration={<Illustration name="calendar" />}
-                  title={t('home.empty.title')}
-                  message={t('home.empty.memberMessage')}
-                />
-                <NewSessionButton label={t('session.create')} />
-              </>
-            )}
-          </QueryState>
-        }
       />
     </ScreenFrame>
   );

@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateMe, type Me } from '../../hooks/useMe';
-import { DISPLAY_NAME_RULES } from '../../utils/displayName';
 import { showFormError } from '../../utils/form';
-import { showToast } from '../../utils/toast';
+import { IdentityFields } from '../roster/IdentityFields';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
-import { FormTextField } from '../ui/FormTextField';
+import { leaveSavedForm } from '../ui/leaveSavedForm';
 import { Screen } from '../ui/Screen';
-import { navigateBack } from '../ui/ScreenHeader';
 import { AccountFormScreen } from './AccountFormScreen';
-import { GenderField } from './GenderField';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,10 +29,7 @@ function ProfileForm({ me }: { me: Me }): ReactElement {
 
   const submitForm = form.handleSubmit((values) =>
     updateMe.mutate(values, {
-      onSuccess() {
-        showToast(t('common.saved'));
-        navigateBack();
-      },
+      onSuccess: leaveSavedForm,
       onError: (error) => showFormError(form, error),
     }),
   );
@@ -52,25 +46,12 @@ function ProfileForm({ me }: { me: Me }): ReactElement {
       }
     >
       <Card>
-        <FormTextField
+        <IdentityFields
           control={form.control}
-          name="displayName"
-          rules={DISPLAY_NAME_RULES}
-          label={t('profile.displayName')}
-          hint={t('profile.displayNameHint')}
-          autoComplete="nickname"
-          returnKeyType="done"
-        />
-        <Controller
-          control={form.control}
-          name="gender"
-          render={({ field }) => (
-            <GenderField
-              value={field.value}
-              onChange={field.onChange}
-              hint={t('profile.genderHint')}
-            />
-          )}
+          isOwnName
+          nameLabel={t('profile.displayName')}
+          nameHint={t('profile.displayNameHint')}
+          genderHint={t('profile.genderHint')}
         />
       </Card>
       <DiscardGuard enabled={isDirty && (updateMe.isIdle || updateMe.isError)} />

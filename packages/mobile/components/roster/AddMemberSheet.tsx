@@ -10,7 +10,8 @@ import { showToast } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { Disclosure } from '../ui/Disclosure';
 import { Sheet, type SheetProps } from '../ui/Sheet';
-import { IdentityFields, StartingRatingField, type MemberFormValues } from './MemberFields';
+import { IdentityFields } from './IdentityFields';
+import { StartingRatingField, type MemberFormValues } from './StartingRatingField';
 
 interface AddMemberSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
   clubId: string;
@@ -60,6 +61,8 @@ export function AddMemberSheet({ clubId, ...sheet }: AddMemberSheetProps): React
       }
     >
       <IdentityFields
+        nameLabel={t('roster.form.name')}
+        genderHint={t('roster.form.genderHint')}
         control={form.control}
         nameHint={isDuplicate ? t('roster.add.duplicate') : undefined}
       />

@@ -9,7 +9,8 @@ import { showToast } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { IdentityFields, StartingRatingField, type MemberFormValues } from './MemberFields';
+import { IdentityFields } from './IdentityFields';
+import { StartingRatingField, type MemberFormValues } from './StartingRatingField';
 
 interface EditMemberRowProps {
   clubId: string;
@@ -68,7 +69,13 @@ export function EditMemberRow({ clubId, member }: EditMemberRowProps): ReactElem
           />
         }
       >
-        {isNameOnly && <IdentityFields control={form.control} />}
+        {isNameOnly && (
+          <IdentityFields
+            nameLabel={t('roster.form.name')}
+            genderHint={t('roster.form.genderHint')}
+            control={form.control}
+          />
+        )}
         {canSetRating && <StartingRatingField control={form.control} />}
       </Sheet>
     </>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '../../hooks/useMembers';
 import { filterByName } from '../../utils/memberSearch';
 import { EmptyState } from '../ui/EmptyState';
-import { Illustration } from '../ui/Illustration';
 import { ListCardItem } from '../ui/ListCard';
 import { QueryState } from '../ui/QueryState';
 import { ScreenList } from '../ui/ScreenList';
@@ -17,8 +16,6 @@ interface MemberListProps {
   ownMembershipId: string;
   /** Limits the list to some of the members. */
   isListed?: (member: Member) => boolean;
-  /** Shown when `isListed` leaves nobody. */
-  emptyMessage?: string;
   /** Makes the rows radio buttons; null while none is chosen. */
   selectedId?: string | null;
   header: ReactElement | null;
@@ -32,19 +29,13 @@ export function MemberList({
   searchText,
   ownMembershipId,
   isListed = () => true,
-  emptyMessage,
   selectedId,
   header,
   onSelect,
   onRefresh = query.refetch,
 }: MemberListProps): ReactElement {
   const { t } = useTranslation();
-  const listedMembers = query.data?.filter(isListed) ?? [];
-  const members = filterByName(listedMembers, searchText);
-  const emptyTitle =
-    listedMembers.length === 0 && emptyMessage
-      ? emptyMessage
-      : t('roster.noMatch', { query: searchText.trim() });
+  const members = filterByName(query.data?.filter(isListed) ?? [], searchText);
 
   return (
     <ScreenList
@@ -54,7 +45,14 @@ export function MemberList({
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryState query={query}>
-          {() => <EmptyState illustration={<Illustration name="search" />} title={emptyTitle} />}
+          {() => (
+            <EmptyState
+              icon="search"
+              tone="neutral"
+              title={t('roster.noMatch', { query: searchText.trim() })}
+              message={t('roster.noMatchHint')}
+            />
+          )}
         </QueryState>
       }
       onRefresh={onRefresh}

@@ -19,6 +19,7 @@ export function MemberSearchField({
   return (
     <TextField
       label={t('roster.search')}
+      placeholder={t('roster.searchPlaceholder')}
       value={value}
       onChangeText={onChange}
       autoFocus={autoFocus}

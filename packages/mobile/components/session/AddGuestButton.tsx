@@ -1,30 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAddGuest } from '../../hooks/useSession';
-import type { Schemas } from '../../services/api/types';
-import { DISPLAY_NAME_RULES } from '../../utils/displayName';
 import { showFormError } from '../../utils/form';
 import { showToast } from '../../utils/toast';
-import { GenderField } from '../profile/GenderField';
+import { IdentityFields, type IdentityValues } from '../roster/IdentityFields';
 import { Button } from '../ui/Button';
-import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 
 interface AddGuestButtonProps {
   sessionId: string;
 }
 
-interface GuestFormValues {
-  displayName: string;
-  gender: Schemas['Gender'] | null;
-}
-
 export function AddGuestButton({ sessionId }: AddGuestButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const form = useForm<GuestFormValues>({ defaultValues: { displayName: '', gender: null } });
+  const form = useForm<IdentityValues>({ defaultValues: { displayName: '', gender: null } });
   const addGuest = useAddGuest(sessionId);
 
   const submit = form.handleSubmit((values) =>
@@ -63,17 +55,10 @@ export function AddGuestButton({ sessionId }: AddGuestButtonProps): ReactElement
           />
         }
       >
-        <FormTextField
+        <IdentityFields
           control={form.control}
-          name="displayName"
-          rules={DISPLAY_NAME_RULES}
-          label={t('session.guest.name')}
-          returnKeyType="done"
-        />
-        <Controller
-          control={form.control}
-          name="gender"
-          render={({ field }) => <GenderField value={field.value} onChange={field.onChange} />}
+          nameLabel={t('session.guest.name')}
+          genderHint={t('roster.form.genderHint')}
         />
       </Sheet>
     </>

@@ -54,7 +54,7 @@ export function AttendeeCard({
       )}
       {count === 0 ? (
         <Text variant="label" color="textSecondary">
-          {t('session.noAttendees')}
+          {t(session.status === 'open' ? 'session.noAttendeesYet' : 'session.noAttendees')}
         </Text>
       ) : (
         <View style={styles.grid}>

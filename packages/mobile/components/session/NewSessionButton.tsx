@@ -11,6 +11,7 @@ interface NewSessionButtonProps {
   label: string;
   date?: string;
   variant?: 'filled' | 'tinted';
+  size?: 'small' | 'large';
 }
 
 /** Renders nothing for a user who organises no club, and asks which club when there are several. */
@@ -18,6 +19,7 @@ export function NewSessionButton({
   label,
   date,
   variant,
+  size = 'small',
 }: NewSessionButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const clubs = useClubs().data?.filter(({ role }) => isOrganiser(role)) ?? [];
@@ -34,7 +36,7 @@ export function NewSessionButton({
       <Button
         label={label}
         icon="add"
-        size="small"
+        size={size}
         variant={variant}
         onPress={() => (clubs.length > 1 ? setIsChoosing(true) : openEditor(firstClub.id))}
       />

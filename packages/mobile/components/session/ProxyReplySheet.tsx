@@ -51,7 +51,7 @@ export function ProxyReplySheet({
           },
           ...(['undecided', 'absent'] as const).map(
             (choice) =>
-              (reply.state !== choice || reply.isPlaceRequested) && {
+              (reply.state !== choice || reply.isAttendanceRequested) && {
                 label: t(`session.proxy.${choice}`),
                 icon: choice,
                 onPress: () => submitChoice(choice),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
@@ -21,6 +21,9 @@ interface ReplyButtonsProps {
   hasNote?: boolean;
 }
 
+/** On a narrower screen only the selected button has an icon, so that all three fit on a line. */
+const ALL_ICONS_MIN_WIDTH = 375;
+
 const pageVariants = { selected: 'filled', idle: 'secondary' } as const;
 const heroVariants = { selected: 'heroFilled', idle: 'hero' } as const;
 const icons = {
@@ -39,6 +42,8 @@ export function ReplyButtons({
   const { t } = useTranslation();
   const nowMs = useNow();
   const reply = useOwnReply(session);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIdleIcons = width / fontScale >= ALL_ICONS_MIN_WIDTH;
   const variants = onHero ? heroVariants : pageVariants;
   const currentChoice = getChoice(reply);
 
@@ -60,12 +65,13 @@ export function ReplyButtons({
         {REPLY_CHOICES.map((choice) => {
           const kind = choice === 'attending' ? getAttendingKind() : choice;
           const isSelected = choice === currentChoice;
-          const icon = icons[kind][isSelected ? 'selected' : 'idle'];
+          const selectedIcon = reply.isAttendanceRequested ? 'pending' : icons[kind].selected;
+          const idleIcon = hasIdleIcons ? icons[kind].idle : undefined;
           return (
             <Button
               key={choice}
               label={t(kind === 'joinWaitlist' ? 'session.joinWaitlist' : `session.states.${kind}`)}
-              icon={isSelected && reply.isPlaceRequested ? 'pending' : icon}
+              icon={isSelected ? selectedIcon : idleIcon}
               size="small"
               variant={variants[isSelected ? 'selected' : 'idle']}
               tone={isSelected ? getReplyStyle(reply).tone : 'neutral'}

@@ -21,8 +21,8 @@ export function ReplyNote({ session, reply, onHero }: ReplyNoteProps): ReactElem
 
   function getExplanation(): string {
     if (!reply.isUnsent) return t('session.notes.waitlisted');
-    const mayBeWaitlisted = reply.isPlaceRequested && session.capacity !== null;
-    return t(mayBeWaitlisted ? 'session.notes.placeNotSecured' : 'session.notes.unsent');
+    const mayBeWaitlisted = reply.isAttendanceRequested && session.capacity !== null;
+    return t(mayBeWaitlisted ? 'session.notes.admissionPending' : 'session.notes.unsent');
   }
 
   return (

@@ -7,6 +7,7 @@ import { useOwnReply } from '../../hooks/useReplies';
 import type { SessionDetail } from '../../hooks/useSession';
 import { formatTimeRange } from '../../utils/formatDate';
 import { formatYen } from '../../utils/formatNumber';
+import { isOrganiser } from '../../utils/roles';
 import { canReply, getStandardFee, hasStarted } from '../../utils/sessionRules';
 import { PushPrompt } from '../notifications/PushPrompt';
 import { Banner } from '../ui/Banner';
@@ -32,6 +33,11 @@ export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement
   const isVisitor = session.myRole === 'visitor';
   const isUpcoming = status === 'open' && !hasStarted(session, nowMs);
   const expectsNotifications = reply.state === 'attending' || reply.state === 'waitlisted';
+
+  function getClosedMessage(): string {
+    if (status !== 'closed') return t('session.banners.repliesClosed');
+    return t(isOrganiser(session.myRole) ? 'session.banners.reopenHint' : 'session.banners.closed');
+  }
 
   return (
     <>
@@ -86,7 +92,7 @@ export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement
           <Row wrap>
             <ReplyPill reply={reply} />
             <Text variant="caption" color="textSecondary" style={styles.fill}>
-              {t(status === 'closed' ? 'session.banners.closed' : 'session.banners.repliesClosed')}
+              {getClosedMessage()}
             </Text>
           </Row>
         )}

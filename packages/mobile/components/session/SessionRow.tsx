@@ -32,7 +32,7 @@ export function SessionRow({ session, title, subtitle }: SessionRowProps): React
       return t('session.attendeeCount', { count: attendingCount });
     }
     if (isFull(session)) return t('session.full');
-    return t('session.placesLeft', { count: capacity - attendingCount });
+    return t('session.vacancyCount', { count: capacity - attendingCount });
   }
 
   const summary = [formatTimeRange(session.startTime, session.endTime), describeAttendance()];

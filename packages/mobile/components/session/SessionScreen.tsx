@@ -9,10 +9,10 @@ import { formatDate } from '../../utils/formatDate';
 import { isOrganiser } from '../../utils/roles';
 import { isParticipant } from '../../utils/sessionRules';
 import { BoardPanel } from '../board/BoardPanel';
+import { ClubQueryFallback } from '../club/ClubQueryFallback';
 import { FeePanel } from '../fees/FeePanel';
 import { MarkAllPaidButton } from '../fees/MarkAllPaidButton';
 import { SessionStandings } from '../ranking/SessionStandings';
-import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -48,7 +48,7 @@ export function SessionScreen({ sessionId, tab }: SessionScreenProps): ReactElem
     ));
     return (
       <Screen title={t('session.title')}>
-        <QueryFallback query={query} skeleton={skeleton} />
+        <ClubQueryFallback query={query} skeleton={skeleton} />
       </Screen>
     );
   }

@@ -24,5 +24,5 @@ const requestedStyle: ReplyStyle = { tone: 'blue', mark: 'pending', markColor: '
 export const cancelledStyle: ReplyStyle = { tone: 'danger', mark: 'block', markColor: 'danger' };
 
 export function getReplyStyle(reply: ReplyView): ReplyStyle {
-  return reply.isPlaceRequested ? requestedStyle : stylesByState[reply.state];
+  return reply.isAttendanceRequested ? requestedStyle : stylesByState[reply.state];
 }

@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { sendReply } from '../../hooks/useReplies';
 import type { SessionSummary } from '../../hooks/useSessionLists';
 import type { ReplyChoice, ReplyView } from '../../utils/replyView';
-import { isPlaceContested } from '../../utils/sessionRules';
+import { hasActiveWaitlist } from '../../utils/sessionRules';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 interface ReplyTarget {
@@ -21,7 +21,7 @@ interface ReplySubmission {
   confirmationSheet: ReactElement;
 }
 
-/** Sends a reply at once, unless it gives up a place that others are waiting for. */
+/** Sends a reply at once, except a withdrawal that would promote someone from the waitlist. */
 export function useReplySubmission({
   session,
   membershipId,
@@ -33,8 +33,8 @@ export function useReplySubmission({
   const [unconfirmedChoice, setUnconfirmedChoice] = useState<ReplyChoice | null>(null);
 
   function submitChoice(choice: ReplyChoice): void {
-    const givesUpPlace = reply.state === 'attending' && choice !== 'attending';
-    if (givesUpPlace && isPlaceContested(session, nowMs)) setUnconfirmedChoice(choice);
+    const isWithdrawal = reply.state === 'attending' && choice !== 'attending';
+    if (isWithdrawal && hasActiveWaitlist(session, nowMs)) setUnconfirmedChoice(choice);
     else sendReply(session.id, membershipId, choice);
   }
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useClubTime } from '../../hooks/useClubTime';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useNow } from '../../hooks/useNow';
 import { useUpcomingSessions } from '../../hooks/useSessionLists';
 import { getMonth } from '../../utils/calendar';
-import { formatDate, formatIsoDate } from '../../utils/formatDate';
+import { formatDate } from '../../utils/formatDate';
 import type { DayMark } from '../calendar/DayCell';
 import { MonthGrid } from '../calendar/MonthGrid';
 import { Field } from '../ui/Field';
@@ -29,7 +29,7 @@ export function DatesField({
 }: DatesFieldProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const today = formatIsoDate(new Date(useNow()));
+  const today = useClubTime(clubId).date;
   const [month, setMonth] = useState(getMonth(dates[0] ?? today));
   const { data: sessions = [] } = useUpcomingSessions();
 
@@ -44,10 +44,7 @@ export function DatesField({
       .filter((session) => session.clubId === clubId && session.status === 'open')
       .map((session) => [session.date, [mark]]),
   );
-  const hintLines = [
-    dates.map((date) => formatDate(date, language)).join(' / '),
-    dates.some((date) => date < today) ? t('session.editor.pastDate') : hint,
-  ];
+  const hintLines = [dates.map((date) => formatDate(date, language)).join(' / '), hint];
 
   return (
     <Field

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useClubTime } from '../../hooks/useClubTime';
 import { useUpdateSession, type SessionDetail } from '../../hooks/useSession';
 import { showFormError } from '../../utils/form';
+import { hasPassed } from '../../utils/localTime';
 import {
   convertToFormValues,
   convertToSettings,
@@ -14,9 +16,10 @@ import { showToast } from '../../utils/toast';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
+import { leaveSavedForm } from '../ui/leaveSavedForm';
 import { Screen } from '../ui/Screen';
-import { navigateBack } from '../ui/ScreenHeader';
 import { DatesField } from './DatesField';
+import { PastSessionBanner } from './PastSessionBanner';
 import { SettingsFields } from './SettingsFields';
 
 interface EditSessionFormProps {
@@ -34,14 +37,14 @@ export function EditSessionForm({ session }: EditSessionFormProps): ReactElement
   const isDateChanged = date !== original.date;
   const isMoved =
     isDateChanged || dirtyFields.startTime || dirtyFields.endTime || dirtyFields.venue;
+  const isAnnounced = isMoved && session.status === 'open';
+  const endTime = useWatch({ control: form.control, name: 'endTime' });
+  const isPast = hasPassed({ date, time: endTime }, useClubTime(session.clubId));
 
   function saveChanges(values: SettingsFormValues): void {
     const edited = { ...convertToSettings(values), date };
     update.mutate(pickChanges<typeof edited>(original, edited), {
-      onSuccess() {
-        showToast(t('common.saved'));
-        navigateBack();
-      },
+      onSuccess: leaveSavedForm,
       onError: (error) => showFormError(form, error),
     });
   }
@@ -56,9 +59,7 @@ export function EditSessionForm({ session }: EditSessionFormProps): ReactElement
       subtitle={session.clubName}
       footer={
         <>
-          {isMoved && session.status === 'open' && (
-            <Banner icon="notifications" message={t('session.editor.willNotify')} />
-          )}
+          {isAnnounced && <Banner icon="notifications" message={t('session.editor.willNotify')} />}
           <Button
             label={t('common.save')}
             loading={update.isPending}
@@ -68,6 +69,7 @@ export function EditSessionForm({ session }: EditSessionFormProps): ReactElement
       }
     >
       <DatesField clubId={session.clubId} dates={[date]} onDatePress={setDate} />
+      {isAnnounced && isPast && <PastSessionBanner />}
       <SettingsFields form={form} />
       <DiscardGuard
         enabled={(isDirty || isDateChanged) && !update.isPending && !update.isSuccess}

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useClub, type Club } from '../../hooks/useClubs';
 import { useSessionDefaults } from '../../hooks/useSession';
 import { useTemplates, type SessionTemplate } from '../../hooks/useTemplates';
+import { isOrganiser } from '../../utils/roles';
 import { DEFAULT_SETTINGS, type SessionSettings } from '../../utils/sessionForm';
+import { OrganiserOnlyScreen } from '../club/OrganiserOnlyScreen';
 import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 
@@ -28,6 +30,8 @@ export function EditorLoader({ clubId, title, children }: EditorLoaderProps): Re
   const defaultsQuery = useSessionDefaults(clubId);
   const templatesQuery = useTemplates(clubId);
 
+  if (clubQuery.data && !isOrganiser(clubQuery.data.role))
+    return <OrganiserOnlyScreen title={title} />;
   if (!clubQuery.data || !defaultsQuery.data || !templatesQuery.data) {
     const pendingQuery = [clubQuery, defaultsQuery].find(({ data }) => !data) ?? templatesQuery;
     return (

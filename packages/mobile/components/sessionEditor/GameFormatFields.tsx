@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SettingsFormValues } from '../../utils/sessionForm';
 import { Field } from '../ui/Field';
+import { FormSwitchRow } from '../ui/FormSwitchRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { SwitchRow } from '../ui/SwitchRow';
 
 interface GameFormatFieldsProps {
   control: Control<SettingsFormValues>;
@@ -16,7 +16,6 @@ const TARGET_POINTS = [21, 15, 11];
 export function GameFormatFields({ control }: GameFormatFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field: targetPoints } = useController({ control, name: 'targetPoints' });
-  const { field: hasDeuce } = useController({ control, name: 'hasDeuce' });
 
   return (
     <Field label={t('session.fields.targetPoints')}>
@@ -29,12 +28,11 @@ export function GameFormatFields({ control }: GameFormatFieldsProps): ReactEleme
         value={targetPoints.value}
         onChange={targetPoints.onChange}
       />
-      <SwitchRow
+      <FormSwitchRow
+        control={control}
+        name="hasDeuce"
         title={t('session.fields.hasDeuce')}
         subtitle={t('session.editor.deuceHint')}
-        value={hasDeuce.value}
-        onChange={hasDeuce.onChange}
-        padded={false}
       />
     </Field>
   );

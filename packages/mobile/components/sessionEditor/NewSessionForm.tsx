@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '../../hooks/useClubs';
+import { useClubTime } from '../../hooks/useClubTime';
 import { useLanguage } from '../../hooks/useLanguage';
 import { usePublishSessions } from '../../hooks/usePublishSessions';
 import { useShareSession } from '../../hooks/useShareSession';
 import type { SessionTemplate } from '../../hooks/useTemplates';
 import { showFormError } from '../../utils/form';
 import { formatDate, formatTime } from '../../utils/formatDate';
+import { hasPassed } from '../../utils/localTime';
 import {
   convertToFormValues,
   convertToSettings,
@@ -25,6 +27,7 @@ import { Screen } from '../ui/Screen';
 import { navigateBack } from '../ui/ScreenHeader';
 import { Row } from '../ui/Stack';
 import { DatesField } from './DatesField';
+import { PastSessionBanner } from './PastSessionBanner';
 import { SettingsFields } from './SettingsFields';
 import { WeeklyRepeatRow } from './WeeklyRepeatRow';
 
@@ -54,6 +57,12 @@ export function NewSessionForm({
   const publish = usePublishSessions(club.id);
   const shareSession = useShareSession();
   const isWeekly = isWeeklyRequested && dates.length <= 1;
+  const now = useClubTime(club.id);
+  const endTime = useWatch({ control: form.control, name: 'endTime' });
+  // A weekly series skips the dates that have passed.
+  const pastDates = isWeekly ? [] : dates.filter((date) => hasPassed({ date, time: endTime }, now));
+  const upcomingDates = dates.filter((date) => !pastDates.includes(date));
+  const isRecordOnly = pastDates.length > 0 && upcomingDates.length === 0;
   const hasChanges = isDirty || dates.join() !== initialDates.join();
 
   function toggleDate(date: string): void {
@@ -86,13 +95,23 @@ export function NewSessionForm({
             navigateBack();
             return;
           }
-          showToast(t('session.editor.published', { count: created.ids.length }));
           router.replace(`/sessions/${created.id}`);
-          shareSession({ ...settings, clubName: club.name, url: created.url }, dates);
+          if (isRecordOnly) {
+            showToast(t('common.saved'));
+            return;
+          }
+          showToast(t('session.editor.published', { count: created.ids.length }));
+          shareSession({ ...settings, clubName: club.name, url: created.url }, upcomingDates);
         },
         onError: (error) => showFormError(form, error),
       },
     );
+  }
+
+  function getSubmitLabel(): string {
+    if (isRecordOnly) return t('session.editor.past.submit');
+    if (dates.length > 1) return t('session.editor.publishSeveral', { total: dates.length });
+    return t('session.editor.publish');
   }
 
   const submit = form.handleSubmit(publishSessions, () =>
@@ -105,12 +124,8 @@ export function NewSessionForm({
       subtitle={club.name}
       footer={
         <Button
-          label={
-            dates.length > 1
-              ? t('session.editor.publishSeveral', { total: dates.length })
-              : t('session.editor.publish')
-          }
-          icon="send"
+          label={getSubmitLabel()}
+          icon={isRecordOnly ? 'check' : 'send'}
           loading={publish.isPending}
           onPress={() => void submit()}
         />
@@ -137,6 +152,7 @@ export function NewSessionForm({
         hint={t('session.editor.datesHint')}
         error={isSubmitted && dates.length === 0 ? t('session.editor.dateRequired') : undefined}
       />
+      {pastDates.length > 0 && <PastSessionBanner />}
       <SettingsFields form={form} recentVenues={recentVenues}>
         <WeeklyRepeatRow
           club={club}

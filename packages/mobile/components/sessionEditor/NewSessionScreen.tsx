@@ -10,7 +10,7 @@ interface NewSessionScreenProps {
   clubId: string;
   date?: string;
   templateId?: string;
-  /** Takes the place of the settings of the club's latest session. */
+  /** Overrides the settings of the club's latest session. */
   settings?: SessionSettings;
 }
 

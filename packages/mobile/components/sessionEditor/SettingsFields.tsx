@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { createIntegerRules, createTextRules } from '../../utils/form';
 import type { SettingsFormValues } from '../../utils/sessionForm';
+import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Disclosure } from '../ui/Disclosure';
 import { FormTextField } from '../ui/FormTextField';
@@ -38,94 +39,100 @@ export function SettingsFields({
   const otherVenues = recentVenues.filter((venue) => venue !== typedVenue);
 
   return (
-    <Column gap="lg">
-      <TimeRangeFields control={control} />
-      <Column gap="sm">
-        <FormTextField
-          control={control}
-          name="venue"
-          rules={VENUE_RULES}
-          label={t('session.fields.venue')}
-          placeholder={t('session.editor.venuePlaceholder')}
-          returnKeyType="done"
-        />
-        {otherVenues.length > 0 && (
-          <Row wrap>
-            {otherVenues.map((venue) => (
-              <Chip
-                key={venue}
-                label={venue}
-                icon="history"
-                onPress={() =>
-                  form.setValue('venue', venue, { shouldDirty: true, shouldValidate: true })
-                }
-              />
-            ))}
-          </Row>
-        )}
-      </Column>
-      <Controller
-        control={control}
-        name="courtCount"
-        render={({ field }) => (
-          <Stepper
-            label={t('session.fields.courtCount')}
-            value={field.value}
-            onChange={field.onChange}
-            min={1}
-            max={10}
+    <>
+      <Card>
+        <TimeRangeFields control={control} />
+        <Column gap="sm">
+          <FormTextField
+            control={control}
+            name="venue"
+            rules={VENUE_RULES}
+            label={t('session.fields.venue')}
+            placeholder={t('session.editor.venuePlaceholder')}
+            returnKeyType="done"
           />
-        )}
-      />
-      <Row gap="md" align="flex-start">
-        <FormTextField
+          {otherVenues.length > 0 && (
+            <Row wrap>
+              {otherVenues.map((venue) => (
+                <Chip
+                  key={venue}
+                  label={venue}
+                  icon="history"
+                  onPress={() =>
+                    form.setValue('venue', venue, { shouldDirty: true, shouldValidate: true })
+                  }
+                />
+              ))}
+            </Row>
+          )}
+        </Column>
+      </Card>
+      <Card>
+        <Controller
           control={control}
-          name="capacity"
-          rules={CAPACITY_RULES}
-          label={t('session.fields.capacity')}
-          optional
-          placeholder={t('session.editor.noLimit')}
-          keyboardType="number-pad"
-          style={styles.half}
+          name="courtCount"
+          render={({ field }) => (
+            <Stepper
+              label={t('session.fields.courtCount')}
+              value={field.value}
+              onChange={field.onChange}
+              min={1}
+              max={10}
+            />
+          )}
         />
-        <FormTextField
-          control={control}
-          name="fee"
-          rules={FEE_RULES}
-          label={t('session.fields.fee')}
-          placeholder="0"
-          prefix="¥"
-          keyboardType="number-pad"
-          style={styles.half}
-        />
-      </Row>
+        <Row gap="md" align="flex-start">
+          <FormTextField
+            control={control}
+            name="capacity"
+            rules={CAPACITY_RULES}
+            label={t('session.fields.capacity')}
+            optional
+            placeholder={t('session.editor.noLimit')}
+            keyboardType="number-pad"
+            style={styles.half}
+          />
+          <FormTextField
+            control={control}
+            name="fee"
+            rules={FEE_RULES}
+            label={t('session.fields.fee')}
+            placeholder="0"
+            prefix="¥"
+            keyboardType="number-pad"
+            style={styles.half}
+          />
+        </Row>
+      </Card>
       <Disclosure
         initiallyExpanded={Boolean(defaultValues?.notes)}
         hasError={Boolean(errors.notes ?? errors.visitorFee)}
       >
-        <FormTextField
-          control={control}
-          name="notes"
-          rules={NOTES_RULES}
-          label={t('session.fields.notes')}
-          optional
-          placeholder={t('session.editor.notesPlaceholder')}
-          multiline
-        />
-        <FormTextField
-          control={control}
-          name="visitorFee"
-          rules={FEE_RULES}
-          label={t('session.fields.visitorFee')}
-          optional
-          hint={t('session.editor.visitorFeeHint')}
-          prefix="¥"
-          keyboardType="number-pad"
-        />
-        <GameFormatFields control={control} />
-        {children}
+        <Card>
+          <FormTextField
+            control={control}
+            name="notes"
+            rules={NOTES_RULES}
+            label={t('session.fields.notes')}
+            optional
+            placeholder={t('session.editor.notesPlaceholder')}
+            multiline
+          />
+          <FormTextField
+            control={control}
+            name="visitorFee"
+            rules={FEE_RULES}
+            label={t('session.fields.visitorFee')}
+            optional
+            hint={t('session.editor.visitorFeeHint')}
+            prefix="¥"
+            keyboardType="number-pad"
+          />
+          <GameFormatFields control={control} />
+          {children}
+        </Card>
       </Disclosure>
-    </Column>
+    </>
   );
 }
 

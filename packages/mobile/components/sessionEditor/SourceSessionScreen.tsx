@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/useSession';
+import { isOrganiser } from '../../utils/roles';
+import { OrganiserOnlyScreen } from '../club/OrganiserOnlyScreen';
 import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { EditSessionForm } from './EditSessionForm';
@@ -17,14 +19,16 @@ export function SourceSessionScreen({ sessionId, mode }: SourceSessionScreenProp
   const { t } = useTranslation();
   const query = useSession(sessionId);
   const { data: session } = query;
+  const title = t(mode === 'edit' ? 'session.editor.editTitle' : 'session.create');
 
   if (!session) {
     return (
-      <Screen title={t(mode === 'edit' ? 'session.editor.editTitle' : 'session.create')}>
+      <Screen title={title}>
         <QueryFallback query={query} />
       </Screen>
     );
   }
+  if (!isOrganiser(session.myRole)) return <OrganiserOnlyScreen title={title} />;
   if (mode === 'edit') return <EditSessionForm session={session} />;
   return <NewSessionScreen clubId={session.clubId} settings={session} />;
 }

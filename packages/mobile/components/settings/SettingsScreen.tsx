@@ -7,7 +7,6 @@ import { useMe } from '../../hooks/useMe';
 import { CalendarSubscriptionRow } from '../calendar/CalendarSubscriptionRow';
 import { NotificationSettings } from '../notifications/NotificationSettings';
 import { ProSettings } from '../pro/ProSettings';
-import { RatingVisibilitySettings } from '../ranking/RatingVisibilitySettings';
 import { Icon } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
@@ -15,6 +14,7 @@ import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { BlockedClubsRow } from '../visitors/BlockedClubsRow';
 import { LanguageRow } from './LanguageRow';
+import { RatingVisibilitySettings } from './RatingVisibilitySettings';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen(): ReactElement {

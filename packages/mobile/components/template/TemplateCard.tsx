@@ -34,7 +34,6 @@ export function TemplateCard({
   const deleteTemplate = useDeleteTemplate(clubId);
   const { id, name, settings, weekday, isLocked } = template;
   const details = [
-    settings.venue,
     t('template.courts', { count: settings.courtCount }),
     settings.capacity !== null && t('template.capacity', { capacity: settings.capacity }),
     formatYen(settings.fee),
@@ -73,6 +72,7 @@ export function TemplateCard({
           {isLocked && <Pill icon="lock" tone="violet" label={t('template.pro')} />}
         </Row>
         <Text variant="figureLarge">{formatTimeRange(settings.startTime, settings.endTime)}</Text>
+        <Text variant="label">{settings.venue}</Text>
         <Text variant="label" color="textSecondary">
           {details.filter(Boolean).join(' · ')}
         </Text>

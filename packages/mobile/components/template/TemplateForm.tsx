@@ -18,6 +18,7 @@ import { SettingsFields } from '../sessionEditor/SettingsFields';
 import { WeeklyRepeatRow } from '../sessionEditor/WeeklyRepeatRow';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { Field } from '../ui/Field';
 import { FormTextField } from '../ui/FormTextField';
@@ -93,15 +94,17 @@ export function TemplateForm({ club, template, initialSettings }: TemplateFormPr
           })}
         />
       )}
-      <FormTextField
-        control={control}
-        name="name"
-        rules={NAME_RULES}
-        label={t('template.name')}
-        placeholder={t('template.namePlaceholder')}
-        returnKeyType="done"
-      />
-      <WeeklyRepeatRow club={club} value={repeatWeekly.value} onChange={repeatWeekly.onChange} />
+      <Card>
+        <FormTextField
+          control={control}
+          name="name"
+          rules={NAME_RULES}
+          label={t('template.name')}
+          placeholder={t('template.namePlaceholder')}
+          returnKeyType="done"
+        />
+        <WeeklyRepeatRow club={club} value={repeatWeekly.value} onChange={repeatWeekly.onChange} />
+      </Card>
       {repeatWeekly.value && (
         <Field label={t('template.weekday')} error={weekday.fieldState.error?.message}>
           <SegmentedControl

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useClub } from '../../hooks/useClubs';
+import type { Club } from '../../hooks/useClubs';
 import { useTemplates } from '../../hooks/useTemplates';
 import { ProLock } from '../pro/ProLock';
 import { Button } from '../ui/Button';
@@ -13,20 +13,19 @@ import { Screen } from '../ui/Screen';
 import { TemplateCard } from './TemplateCard';
 
 interface TemplatesScreenProps {
-  clubId: string;
+  club: Club;
 }
 
-export function TemplatesScreen({ clubId }: TemplatesScreenProps): ReactElement {
+export function TemplatesScreen({ club }: TemplatesScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { data: club } = useClub(clubId);
+  const { id: clubId, hasOrganiserTools } = club;
   const query = useTemplates(clubId);
-  const hasTools = club?.hasOrganiserTools ?? false;
-  const canAdd = query.data !== undefined && (hasTools || query.data.length === 0);
+  const canAdd = query.data !== undefined && (hasOrganiserTools || query.data.length === 0);
 
   return (
     <Screen
       title={t('template.title')}
-      subtitle={club?.name}
+      subtitle={club.name}
       onRefresh={query.refetch}
       footer={
         canAdd && (
@@ -53,10 +52,10 @@ export function TemplatesScreen({ clubId }: TemplatesScreenProps): ReactElement 
                 key={template.id}
                 clubId={clubId}
                 template={template}
-                hasOrganiserTools={hasTools}
+                hasOrganiserTools={hasOrganiserTools}
               />
             ))}
-            {club && !canAdd && (
+            {!canAdd && (
               <ProLock
                 scope="club"
                 icon="repeat"

@@ -14,6 +14,7 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
   padded?: boolean;
   disabled?: boolean;
+  accessibilityLabel?: string;
 }
 
 export function SwitchRow({
@@ -38,7 +39,7 @@ export function SwitchRow({
         <ListRow {...row} padded={false} />
       </Pressable>
       <Switch
-        aria-label={row.title}
+        aria-label={row.accessibilityLabel ?? row.title}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -1,6 +1,6 @@
 export const account = {
   title: 'Delete account',
-  intro: 'This cannot be undone. Here is what happens.',
+  intro: 'This cannot be undone',
   consequences: {
     profile: {
       title: 'Your profile is erased',
@@ -11,11 +11,11 @@ export const account = {
       detail: 'Your places in upcoming sessions go to the waitlist.',
     },
     history: {
-      title: 'Games and payments stay, without your name',
-      detail: 'Nobody else’s rating changes.',
+      title: 'Your records stay, unnamed',
+      detail: 'Games and payments are kept, and nobody else’s rating changes.',
     },
     subscription: {
-      title: 'PRO is not cancelled for you',
+      title: 'PRO keeps renewing',
       detail: 'If you subscribed in a store, cancel it in the store’s settings.',
     },
   },

@@ -26,6 +26,7 @@ export const club = {
     isPublic: 'Open to visitors',
     isPublicHint: 'Lists your sessions under Find. Visitors take part only once you approve them.',
     areaMissing: 'Set an area so that players nearby can find your sessions.',
+    clearArea: 'Clear the area',
     timeZone: 'Time zone',
     timeZoneHint: 'Sessions are entered and shown in this time zone.',
   },
@@ -53,7 +54,15 @@ export const club = {
     regenerateConfirm: 'Replace code',
     regenerated: 'The new invite code is {{code}}',
   },
-  createSession: 'Create a session',
+  organiserOnly: {
+    title: 'For organisers only',
+    message: 'If you need this, ask the club’s owner to make you an admin.',
+    action: 'Go back',
+  },
+  membersOnly: {
+    title: 'For club members only',
+    message: 'Ask an organiser for the invite code, and join the club to see this.',
+  },
   tools: {
     title: 'Organiser tools',
     summary: 'Templates, money and reports',

@@ -9,7 +9,7 @@ export const home = {
   empty: {
     title: 'No upcoming sessions',
     organiserMessage: 'Publish one, and members reply with a single tap.',
-    memberMessage: 'Sessions appear here as soon as they are published.',
+    memberMessage: 'New sessions will appear here.',
   },
   calendar: {
     previousMonth: 'Previous month',
@@ -20,7 +20,7 @@ export const home = {
   },
   upcoming: {
     title: 'Upcoming sessions',
-    replyToAll: 'Reply to every date',
+    replyToAll: 'All sessions',
     unreplied_one: '{{count}} to answer',
     unreplied_other: '{{count}} to answer',
   },

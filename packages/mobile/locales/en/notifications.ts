@@ -20,11 +20,11 @@ export const notifications = {
   status: {
     undetermined: {
       title: 'Push notifications are off',
-      message: 'Turn them on to get promotions and reminders at once.',
+      message: 'Turn them on to get reminders and waitlist updates.',
     },
     denied: {
       title: 'Notifications are blocked',
-      message: 'They are off in the system settings, so promotions and reminders cannot be pushed.',
+      message: 'They are off in the system settings, so reminders cannot reach this phone.',
     },
     unavailable: {
       title: 'Push is not available on this device',
@@ -34,8 +34,8 @@ export const notifications = {
   preferences: {
     eveningBefore: { title: 'Evening before', description: 'At 19:00 the day before a session' },
     morningOf: { title: 'Morning of', description: 'At 7:00 on the day of a session' },
-    promotion: { title: 'Promotion', description: 'When you move up from the waitlist' },
-    nudge: { title: 'Nudge', description: 'Two days before, if you have not replied' },
+    promotion: { title: 'Waitlist', description: 'When you move up from the waitlist' },
+    nudge: { title: 'Nudge', description: 'No reply 2 days before a session' },
     email: { title: 'Email', description: 'When a push cannot reach you' },
   },
 };

@@ -3,7 +3,7 @@ export const offline = {
   serverUnreachable: 'Server unreachable',
   showingSaved: 'Showing saved data',
   notSent: 'Not sent yet',
-  queuedToast: 'Saved on this phone. It will be sent once you are connected.',
+  queuedToast: 'Saved. It will be sent once online.',
   unsentCount_one: '{{count}} change not sent yet',
   unsentCount_other: '{{count}} changes not sent yet',
   refusedCount_one: '{{count}} entry could not be saved',
@@ -18,6 +18,8 @@ export const offline = {
   discard: 'Discard',
   discardTitle: 'Discard this entry?',
   discardMessage: 'It is removed from this phone and never reaches the server.',
+  reply: '{{name}}: {{choice}}',
+  enteredAt: 'Entered {{time}}',
   kinds: { reply: 'Reply', score: 'Score', round: 'Pairing', payment: 'Fee' },
   errors: {
     storage_failed: 'Could not save on this phone. Free up some storage and try again.',

@@ -4,6 +4,9 @@ export const roster = {
   openSearch: 'Search members',
   closeSearch: 'Close search',
   noMatch: 'Nobody matches “{{query}}”',
+  noMatchHint: 'Try just a part of the name.',
+  searchPlaceholder: 'e.g. Yamada',
+  picker: { empty: 'Nobody to choose', openClub: 'Back to the club' },
   you: 'You',
   nameOnly: 'Name only',
   gameCount_one: '{{count}} game',
@@ -71,7 +74,7 @@ export const roster = {
   merge: {
     title: 'Merge with a duplicate',
     pick: 'Which entry is also {{name}}?',
-    empty: 'There is no entry to merge with.',
+    empty: 'Two entries can be merged only if one of them is name-only.',
     confirmTitle: 'Merge these two entries?',
     confirmMessage:
       'The rating, games, titles, replies and payments of “{{retired}}” move to “{{kept}}”, and one entry remains. This cannot be undone.',

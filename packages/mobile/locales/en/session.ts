@@ -12,9 +12,10 @@ export const session = {
   visitorFeeCaption: 'Visitors pay {{fee}}',
   attendeeCount_one: '{{count}} attending',
   attendeeCount_other: '{{count}} attending',
-  placesLeft_one: '{{count}} place left',
-  placesLeft_other: '{{count}} places left',
-  noAttendees: 'Nobody is attending yet.',
+  vacancyCount_one: '{{count}} place left',
+  vacancyCount_other: '{{count}} places left',
+  noAttendeesYet: 'Nobody is attending yet.',
+  noAttendees: 'Nobody attended.',
   showMore: 'Show more',
   joinWaitlist: 'Join waitlist',
   waitlistedAt: 'Waitlisted #{{position}}',
@@ -31,11 +32,12 @@ export const session = {
   notes: {
     waitlisted: 'You move up when a place opens',
     unsent: 'It will be sent once you are connected',
-    placeNotSecured: 'Your place is decided when this is sent',
+    admissionPending: 'Your place is decided when this is sent',
   },
   banners: {
     cancelled: 'This session was cancelled.',
     closed: 'This session is closed.',
+    reopenHint: 'This session is closed. To change attendance, reopen it from the menu.',
     repliesClosed: 'Replies have closed. Tell an organiser about any change.',
   },
   tabs: {
@@ -79,7 +81,7 @@ export const session = {
     openCard: 'View profile',
     markAttending: 'Mark {{name}} as attending',
     markAbsent: 'Mark {{name}} as absent',
-    giveUpTitle: 'Give up the place of {{name}}?',
+    giveUpTitle: 'Give up {{name}}’s place?',
   },
   guest: {
     title: 'Add a guest',
@@ -129,7 +131,12 @@ export const session = {
     datesHint: 'Pick several dates to create them all at once.',
     dateRequired: 'Pick a date',
     tooManyDates: 'You can pick up to {{max}} dates at a time',
-    pastDate: 'A past date is selected.',
+    past: {
+      title: 'This time has already passed',
+      detail:
+        'A session that ended over 3 hours ago closes right away. Reopen it from its menu to enter attendance.',
+      submit: 'Save as a record',
+    },
     hasSession: 'has a session',
     venuePlaceholder: 'e.g. Central Gym, hall 2',
     noLimit: 'No limit',

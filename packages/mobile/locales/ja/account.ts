@@ -1,14 +1,14 @@
 export const account = {
   title: 'アカウントを削除',
-  intro: '削除すると、元に戻すことはできません。',
+  intro: '削除すると、元には戻せません',
   consequences: {
     profile: {
       title: 'プロフィールが消えます',
-      detail: 'メールアドレス、名前、アバター、お知らせを削除します。',
+      detail: 'メールアドレス・名前・アバター・お知らせ',
     },
     clubs: {
       title: 'すべてのクラブから退会します',
-      detail: '予定している練習の枠は、キャンセル待ちの人にゆずられます。',
+      detail: '参加予定の枠は、次の人にゆずられます。',
     },
     history: {
       title: '試合と支払いの記録は匿名で残ります',
@@ -16,11 +16,11 @@ export const account = {
     },
     subscription: {
       title: 'PROは自動では解約されません',
-      detail: 'ストアで購入した場合は、ストアの設定から解約してください。',
+      detail: '購入したストアの設定で解約してください。',
     },
   },
   ownedClubs: '先にクラブの引き継ぎが必要です',
-  ownedClubsDetail: '代表をほかのメンバーに引き継ぐか、クラブを削除してください。',
+  ownedClubsDetail: '代表を引き継ぐか、クラブを削除してください。',
   confirmTitle: '本当に削除しますか？',
   confirmMessage: '{{email}} のアカウントを完全に削除します。この操作は取り消せません。',
   confirm: '完全に削除する',

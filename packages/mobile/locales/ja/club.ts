@@ -13,7 +13,7 @@ export const club = {
   },
   empty: {
     title: 'クラブをはじめましょう',
-    message: '新しくクラブを作るか、幹事から届いた招待コードで参加できます。',
+    message: '新しくクラブを作るか、\n幹事から届いた招待コードで参加できます。',
   },
   create: {
     title: 'クラブを作る',
@@ -26,6 +26,7 @@ export const club = {
     isPublic: 'ビジターを募集する',
     isPublicHint: '練習を「さがす」に公開します。参加には幹事の承認が必要です。',
     areaMissing: '活動エリアを設定すると、近くの人に練習が表示されます。',
+    clearArea: '活動エリアを未設定に戻す',
     timeZone: 'タイムゾーン',
     timeZoneHint: '練習の日時はこのタイムゾーンで表示されます。',
   },
@@ -33,7 +34,7 @@ export const club = {
     title: 'コードで参加',
     heading: '招待コードを入力',
     invited: 'クラブに招待されています',
-    message: '参加すると、あなたの名前とアバターがクラブの名簿に表示されます。',
+    message: '参加すると、あなたの名前とアバターが\nクラブの名簿に表示されます。',
     hint: '8文字のコード。招待リンクを貼り付けても参加できます。',
     invalidLength: '8文字のコードを入力してください',
     submit: '参加する',
@@ -53,7 +54,15 @@ export const club = {
     regenerateConfirm: '作り直す',
     regenerated: '新しい招待コードは {{code}} です',
   },
-  createSession: '練習を作る',
+  organiserOnly: {
+    title: '幹事だけが使える画面です',
+    message: '必要なときは、代表に相談してください。',
+    action: '前の画面に戻る',
+  },
+  membersOnly: {
+    title: 'メンバーだけが見られるページです',
+    message: '幹事に招待コードを聞いて、\nクラブに参加してください。',
+  },
   tools: {
     title: '幹事ツール',
     summary: 'テンプレート・会計・集計',
@@ -72,7 +81,7 @@ export const club = {
     transferPick: '次の代表を選んでください。',
     transferTitle: '{{name}}さんに代表を引き継ぎますか？',
     transferConfirm: '引き継ぐ',
-    transferEmpty: '引き継げるのは、アプリで参加しているメンバーだけです。先に招待してください。',
+    transferEmpty: '代表になれるのはアプリを使う人だけです。\n先にクラブへ招待してください。',
     leave: 'クラブを退会',
     leaveTitle: '「{{name}}」を退会しますか？',
     leaveMessage:

@@ -8,7 +8,7 @@ export const home = {
   openBoard: '組み合わせを見る',
   empty: {
     title: '練習の予定はありません',
-    organiserMessage: '練習を作成すると、メンバーが\nワンタップで回答できます。',
+    organiserMessage: '練習を作ると、メンバーが\nワンタップで回答できます。',
     memberMessage: '練習が公開されると、ここに表示されます。',
   },
   calendar: {
@@ -16,7 +16,7 @@ export const home = {
     nextMonth: '次の月',
     thisMonth: '今月',
     noSessions: '練習はありません',
-    createOnDate: '{{date}}に練習を作成',
+    createOnDate: '{{date}}に練習を作る',
   },
   upcoming: {
     title: '今後の練習',

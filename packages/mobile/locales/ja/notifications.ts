@@ -6,7 +6,7 @@ export const notifications = {
   open: '開く',
   empty: {
     title: 'お知らせはまだありません',
-    message: '新しい練習やリマインダー、キャンセル待ちのくり上げがここに届きます。',
+    message: '新しい練習やリマインダー、\nキャンセル待ちのくり上げがここに届きます。',
     action: '通知の設定を見る',
   },
   prompt: {

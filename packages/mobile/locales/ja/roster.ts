@@ -4,6 +4,9 @@ export const roster = {
   openSearch: 'メンバーを検索',
   closeSearch: '検索を閉じる',
   noMatch: '「{{query}}」に一致するメンバーはいません',
+  noMatchHint: '名前の一部だけでも検索できます。',
+  searchPlaceholder: '例：山田',
+  picker: { empty: '選べるメンバーがいません', openClub: 'クラブに戻る' },
   you: 'あなた',
   nameOnly: '名前のみ',
   gameCount_one: '{{count}}試合',
@@ -15,7 +18,7 @@ export const roster = {
   },
   add: {
     title: '名前だけのメンバーを追加',
-    hint: 'アプリを使わない人の出欠は、幹事が代わりに入力できます。',
+    hint: '出欠は幹事が代わりに入力できます。',
     submit: '追加する',
     done: '{{name}}さんを追加しました',
     restored: '{{name}}さんの以前の記録を引き継ぎました',
@@ -27,7 +30,7 @@ export const roster = {
   },
   level: {
     label: '初期レート',
-    hint: '最初の試合の前まで変更できます。初日から実力の近い組み合わせになります。',
+    hint: '最初の試合の前まで変更できます。\n初日から実力の近い組み合わせになります。',
     beginner: '初心者',
     novice: '初級',
     intermediate: '中級',
@@ -71,7 +74,7 @@ export const roster = {
   merge: {
     title: '重複した名簿をまとめる',
     pick: '{{name}}さんと同じ人を選んでください。',
-    empty: 'まとめられるメンバーがいません。',
+    empty: 'どちらかが名前だけのメンバーのときに\nまとめられます。',
     confirmTitle: '1人にまとめますか？',
     confirmMessage:
       '「{{retired}}」のレート・試合・称号・出欠・支払いを「{{kept}}」に引き継ぎ、名簿を1つにします。元には戻せません。',
@@ -82,7 +85,7 @@ export const roster = {
     title: '名簿から自分を選ぶ',
     message:
       'すでに名前が登録されていれば選んでください。幹事が確認すると、これまでの記録を引き継げます。',
-    empty: '名前だけで登録されているメンバーはいません。',
+    empty: '名前だけで登録された人はいません。',
     submit: 'これは自分です',
     skip: '名簿にはいません',
     sent: '幹事に確認を依頼しました',
@@ -99,8 +102,7 @@ export const roster = {
     field: '名簿',
     placeholder: '（例）\n山田 太郎　男\n佐藤 花子　女\n髙橋 健',
     hint: '1行に1人、500人まで。番号や見出し、ほかの列はそのままで大丈夫です。',
-    intro:
-      'Excelやスプレッドシートのセル、LINEのリストをコピーして貼り付けてください。追加する前に内容を確認できます。',
+    intro: 'ExcelやLINEの名簿をそのまま貼り付けられます。\n追加する前に内容を確認できます。',
     pasteClipboard: 'クリップボードから貼り付け',
     clipboardEmpty: 'コピーされたテキストがありません',
     preview: '内容を確認',

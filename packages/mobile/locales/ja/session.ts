@@ -1,7 +1,7 @@
 export const session = {
   title: '練習',
   titleWithDate: '{{date}}の練習',
-  create: '練習を作成',
+  create: '練習を作る',
   chooseClub: 'どのクラブの練習ですか？',
   cancelled: '中止',
   full: '満員',
@@ -12,9 +12,10 @@ export const session = {
   visitorFeeCaption: 'ビジター参加費 {{fee}}',
   attendeeCount_one: '{{count}}名参加',
   attendeeCount_other: '{{count}}名参加',
-  placesLeft_one: '残り{{count}}名',
-  placesLeft_other: '残り{{count}}名',
-  noAttendees: 'まだ参加者はいません。',
+  vacancyCount_one: '残り{{count}}名',
+  vacancyCount_other: '残り{{count}}名',
+  noAttendeesYet: 'まだ参加者はいません。',
+  noAttendees: '参加者はいませんでした。',
   showMore: 'さらに表示',
   joinWaitlist: 'キャンセル待ち',
   waitlistedAt: 'キャンセル待ち {{position}}番',
@@ -31,11 +32,12 @@ export const session = {
   notes: {
     waitlisted: '空き次第くり上がります',
     unsent: 'つながり次第、送信します',
-    placeNotSecured: '参加枠は送信された時点で決まります',
+    admissionPending: '参加枠は送信された時点で決まります',
   },
   banners: {
     cancelled: 'この練習は中止になりました。',
     closed: 'この練習は終了しました。',
+    reopenHint: '終了しました。出欠を直すときは、\n右上のメニューから再開してください。',
     repliesClosed: '回答は締め切りました。変更は幹事に伝えてください。',
   },
   tabs: {
@@ -64,9 +66,9 @@ export const session = {
   giveUp: {
     title: '参加を取り消しますか？',
     message_one:
-      '{{count}}名がキャンセル待ちです。空いた枠は先頭の人に渡り、参加に戻すとキャンセル待ちの最後になります。',
+      '{{count}}名がキャンセル待ちです。枠は先頭の人に渡るため、参加に戻すときは最後に並び直します。',
     message_other:
-      '{{count}}名がキャンセル待ちです。空いた枠は先頭の人に渡り、参加に戻すとキャンセル待ちの最後になります。',
+      '{{count}}名がキャンセル待ちです。枠は先頭の人に渡るため、参加に戻すときは最後に並び直します。',
     confirm: '参加を取り消す',
     keep: '参加のままにする',
   },
@@ -83,7 +85,7 @@ export const session = {
   },
   guest: {
     title: 'ゲストを追加',
-    description: 'この練習だけのビジターとして追加します。名簿には載りません。',
+    description: 'この練習だけの参加で、名簿には載りません。',
     name: 'ゲストの名前',
     submit: '追加する',
     added: '{{name}}さんを追加しました',
@@ -128,7 +130,12 @@ export const session = {
     datesHint: '複数の日付を選ぶと、まとめて作成できます。',
     dateRequired: '日付を選んでください',
     tooManyDates: '一度に選べるのは{{max}}日までです',
-    pastDate: '過去の日付が選ばれています。',
+    past: {
+      title: '過ぎた日時が選ばれています',
+      detail:
+        '終了から3時間たった練習は、すぐ自動で締め切られます。出欠は「練習を再開する」で入力できます。',
+      submit: '記録として保存する',
+    },
     hasSession: '練習あり',
     venuePlaceholder: '例：中央体育館 第2競技場',
     noLimit: '制限なし',

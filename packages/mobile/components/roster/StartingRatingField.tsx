@@ -3,12 +3,9 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../services/api/types';
-import { DISPLAY_NAME_RULES } from '../../utils/displayName';
 import { createIntegerRules } from '../../utils/form';
 import { parseInteger } from '../../utils/text';
-import { GenderField } from '../profile/GenderField';
 import { Chip } from '../ui/Chip';
-import { FormTextField } from '../ui/FormTextField';
 import { Column, Row } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 
@@ -18,7 +15,7 @@ export interface MemberFormValues {
   startingRating: string;
 }
 
-interface MemberFieldsProps {
+interface StartingRatingFieldProps {
   control: Control<MemberFormValues>;
 }
 
@@ -30,35 +27,7 @@ const LEVEL_PRESETS = [
   { level: 'advanced', rating: 1700 },
 ] as const;
 
-interface IdentityFieldsProps extends MemberFieldsProps {
-  nameHint?: string;
-}
-
-export function IdentityFields({ control, nameHint }: IdentityFieldsProps): ReactElement {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name: 'gender' });
-
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="displayName"
-        rules={DISPLAY_NAME_RULES}
-        label={t('roster.form.name')}
-        hint={nameHint}
-        autoComplete="off"
-        enterKeyHint="done"
-      />
-      <GenderField
-        value={field.value}
-        onChange={field.onChange}
-        hint={t('roster.form.genderHint')}
-      />
-    </>
-  );
-}
-
-export function StartingRatingField({ control }: MemberFieldsProps): ReactElement {
+export function StartingRatingField({ control }: StartingRatingFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({
     control,

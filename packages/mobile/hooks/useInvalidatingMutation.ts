@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-/** A change to the roster. Members appear in most responses, so every query is refetched. */
-export function useRosterMutation<Data, Variables = void>(
+/** Refetches every query on success. For members and sessions, which appear in most responses. */
+export function useInvalidatingMutation<Data, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Data>,
 ): UseMutationResult<Data, Error, Variables> {
   const queryClient = useQueryClient();

@@ -53,7 +53,8 @@ function RatingVisibilityRow({ club }: RatingVisibilityRowProps): ReactElement {
   }
   return (
     <SwitchRow
-      title={t('ranking.visibility.switchLabel', { club: club.name })}
+      title={club.name}
+      accessibilityLabel={t('ranking.visibility.switchLabel', { club: club.name })}
       icon={icon}
       value={!isHidden}
       disabled={updateClub.isPending}
