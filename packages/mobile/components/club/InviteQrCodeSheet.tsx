@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { radius, spacing } from '../../constants/theme';
 import type { Club } from '../../hooks/useClubs';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
+import { QrCode } from '../ui/QrCode';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { InviteCodeText } from './InviteCodeText';
@@ -42,12 +42,7 @@ export function InviteQrCodeSheet({ club, ...sheet }: InviteQrCodeSheetProps): R
           aria-label={t('club.invite.qrCode')}
           style={[styles.frame, { backgroundColor: colors.qrBackground }]}
         >
-          <QRCode
-            value={club.inviteUrl}
-            size={QR_CODE_SIZE}
-            color={colors.qrForeground}
-            backgroundColor={colors.qrBackground}
-          />
+          <QrCode value={club.inviteUrl} size={QR_CODE_SIZE} />
         </View>
         <InviteCodeText code={club.inviteCode} />
       </Column>

@@ -1,8 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
 import type { ColorName } from '../../constants/colors';
-import { iconGlyphs, type IconName } from '../../constants/icons';
+import { IconSet } from '../../constants/fonts';
+import type { IconName } from '../../constants/icons';
 import { iconSizes } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -17,9 +17,9 @@ export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactEle
   const { colors } = useTheme();
 
   return (
-    <MaterialCommunityIcons
+    <IconSet
       aria-hidden
-      name={iconGlyphs[name]}
+      name={name}
       size={typeof size === 'number' ? size : iconSizes[size]}
       color={colors[color]}
     />
