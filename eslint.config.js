@@ -7,11 +7,21 @@ const missingFromHermes = [
   { object: 'Intl', property: 'Segmenter' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'Intl', property: 'DurationFormat' },
+  { object: 'Intl', property: 'Locale' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'crypto', property: 'randomUUID' },
   { property: 'toSorted' },
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const SWALLOWED_ERROR_MESSAGE = 'Report, rethrow or convert the error instead of discarding it.';
+const swallowedErrors = [
+  'CatchClause > BlockStatement[body.length=0]',
+  "CallExpression[callee.property.name='catch'] > :function[body.body.length=0]",
+  "CallExpression[callee.property.name='catch'] > :function[body.name='undefined']",
+].map((selector) => ({ selector, message: SWALLOWED_ERROR_MESSAGE }));
 
 module.exports = defineConfig([
   globalIgnores([
@@ -38,6 +48,7 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-empty': 'error',
+      'no-restricted-syntax': ['error', ...swallowedErrors],
     },
   },
   {
@@ -55,6 +66,7 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...missingFromHermes],
       'no-restricted-syntax': [
         'error',
+        ...swallowedErrors,
         { selector: "Property[key.name='signDisplay']", message: HERMES_MESSAGE },
         {
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",

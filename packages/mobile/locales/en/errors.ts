@@ -1,5 +1,8 @@
 export const errors = {
   unknown: 'Something went wrong. Please try again in a moment.',
+  internal_error: 'The server ran into a problem. Please try again in a moment.',
+  invalid_request: 'The server could not read this request. Update the app and try again.',
+  method_not_allowed: 'This version of the app cannot do that. Update the app and try again.',
   offline: 'You are offline. Try again once you have a connection.',
   server_unreachable: 'Cannot reach the server. Please try again in a moment.',
   unavailable: 'The service is unavailable right now. Please try again in a moment.',
@@ -13,5 +16,6 @@ export const errors = {
   too_long: 'This is too long',
   too_small: 'This is too small',
   too_large: 'This is too large',
+  before_arrival: 'The leaving time must be after the arrival time',
   invalid: 'This is not valid',
 };
