@@ -29,20 +29,30 @@ function getFreshPosition(): Promise<Location.LocationObject> {
       () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
       POSITION_TIMEOUT_MS,
     );
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low })
+    // Android's settings dialog would reopen whenever the app returns to the foreground from it.
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Low,
+      mayShowUserSettingsDialog: false,
+    })
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);
   });
 }
 
+async function hasPermission(): Promise<boolean> {
+  return (await Location.getForegroundPermissionsAsync()).granted;
+}
+
+/** On Android each request pauses the app, since it includes the precise permission that we block. */
+async function ensurePermission(): Promise<boolean> {
+  return (await hasPermission()) || (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
 export const deviceLocation: LocationAdapter = {
-  async hasPermission() {
-    return (await Location.getForegroundPermissionsAsync()).granted;
-  },
+  hasPermission,
 
   async requestPosition() {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return { status: 'denied' };
+    if (!(await ensurePermission())) return { status: 'denied' };
     try {
       const { coords } =
         (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??

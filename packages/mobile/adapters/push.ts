@@ -25,12 +25,17 @@ export interface Push {
   onOpen(listener: PushListener): () => void;
 }
 
-function toPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+function convertToPermission({
+  granted,
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  // From Android 13, `granted` covers the runtime permission alone and `status` also the app's switch.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
-function toMessage({ request: { content } }: Notifications.Notification): PushMessage {
+function convertToMessage({ request: { content } }: Notifications.Notification): PushMessage {
   const sessionId = content.data?.sessionId;
   return {
     title: content.title ?? '',
@@ -49,12 +54,12 @@ async function createChannel(): Promise<void> {
 
 export const devicePush: Push = {
   async getPermission() {
-    return toPermission(await Notifications.getPermissionsAsync());
+    return convertToPermission(await Notifications.getPermissionsAsync());
   },
 
   async requestPermission() {
     await createChannel();
-    return toPermission(await Notifications.requestPermissionsAsync());
+    return convertToPermission(await Notifications.requestPermissionsAsync());
   },
 
   async getToken() {
@@ -71,7 +76,7 @@ export const devicePush: Push = {
 
   onReceive(listener) {
     const subscription = Notifications.addNotificationReceivedListener((notification) =>
-      listener(toMessage(notification)),
+      listener(convertToMessage(notification)),
     );
     return () => subscription.remove();
   },
@@ -79,7 +84,7 @@ export const devicePush: Push = {
   onOpen(listener) {
     function handleResponse({ notification }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      listener(toMessage(notification));
+      listener(convertToMessage(notification));
     }
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) handleResponse(launchResponse);
