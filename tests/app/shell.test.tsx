@@ -1,5 +1,7 @@
 import { queryClient } from '@hanewa/mobile/services/queryClient';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { RefreshControl } from 'react-native';
 
 import { createOpenSession, createTestUser } from '../support/builders';
 import { setAppState } from './support/appProcess';
@@ -24,6 +26,13 @@ async function crashApp() {
   return clubs;
 }
 
+function corruptInboxResponses() {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  network.intercept(async (request, send) =>
+    request.url.includes('/me/notifications') ? Response.json({ items: [null] }) : send(),
+  );
+}
+
 afterEach(() => {
   jest.spyOn(console, 'error').mockRestore();
 });
@@ -45,6 +54,37 @@ test('reloading after a rendering error keeps the cached data while offline', as
   await press('Reload');
 
   expect(await screen.findAllByText(/Central Gym/)).not.toHaveLength(0);
+});
+
+test('reloading leaves a screen that fails on every render', async () => {
+  await openHome();
+  corruptInboxResponses();
+  act(() => router.push('/notifications'));
+  await screen.findByText(CRASH_TITLE);
+
+  await press('Reload');
+
+  expect(await screen.findAllByText(/Central Gym/)).not.toHaveLength(0);
+});
+
+test('reloading leaves a failing screen that a link opened', async () => {
+  const { member } = await createOpenSession();
+  corruptInboxResponses();
+  await renderApp({ user: member, path: '/notifications' });
+  await screen.findByText(CRASH_TITLE);
+
+  await press('Reload');
+
+  expect(await screen.findAllByText(/Central Gym/)).not.toHaveLength(0);
+});
+
+test('a pull to refresh shows no spinner without a network', async () => {
+  await openHome();
+  network.setOnline(false);
+
+  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
 });
 
 test('a network that returned in the background is noticed in the foreground', async () => {

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
-import { FlatList, ScrollView, TextInput, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 interface BottomSheetModalProps {
   ref: Ref<{ present: () => void; dismiss: () => void }>;
@@ -23,7 +23,7 @@ export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalP
 }
 
 export const BottomSheetModalProvider = ({ children }: { children: ReactNode }) => children;
+export const BottomSheetBackdrop = View;
 export const BottomSheetFlatList = FlatList;
 export const BottomSheetScrollView = ScrollView;
-export const BottomSheetTextInput = TextInput;
 export const useBottomSheetInternal = () => null;

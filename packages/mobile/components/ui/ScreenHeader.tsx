@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '../../constants/theme';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -13,6 +14,7 @@ export interface ScreenHeaderProps {
   /** `tab` has a large title and no back button; `hero` is `tab` on the teal ground. */
   variant?: 'stack' | 'tab' | 'hero';
   actions?: ReactNode;
+  /** Replaces the navigation of the back button and of Android's back key, to return to an earlier step. */
   onBack?: () => void;
 }
 
@@ -27,15 +29,18 @@ export function ScreenHeader({
   subtitle,
   variant = 'stack',
   actions,
-  onBack = navigateBack,
+  onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isStack = variant === 'stack';
   const isHero = variant === 'hero';
+  const handleBack = onBack ?? navigateBack;
+
+  useBackHandler(useIsFocused() && onBack !== undefined, handleBack);
 
   return (
     <View style={[styles.header, isStack && styles.stackHeader]}>
-      {isStack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
+      {isStack && <IconButton icon="back" label={t('common.back')} onPress={handleBack} />}
       <View style={styles.titles}>
         {title ? (
           <Text

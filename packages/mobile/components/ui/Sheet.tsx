@@ -107,6 +107,7 @@ export function Sheet<Item>({
         <BottomSheetFlatList
           {...list}
           initialNumToRender={INITIAL_ROW_COUNT}
+          keyboardShouldPersistTaps="handled"
           ListHeaderComponent={<View style={styles.listHeader}>{content}</View>}
           contentContainerStyle={[styles.content, styles.list, contentPadding]}
           onAccessibilityEscape={onClose}

@@ -6,10 +6,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { useTheme } from '../../hooks/useTheme';
+
+const OPEN_INDEX = 0;
+const CLOSED_INDEX = -1;
 
 /** Keeps VoiceOver inside the sheet while it is open. */
 export function SheetContainer({ children }: PropsWithChildren): ReactElement {
@@ -20,13 +24,18 @@ export function SheetContainer({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** While the keyboard is open, a press closes only the keyboard, so that typed text is kept. */
 export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardVisible();
+
   return (
     <BottomSheetBackdrop
       {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
+      appearsOnIndex={OPEN_INDEX}
+      disappearsOnIndex={CLOSED_INDEX}
+      pressBehavior={isKeyboardVisible ? OPEN_INDEX : 'close'}
+      onPress={Keyboard.dismiss}
       accessibilityLabel={t('common.close')}
       accessibilityHint={t('common.close')}
     />
