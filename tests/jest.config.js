@@ -16,7 +16,7 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/lifecycle.ts'],
   transformIgnorePatterns: [
-    nodeModulesPattern.replace('(?!(', '(?!(@mdi/font|@shopify/flash-list|'),
+    nodeModulesPattern.replace('(?!(', '(?!(@shopify/flash-list|'),
     ...otherIgnorePatterns,
   ],
   // Each worker renders the whole app, and shares the CPU with the server and PostgreSQL.

@@ -19,6 +19,8 @@ jest.mock('react-native-reanimated', () => ({
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 
+jest.mock('@mdi/font/fonts/materialdesignicons-webfont.ttf', () => 'icon-font');
+
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('react-native-view-shot', () => ({
