@@ -24,7 +24,6 @@ use crate::state::AppState;
 pub struct ClubMember {
     pub user_id: Uuid,
     pub language: Language,
-    pub is_pro: bool,
     pub club_id: Uuid,
     pub membership_id: Uuid,
     pub role: MemberRole,
@@ -49,9 +48,8 @@ impl FromRequestParts<AppState> for Connected<ClubMember> {
             .await?
             .context("the route has no {clubId}")?;
         let mut connection = state.pool.acquire().await?;
-        let now = state.now();
         let row = sqlx::query!(
-            r#"SELECT u.id, u.language, u.pro_expires_at, m.id AS "membership_id?", m.role AS "role?",
+            r#"SELECT u.id, u.language, m.id AS "membership_id?", m.role AS "role?",
                       c.hide_ratings AS "hide_ratings?", c.time_zone AS "time_zone?"
                FROM auth_tokens t
                JOIN users u ON u.id = t.user_id
@@ -59,7 +57,7 @@ impl FromRequestParts<AppState> for Connected<ClubMember> {
                LEFT JOIN clubs c ON c.id = $3
                WHERE t.token_hash = $1 AND t.expires_at > $2"#,
             token_hash.as_bytes(),
-            now,
+            state.now(),
             club_id,
         )
         .fetch_optional(&mut *connection)
@@ -74,7 +72,6 @@ impl FromRequestParts<AppState> for Connected<ClubMember> {
         let member = ClubMember {
             user_id: row.id,
             language: row.language,
-            is_pro: is_pro_active(row.pro_expires_at, now),
             club_id,
             membership_id,
             role,

@@ -15,7 +15,7 @@ use super::connected::Connected;
 use super::input::find_path_id;
 use super::user::{create_invalid_token_error, read_token_hash};
 use crate::club_time::parse_time_zone;
-use crate::enums::{Language, MemberRole, ReplyState};
+use crate::enums::{MemberRole, ReplyState};
 use crate::error::{AppError, AppResult};
 use crate::player::is_pro_active;
 use crate::state::AppState;
@@ -25,7 +25,6 @@ use crate::token::TokenHash;
 #[derive(Clone, Debug)]
 pub struct SessionViewer {
     pub user_id: Uuid,
-    pub language: Language,
     pub is_pro: bool,
     pub session_id: Uuid,
     pub club_id: Uuid,
@@ -50,14 +49,13 @@ impl SessionViewer {
         now: DateTime<Utc>,
     ) -> AppResult<Self> {
         let row = sqlx::query!(
-            r#"SELECT u.id, u.language, u.pro_expires_at, s.club_id AS "club_id?",
+            r#"SELECT t.user_id, m.pro_expires_at, s.club_id AS "club_id?",
                       c.hide_ratings AS "hide_ratings?", c.time_zone AS "time_zone?",
                       m.id AS "membership_id?", m.role AS "role?", r.state AS "reply_state?"
                FROM auth_tokens t
-               JOIN users u ON u.id = t.user_id
                LEFT JOIN club_sessions s ON s.id = $3
                LEFT JOIN clubs c ON c.id = s.club_id
-               LEFT JOIN memberships m ON m.club_id = s.club_id AND m.user_id = u.id AND m.left_at IS NULL
+               LEFT JOIN memberships m ON m.club_id = s.club_id AND m.user_id = t.user_id AND m.left_at IS NULL
                LEFT JOIN replies r ON r.session_id = $3 AND r.membership_id = m.id
                    AND (m.is_current_member OR r.is_application)
                WHERE t.token_hash = $1 AND t.expires_at > $2"#,
@@ -84,8 +82,7 @@ impl SessionViewer {
             return Err(create_not_a_member_error());
         }
         Ok(Self {
-            user_id: row.id,
-            language: row.language,
+            user_id: row.user_id,
             is_pro: is_pro_active(row.pro_expires_at, now),
             session_id,
             club_id,

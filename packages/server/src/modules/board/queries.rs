@@ -78,14 +78,11 @@ pub async fn load_snapshot(
     let players = sqlx::query_as!(
         StoredPlayer,
         r#"SELECT m.player AS "player!", m.rating AS "rating!",
-                  coalesce(r.state = 'attending', false) AS "is_attending!",
+                  r.membership_id IS NOT NULL AS "is_attending!",
                   r.arrival_time, r.departure_time, coalesce(r.is_on_break, false) AS "is_on_break!"
-           FROM membership_players m
-           LEFT JOIN replies r ON r.session_id = $1 AND r.membership_id = m.id
-           WHERE m.id = ANY(
-               ARRAY(SELECT membership_id FROM replies WHERE session_id = $1 AND state = 'attending')
-               || $2::uuid[]
-           )
+           FROM (SELECT * FROM replies WHERE session_id = $1 AND state = 'attending') r
+           FULL JOIN unnest($2::uuid[]) AS in_games (membership_id) USING (membership_id)
+           JOIN membership_players m ON m.id = membership_id
            ORDER BY m.id"#,
         viewer.session_id,
         &collect_player_ids(&session.rounds),
