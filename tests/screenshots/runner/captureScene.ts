@@ -1,17 +1,26 @@
+import { join } from 'node:path';
+
 import type { Browser, Page, Request } from '@playwright/test';
 
 import { openPhone } from '../../support/browser';
 import type { Scene, SceneContext } from './scene';
 
+const DEFAULT_HEIGHT = 844;
 const ACTION_TIMEOUT_MS = 20_000;
 /** How long the page must have been without requests; it also lets sheets finish moving. */
 const IDLE_DURATION_MS = 600;
 
-export interface Variant {
-  language: string;
+/** What a loaded page can switch between, so one load serves all of them. */
+interface Appearance {
   theme: 'light' | 'dark';
   width: number;
+}
+
+export interface Variant {
+  language: string;
   state: 'full' | 'loading' | 'error' | 'offline';
+  /** At least one. */
+  appearances: Appearance[];
 }
 
 /** Every API request except `GET /me`, which the app needs to choose a route. */
@@ -47,19 +56,21 @@ async function simulateServerState(page: Page, state: Variant['state']) {
   }
 }
 
+/** Writes `<language>-<theme>-<width>-<state>/<scene>.png` for each appearance of the variant. */
 export async function captureScene(
   browser: Browser,
   scene: Scene,
-  { language, theme, width, state }: Variant,
+  { language, state, appearances }: Variant,
   context: SceneContext,
-  outputPath: string,
+  outputDirectory: string,
 ) {
+  const height = scene.height ?? DEFAULT_HEIGHT;
   const { path, user = context.organiser } =
     typeof scene.start === 'string' ? { path: scene.start } : await scene.start(context);
   const page = await openPhone(browser, user, {
     locale: language,
-    colorScheme: theme,
-    viewport: { width, height: scene.height ?? 844 },
+    colorScheme: appearances[0].theme,
+    viewport: { width: appearances[0].width, height },
     deviceScaleFactor: 2,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
@@ -84,7 +95,15 @@ export async function captureScene(
     if (state === 'offline' || scene.interact) await waitUntilIdle();
   } finally {
     // A failed scene is captured too, to show where it stopped.
-    await page.screenshot({ path: outputPath });
+    for (const [index, { theme, width }] of appearances.entries()) {
+      if (index > 0) {
+        await page.emulateMedia({ colorScheme: theme });
+        await page.setViewportSize({ width, height });
+        await waitUntilIdle();
+      }
+      const directoryName = [language, theme, width, state].join('-');
+      await page.screenshot({ path: join(outputDirectory, directoryName, `${scene.name}.png`) });
+    }
     await page.context().close();
   }
 }

@@ -43,14 +43,11 @@ function getValues(option: keyof typeof EVERY_VALUE) {
 }
 
 function listVariants() {
+  const appearances = getValues('width').flatMap((width) =>
+    getValues('theme').map((theme) => ({ theme, width: Number(width) })),
+  );
   return getValues('language').flatMap((language) =>
-    getValues('theme').flatMap((theme) =>
-      getValues('width').flatMap((width) =>
-        getValues('state').map(
-          (state) => ({ language, theme, width: Number(width), state }) as Variant,
-        ),
-      ),
-    ),
+    getValues('state').map((state) => ({ language, state, appearances }) as Variant),
   );
 }
 
@@ -85,14 +82,9 @@ async function captureScreenshots() {
     const context = { organiser, member, visitor, t: createTranslator(variant.language) };
     // An interaction needs the loaded screen, so such a scene has only its full state.
     for (const scene of scenes.filter(({ interact }) => variant.state === 'full' || !interact)) {
-      const outputPath = path.join(
-        OUTPUT_DIRECTORY,
-        Object.values(variant).join('-'),
-        `${scene.name}.png`,
-      );
       try {
-        await captureScene(browser, scene, variant, context, outputPath);
-        console.log(path.relative(ROOT_DIRECTORY, outputPath));
+        await captureScene(browser, scene, variant, context, OUTPUT_DIRECTORY);
+        console.log(`Captured ${scene.name} (${variant.language}, ${variant.state})`);
       } catch (error) {
         console.error(`Scene ${scene.name} failed: ${error}`);
         process.exitCode = 1;
