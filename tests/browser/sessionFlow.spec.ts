@@ -46,7 +46,7 @@ async function pickTomorrow(page: Page) {
     .click();
 }
 
-test('an evening runs from sign-up to collected fees, live on a second phone', async ({
+test('a session runs from sign-up to collected fees, live on a second phone', async ({
   openApp,
 }) => {
   const email = createTestEmail();
