@@ -13,6 +13,8 @@ import {
   setReplies,
   submitScore,
 } from '../support/builders';
+import { createProClub } from '../support/feeBuilders';
+import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
 
 const WOMEN = ['結衣', '葵', '陽菜', '芽衣'];
@@ -22,24 +24,24 @@ const LONG_NAMES = [
   'Maximiliana Wolfeschlegelsteinhausen III',
 ];
 
-/** A mixed evening after two scored rounds, with one late player. The faces are the seeded club's. */
-async function createEvening(context: SceneContext) {
+/** A mixed session after two scored rounds, with one late player. The avatars are the seeded club's. */
+async function createScoredSession(context: SceneContext) {
   const seededClubs = await context.organiser.get('/clubs');
   const seededClub = seededClubs.find((club) => club.role === 'owner');
   const roster = await context.organiser.get(`/clubs/${seededClub.id}/members`);
-  const listModels = (gender: string) =>
+  const listByGender = (gender: string) =>
     roster.filter((member) => member.avatar && member.gender === gender).slice(0, 5);
-  const models = [...listModels('female'), ...listModels('male')];
+  const profiles = [...listByGender('female'), ...listByGender('male')];
 
   const organiser = await createTestUser();
   const club = await createTestClub(organiser);
   const session = await createTestSession(organiser, club);
   const members = await Promise.all(
-    models.slice(1).map((model) => createTestMember(club, model.displayName)),
+    profiles.slice(1).map((model) => createTestMember(club, model.displayName)),
   );
   await Promise.all(
     [organiser, ...members].map(async (user, index) => {
-      const { displayName, gender, avatar } = models[index];
+      const { displayName, gender, avatar } = profiles[index];
       await setProExpiry(user);
       await user.patch('/me', { displayName, gender, avatar });
     }),
@@ -67,16 +69,16 @@ async function createEvening(context: SceneContext) {
   return { user: organiser, path: `/sessions/${session.id}/board`, session, members };
 }
 
-async function createPlannedEvening(context: SceneContext) {
-  const evening = await createEvening(context);
-  return { ...evening, round: await generateRound(evening.user, evening.session) };
+async function createPlannedSession(context: SceneContext) {
+  const fixture = await createScoredSession(context);
+  return { ...fixture, round: await generateRound(fixture.user, fixture.session) };
 }
 
-async function createLiveEvening(context: SceneContext) {
-  const evening = await createEvening(context);
-  const { games } = await createStartedRound(evening.user, evening.session);
-  await submitScore(evening.user, games[1], 21, 18);
-  return { ...evening, games };
+async function createLiveSession(context: SceneContext) {
+  const fixture = await createScoredSession(context);
+  const { games } = await createStartedRound(fixture.user, fixture.session);
+  await submitScore(fixture.user, games[1], 21, 18);
+  return { ...fixture, games };
 }
 
 async function createPlainBoard(names: string[], courtCount: number, roundCount: number) {
@@ -85,14 +87,10 @@ async function createPlainBoard(names: string[], courtCount: number, roundCount:
   return { user: organiser, path: `/sessions/${session.id}/board` };
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 function createSheetScene(name: 'availability' | 'rules' | 'plan' | 'priority'): Scene {
   return {
     name,
-    start: createPlannedEvening,
+    start: createPlannedSession,
     async interact(page: Page, { t }: SceneContext) {
       await pressButton(page, t('board.settings'));
       await pressButton(page, t(`board.${name}.title`));
@@ -104,7 +102,7 @@ export const scenes: Scene[] = [
   { name: 'empty', start: () => createPlainBoard(WOMEN.slice(0, 3), 2, 0) },
   {
     name: 'swap',
-    start: createPlannedEvening,
+    start: createPlannedSession,
     interact: (page) =>
       page
         .getByRole('button', { name: /^[^,、]+$/ })
@@ -112,11 +110,11 @@ export const scenes: Scene[] = [
         .nth(5)
         .click(),
   },
-  { name: 'live', start: createLiveEvening, height: 1400 },
+  { name: 'live', start: createLiveSession, height: 1400 },
   {
     name: 'member',
     async start(context) {
-      const { path, members, games } = await createLiveEvening(context);
+      const { path, members, games } = await createLiveSession(context);
       return {
         path,
         user: members.find((member) => games[0].membershipIds.includes(member.membershipId)),
@@ -126,14 +124,14 @@ export const scenes: Scene[] = [
   {
     name: 'blocked',
     async start(context) {
-      const evening = await createPlannedEvening(context);
+      const fixture = await createPlannedSession(context);
       await setReplies(
-        evening.user,
-        evening.session,
-        evening.round.games[0].membershipIds.slice(0, 1),
+        fixture.user,
+        fixture.session,
+        fixture.round.games[0].membershipIds.slice(0, 1),
         'absent',
       );
-      return evening;
+      return fixture;
     },
   },
   {
@@ -153,22 +151,39 @@ export const scenes: Scene[] = [
   {
     name: 'panel',
     async start(context) {
-      const { user, session } = await createLiveEvening(context);
+      const { user, session } = await createLiveSession(context);
       return { user, path: `/sessions/${session.id}?tab=board` };
+    },
+    height: 1100,
+  },
+  {
+    name: 'closed',
+    async start(context) {
+      const fixture = await createScoredSession(context);
+      await fixture.user.post(`/sessions/${fixture.session.id}/close`);
+      return fixture;
     },
   },
   {
     name: 'settings',
-    start: createPlannedEvening,
+    start: createPlannedSession,
     interact: (page, { t }) => pressButton(page, t('board.settings')),
   },
   createSheetScene('availability'),
   createSheetScene('rules'),
   createSheetScene('plan'),
-  createSheetScene('priority'),
+  { ...createSheetScene('priority'), name: 'priority-locked' },
+  {
+    ...createSheetScene('priority'),
+    async start() {
+      const { organiser, club } = await createProClub();
+      const session = await createTestSession(organiser, club);
+      return { user: organiser, path: `/sessions/${session.id}/board` };
+    },
+  },
   {
     name: 'substitute',
-    start: createLiveEvening,
+    start: createLiveSession,
     async interact(page, { t }) {
       await pressButton(page, t('board.courtMenu', { number: 1 }));
       await pressButton(page, t('board.substitute.title'));

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { createApplicant, createPublicSession } from '../support/visitorBuilders';
+import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
 
 const startAsVisitor: Scene['start'] = ({ visitor }) => ({ path: '/find', user: visitor });
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 function searchNearby(page: Page, { t }: SceneContext) {
   return pressButton(page, t('discovery.intro.useLocation'));

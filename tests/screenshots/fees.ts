@@ -1,6 +1,7 @@
 import { createAttendedSession, getClubDate, type TestUser } from '../support/builders';
 import type { Json } from '../support/apiClient';
 import { createProClub } from '../support/feeBuilders';
+import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
 
 async function findProClub(organiser: TestUser) {
@@ -17,6 +18,13 @@ function openSeededTool(route: string): Scene['start'] {
 function openEmptyTool(route: string): Scene['start'] {
   return async () => {
     const { organiser, club } = await createProClub();
+    return { user: organiser, path: `/clubs/${club.id}/${route}` };
+  };
+}
+
+function openLockedTool(route: string): Scene['start'] {
+  return async () => {
+    const { organiser, club } = await createAttendedSession([]);
     return { user: organiser, path: `/clubs/${club.id}/${route}` };
   };
 }
@@ -49,22 +57,38 @@ export const scenes: Scene[] = [
     },
     interact: async (page, { t }) => {
       await page.context().setOffline(true);
-      await page.getByRole('button', { name: t('fees.markAllPaid') }).click();
+      await pressButton(page, t('fees.markAllPaid'));
+    },
+  },
+  {
+    name: 'panel-empty',
+    async start() {
+      const { organiser, session } = await createAttendedSession([]);
+      return { user: organiser, path: `/sessions/${session.id}?tab=fees` };
     },
   },
   { name: 'own-fee', start: openTodaysFees('member') },
   {
     name: 'balance',
     start: ({ member }) => ({ user: member, path: '/' }),
-    interact: (page, { t }) => page.getByRole('button', { name: t('fees.balance.title') }).click(),
+    interact: (page, { t }) => pressButton(page, t('fees.balance.title')),
   },
   { name: 'arrears', start: openSeededTool('arrears') },
   {
     name: 'arrears-sheet',
     start: openSeededTool('arrears'),
-    interact: (page) => page.getByRole('button', { name: '健太' }).click(),
+    interact: (page) => pressButton(page, '健太'),
   },
   { name: 'arrears-empty', start: openEmptyTool('arrears') },
+  {
+    name: 'reminder-locked',
+    async start() {
+      const { organiser, club, session } = await createAttendedSession(['佐藤', '鈴木']);
+      await organiser.post(`/sessions/${session.id}/close`);
+      return { user: organiser, path: `/clubs/${club.id}/arrears` };
+    },
+    interact: (page, { t }) => pressButton(page, t('fees.reminder.sendAll')),
+  },
   { name: 'settings', start: openSeededTool('fee-settings') },
   { name: 'dues', start: openSeededTool('dues') },
   { name: 'dues-empty', start: openEmptyTool('dues') },
@@ -74,8 +98,7 @@ export const scenes: Scene[] = [
   {
     name: 'activity',
     start: openSeededTool('activity'),
-    interact: (page, { t }) =>
-      page.getByRole('button', { name: t('reports.period.previous') }).click(),
+    interact: (page, { t }) => pressButton(page, t('reports.period.previous')),
   },
   {
     name: 'activity-all-time',
@@ -84,11 +107,8 @@ export const scenes: Scene[] = [
       page.getByRole('radio', { name: t('reports.period.units.all') }).click(),
   },
   { name: 'export', start: openSeededTool('export') },
-  {
-    name: 'export-locked',
-    start: async () => {
-      const { organiser, club } = await createAttendedSession([]);
-      return { user: organiser, path: `/clubs/${club.id}/export` };
-    },
-  },
+  ...['dues', 'attendance', 'activity', 'export'].map((route) => ({
+    name: `${route}-locked`,
+    start: openLockedTool(route),
+  })),
 ];

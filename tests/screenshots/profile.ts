@@ -1,4 +1,5 @@
 import { createTestUser } from '../support/builders';
+import { createPlayedClub } from '../support/games';
 import type { Scene } from './runner/scene';
 
 function createAvatarScene(category: 'hair' | 'outfit' | 'parts'): Scene {
@@ -14,6 +15,11 @@ export const scenes: Scene[] = [
   { name: 'organiser', start: '/profile', height: 1500 },
   { name: 'member', start: ({ member }) => ({ path: '/profile', user: member }), height: 1500 },
   { name: 'no-club', start: async () => ({ path: '/profile', user: await createTestUser('葵') }) },
+  {
+    name: 'no-games',
+    start: async () => ({ path: '/profile', user: (await createPlayedClub('')).organiser }),
+    height: 1100,
+  },
   { name: 'edit', start: '/profile/edit' },
   createAvatarScene('hair'),
   createAvatarScene('outfit'),

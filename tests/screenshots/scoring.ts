@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createRandomAvatar } from '@hanewa/mobile/utils/avatarOptions';
 import type { Page } from '@playwright/test';
 
@@ -12,6 +14,7 @@ import {
   submitScore,
 } from '../support/builders';
 import { createPlayedClub, playGames } from '../support/games';
+import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
 
 async function createLiveGame({ opponentName = '結衣', hideRatings = false } = {}) {
@@ -41,14 +44,14 @@ async function enterScore(page: Page, scoreA: number, scoreB: number) {
 function createSubmission(scoreA: number, scoreB: number) {
   return async (page: Page, { t }: SceneContext) => {
     await enterScore(page, scoreA, scoreB);
-    await page.getByRole('button', { name: t('scoring.submit') }).click();
+    await pressButton(page, t('scoring.submit'));
   };
 }
 
-/** The year chips exist only when the seeded months span a new year. */
-async function selectFirstYear(page: Page) {
-  const [firstChip] = await page.getByRole('checkbox').all();
-  await firstChip?.click();
+/** The previous year exists only when the seeded months span a new year. */
+async function selectFirstYear(page: Page, { t }: SceneContext) {
+  const button = page.getByRole('button', { name: t('reports.period.previous'), disabled: false });
+  if (await button.isVisible()) await button.click();
 }
 
 async function startWithoutGames(path: string, isPro: boolean) {
@@ -72,6 +75,13 @@ export const scenes: Scene[] = [
       return start;
     },
   },
+  {
+    name: 'entry-missing',
+    async start() {
+      const { organiser, session } = await createPlayedClub('');
+      return { path: `/sessions/${session.id}/games/${randomUUID()}`, user: organiser };
+    },
+  },
   { name: 'result', start: () => createLiveGame(), interact: createSubmission(21, 17) },
   {
     name: 'result-hidden-ratings',
@@ -84,14 +94,19 @@ export const scenes: Scene[] = [
   {
     name: 'title-sheet',
     start: '/titles',
-    interact: (page, { t }) =>
-      page.getByRole('button', { name: t('titles.catalogue.first_win.name') }).click(),
+    interact: (page, { t }) => pressButton(page, t('titles.catalogue.first_win.name')),
   },
+  {
+    name: 'title-locked',
+    start: async () => ({ path: '/titles', user: (await createPlayedClub('W')).organiser }),
+    interact: (page, { t }) => pressButton(page, t('titles.catalogue.first_win.name')),
+  },
+  { name: 'titles-empty', start: () => startWithoutGames('/titles', false) },
   { name: 'statistics', start: '/statistics', height: 1700 },
   {
     name: 'statistics-goal',
     start: () => startWithoutGames('/statistics', true),
-    interact: (page, { t }) => page.getByRole('button', { name: t('statistics.goal.set') }).click(),
+    interact: (page, { t }) => pressButton(page, t('statistics.goal.set')),
   },
   { name: 'statistics-empty', start: () => startWithoutGames('/statistics', true) },
   { name: 'statistics-locked', start: () => startWithoutGames('/statistics', false) },

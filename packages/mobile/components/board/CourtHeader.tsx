@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { BoardGame } from '../../utils/boardView';
+import { eventTones } from '../../utils/statistics';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { describeGame } from './boardText';
-
-const EVENT_TONES = { MD: 'blue', WD: 'rose', XD: 'violet' } as const;
 
 interface CourtHeaderProps {
   game: BoardGame;
@@ -38,7 +37,7 @@ export function CourtHeader({ game, isOwn, isGenderSplit }: CourtHeaderProps): R
           <Pill label={t('board.mixedCourt')} tone="violet" />
         ) : (
           game.event !== 'OPEN' && (
-            <Pill label={t(`board.events.${game.event}`)} tone={EVENT_TONES[game.event]} />
+            <Pill label={t(`board.events.${game.event}`)} tone={eventTones[game.event]} />
           )
         )}
       </Row>

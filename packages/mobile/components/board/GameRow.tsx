@@ -53,7 +53,7 @@ export function GameRow({ game, ownMembershipId, onPress }: GameRowProps): React
           numberOfLines={1}
           style={styles.fill}
         >
-          {formatTeam(t, game, team)}
+          {formatTeam(t, game.players, team)}
         </Text>
         {score && (
           <Text variant="figureLarge" color={hasLost ? 'textSecondary' : TEAM_COLORS[team]}>

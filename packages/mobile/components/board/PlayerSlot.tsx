@@ -22,7 +22,7 @@ export function PlayerSlot(props: Omit<PlayerChipProps, 'isSelected'>): ReactEle
   // Offline, availability cannot be changed, so a swap is the only way back from a break.
   if (!swap || (isAway && isOnline)) {
     return (
-      <View style={styles[variant]}>
+      <View accessible style={styles[variant]}>
         <PlayerChip {...props} />
       </View>
     );

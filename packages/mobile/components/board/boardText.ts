@@ -18,8 +18,9 @@ function formatPair(t: TFunction, players: { displayName: string }[]): string {
   return t('board.pair', { first, second });
 }
 
-export function formatTeam(t: TFunction, game: BoardGame, team: Team): string {
-  return formatPair(t, getTeamSlots(game.players, team));
+/** `players` are the game's four, in slot order. */
+export function formatTeam(t: TFunction, players: { displayName: string }[], team: Team): string {
+  return formatPair(t, getTeamSlots(players, team));
 }
 
 export function formatRules(t: TFunction, rules: PairRule[]): string {
@@ -52,8 +53,8 @@ function describeOutcome(
 export function describeGame(t: TFunction, game: BoardGame, isOwn: boolean): string {
   const teams = t(isOwn ? 'board.sentence.ownCourt' : 'board.sentence.court', {
     number: game.courtNumber,
-    teamA: formatTeam(t, game, 'a'),
-    teamB: formatTeam(t, game, 'b'),
+    teamA: formatTeam(t, game.players, 'a'),
+    teamB: formatTeam(t, game.players, 'b'),
   });
   return [teams, describeOutcome(t, game), game.isUnsent && t('offline.notSent')]
     .filter(Boolean)

@@ -5,10 +5,8 @@ import type { MemberArrears } from '../../hooks/useDebts';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDate } from '../../utils/formatDate';
 import { formatYen } from '../../utils/formatNumber';
-import { Avatar } from '../avatar/Avatar';
-import { PlayerName } from '../avatar/PlayerName';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { MemberFigureRow } from './MemberFigureRow';
 
 interface ArrearsRowProps {
   member: MemberArrears;
@@ -18,11 +16,9 @@ interface ArrearsRowProps {
 export function ArrearsRow({ member, onPress }: ArrearsRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { player, items } = member;
+  const { items } = member;
   const [oldestDebt] = items;
   const details = [
-    member.hasLeft && t('fees.formerMember'),
-    player.role === 'visitor' && t('club.roles.visitor'),
     oldestDebt &&
       t('fees.arrears.itemSummary', {
         count: items.length,
@@ -32,11 +28,10 @@ export function ArrearsRow({ member, onPress }: ArrearsRowProps): ReactElement {
   ];
 
   return (
-    <ListRow
-      leading={<Avatar avatar={player.avatar} displayName={player.displayName} size={36} />}
-      title={<PlayerName player={player} />}
-      subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
+    <MemberFigureRow
+      member={member}
+      details={details}
+      figure={
         <Text variant="figure" color="danger">
           {formatYen(member.totalAmount)}
         </Text>

@@ -11,6 +11,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Pill } from '../ui/Pill';
+import { SectionHeader } from '../ui/SectionHeader';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -23,7 +24,7 @@ interface ProLockProps {
   benefits?: string[];
   /** Runs before the paywall opens: a lock inside a sheet closes the sheet here. */
   onNavigate?: () => void;
-  /** A sample of the feature, shown faded and inert under the explanation. */
+  /** A sample of the feature, shown inert under the explanation. */
   children?: ReactNode;
 }
 
@@ -75,6 +76,7 @@ export function ProLock({
       </Card>
       {children !== undefined && (
         <View aria-hidden style={styles.sample}>
+          <SectionHeader title={t('pro.lock.sample')} />
           {children}
         </View>
       )}
@@ -84,5 +86,5 @@ export function ProLock({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sample: { gap: spacing.md, opacity: 0.5, pointerEvents: 'none' },
+  sample: { gap: spacing.md, pointerEvents: 'none' },
 });

@@ -42,8 +42,8 @@ export function ClubRecordList({
             title={clubName}
             subtitle={[
               standing && t(`profile.tiers.${standing.tier}`),
-              t('profile.gameCount', { count: gamesPlayed }),
-              !isCurrentMember && t('profile.visitor'),
+              t('board.gameCount', { count: gamesPlayed }),
+              !isCurrentMember && t('club.roles.visitor'),
             ]
               .filter(Boolean)
               .join(' · ')}

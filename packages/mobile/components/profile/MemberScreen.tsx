@@ -75,7 +75,7 @@ function MemberSummary({ card }: { card: Schemas['MemberCard'] }): ReactElement 
         </Row>
         <Row wrap justify="center">
           <RolePill role={player.role} />
-          {player.role === 'visitor' && <Pill label={t('profile.visitor')} />}
+          {player.role === 'visitor' && <Pill label={t('club.roles.visitor')} />}
           {player.gender !== 'unspecified' && (
             <Pill
               label={t(`common.gender.${player.gender}`)}

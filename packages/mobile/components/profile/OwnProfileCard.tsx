@@ -12,11 +12,11 @@ import { PlayerName } from '../avatar/PlayerName';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { RatingSummary } from './RatingSummary';
+import { TierProgress } from './TierProgress';
 
 interface OwnProfileCardProps {
   me: Me;
@@ -30,6 +30,7 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const displayName = me.displayName ?? '';
+  const standing = card?.standing;
 
   return (
     <Card>
@@ -58,11 +59,11 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
               player={{ displayName, titleKey: card?.player.titleKey ?? null }}
               variant="heading"
             />
-            {me.isPro && <Pill label="PRO" tone="violet" filled figure />}
+            {me.isPro && <Pill label={t('pro.badge')} tone="violet" filled figure />}
             <Icon name="forward" color="neutralGraphic" />
           </Touchable>
-          {card?.standing ? (
-            <RatingSummary standing={card.standing} />
+          {standing ? (
+            <RatingSummary standing={standing} />
           ) : (
             <Text variant="label" color="textSecondary">
               {t('profile.editHint')}
@@ -70,39 +71,17 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
           )}
         </View>
       </Row>
-      {card && <ClubProgress card={card} />}
-    </Card>
-  );
-}
-
-function ClubProgress({
-  card: { clubName, standing },
-}: {
-  card: Schemas['MemberCard'];
-}): ReactElement {
-  const { t } = useTranslation();
-  const nextTier = standing?.nextTier;
-  const nextTierText =
-    nextTier &&
-    t('profile.nextTier', {
-      tier: t(`profile.tiers.${nextTier.tier}`),
-      points: nextTier.remainingPoints,
-    });
-
-  return (
-    <Column gap="sm">
-      {nextTier && nextTierText && (
-        <ProgressBar progress={nextTier.progress} label={nextTierText} />
+      {card && (
+        <TierProgress
+          nextTier={standing?.nextTier ?? null}
+          caption={
+            standing?.rank
+              ? t('profile.rank', { club: card.clubName, rank: standing.rank })
+              : card.clubName
+          }
+        />
       )}
-      <Row justify="space-between" wrap>
-        <Text variant="caption" color="textSecondary">
-          {standing?.rank ? t('profile.rank', { club: clubName, rank: standing.rank }) : clubName}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {nextTierText}
-        </Text>
-      </Row>
-    </Column>
+    </Card>
   );
 }
 

@@ -7,7 +7,7 @@ import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 interface RatingSummaryProps {
-  standing: Schemas['MemberStanding'];
+  standing: Pick<Schemas['MemberStanding'], 'rating' | 'tier'>;
 }
 
 const BADGE_SIZE = 30;

@@ -28,7 +28,7 @@ export function RankingRow({ entry, isOwn }: RankingRowProps): ReactElement {
       <RankedPlayer
         rank={rank}
         player={player}
-        detail={`${tier} · ${t('ranking.gameCount', { count: entry.gamesPlayed })}`}
+        detail={`${tier} · ${t('board.gameCount', { count: entry.gamesPlayed })}`}
         detailIcon={<TierBadge tier={entry.tier} size={14} />}
         isHighlighted={isOwn}
       >

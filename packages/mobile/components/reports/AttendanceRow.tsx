@@ -6,9 +6,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import type { MemberAttendance } from '../../hooks/useReports';
 import { formatDate } from '../../utils/formatDate';
 import { formatPercent } from '../../utils/formatNumber';
-import { Avatar } from '../avatar/Avatar';
-import { PlayerName } from '../avatar/PlayerName';
-import { ListRow } from '../ui/ListRow';
+import { MemberFigureRow } from '../fees/MemberFigureRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -24,19 +22,16 @@ export function AttendanceRow({ member, sessionCount }: AttendanceRowProps): Rea
   const { player, attendedCount, lastAttendedOn } = member;
   const rate = attendedCount / sessionCount;
   const details = [
-    member.hasLeft && t('fees.formerMember'),
-    player.role === 'visitor' && t('club.roles.visitor'),
     lastAttendedOn === null
       ? t('reports.attendance.neverAttended')
       : t('reports.attendance.lastAttended', { date: formatDate(lastAttendedOn, language, 'day') }),
   ];
 
   return (
-    <ListRow
-      leading={<Avatar avatar={player.avatar} displayName={player.displayName} size={36} />}
-      title={<PlayerName player={player} />}
-      subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
+    <MemberFigureRow
+      member={member}
+      details={details}
+      figure={
         <Column gap="xs" style={styles.rate}>
           <Row align="baseline" justify="space-between" gap="xs" wrap>
             <Text variant="figure">{`${attendedCount}/${sessionCount}`}</Text>

@@ -31,7 +31,7 @@ export function GameActions({ game, canVoid }: GameActionsProps): ReactElement {
 
   return (
     <>
-      {game.status === 'live' && <Pill label={t('scoring.live')} tone="success" hasDot />}
+      {game.status === 'live' && <Pill label={t('board.live')} tone="success" hasDot />}
       {canVoid && (
         <IconButton
           icon="delete"

@@ -45,7 +45,7 @@ export function NumberGrid({
       <Text role="heading" variant="bodyBold" color={TEAM_COLORS[team]} numberOfLines={1}>
         {label}
       </Text>
-      <View style={styles.grid}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
         {numbers.map((number) => (
           <View key={number} style={styles.cell}>
             <Touchable

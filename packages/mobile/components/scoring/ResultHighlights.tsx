@@ -96,7 +96,7 @@ function Highlight({ emblem, caption, label, names, tone }: HighlightProps): Rea
         </Text>
         <Text variant="labelBold">{label}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {names.join(t('scoring.result.nameSeparator'))}
+          {names.join(t('board.listSeparator'))}
         </Text>
       </View>
     </Row>

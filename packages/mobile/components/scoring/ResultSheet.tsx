@@ -9,6 +9,7 @@ import type { Schemas } from '../../services/api/types';
 import { getTeamSlots, TEAM_COLORS, type Score } from '../../utils/score';
 import { Avatar } from '../avatar/Avatar';
 import { PlayerName } from '../avatar/PlayerName';
+import { formatTeam } from '../board/boardText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/ListCard';
@@ -19,7 +20,6 @@ import { Text } from '../ui/Text';
 import { Confetti } from './Confetti';
 import { DeltaPill } from './DeltaPill';
 import { ResultHighlights } from './ResultHighlights';
-import { formatTeamNames } from './teamNames';
 
 interface ResultSheetProps {
   visible: boolean;
@@ -79,7 +79,7 @@ export function ResultSheet({
         </Text>
         {!hasRatingChanges && (
           <Text variant="label" color="textSecondary" align="center">
-            {t('scoring.result.winners', { team: formatTeamNames(players, winner) })}
+            {t('scoring.result.winners', { team: formatTeam(t, players, winner) })}
           </Text>
         )}
       </Column>

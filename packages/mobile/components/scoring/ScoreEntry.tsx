@@ -12,6 +12,7 @@ import {
   TEAMS,
   type Score,
 } from '../../utils/score';
+import { formatTeam } from '../board/boardText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
@@ -22,7 +23,6 @@ import { GameNotice, InvalidScoreBanner, ScoreConflictBanner } from './GameNotic
 import { NumberGrid } from './NumberGrid';
 import { ResultSheet } from './ResultSheet';
 import { TeamScoreCard } from './TeamScoreCard';
-import { formatTeamNames } from './teamNames';
 import { WinProbabilityBar } from './WinProbabilityBar';
 
 interface ScoreEntryProps {
@@ -48,9 +48,9 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
   const isEditWindowClosed = detail?.status === 'final' && detail.editableUntil === null;
   const isEditable = board.canScore && isStarted && !isEditWindowClosed;
   const showsInvalidScore = isSameScore(submittedScore, score) && !isValidScore(score, format);
-  const title = t('scoring.court', { number: game.courtNumber });
+  const title = t('board.court', { number: game.courtNumber });
   const subtitle = [
-    t('scoring.round', { number: roundNumber }),
+    t('board.round', { number: roundNumber }),
     t(format.pointCap > format.targetPoints ? 'scoring.format' : 'scoring.formatWithoutDeuce', {
       points: format.targetPoints,
     }),
@@ -59,7 +59,7 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
   async function handleSubmit(): Promise<void> {
     setSubmittedScore(score);
     if (!isValidScore(score, format)) return;
-    const [teamA, teamB] = TEAMS.map((team) => formatTeamNames(players, team));
+    const [teamA, teamB] = TEAMS.map((team) => formatTeam(t, players, team));
     const summary = `${teamA} ${score.a}-${score.b} ${teamB}`;
     const { membershipIds } = game;
     const outcome = await submitScore.mutateAsync({ score, membershipIds, summary });
@@ -107,7 +107,7 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
           <TeamScoreCard
             key={team}
             team={team}
-            teamNames={formatTeamNames(players, team)}
+            teamNames={formatTeam(t, players, team)}
             players={getTeamSlots(players, team)}
             points={(isEditable ? score : savedScore)?.[team] ?? null}
             maxPoints={format.pointCap}
@@ -124,7 +124,7 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
       {isEditable && (
         <NumberGrid
           team={activeTeam}
-          teamNames={formatTeamNames(players, activeTeam)}
+          teamNames={formatTeam(t, players, activeTeam)}
           format={format}
           points={score[activeTeam]}
           onPick={draft.pickPoints}

@@ -39,7 +39,7 @@ export function EventsCard({ total, events, showsStandings }: EventsCardProps): 
         <Column key={event} gap="xs">
           <Row>
             <Row wrap style={styles.fill}>
-              <Text variant="labelBold">{t(`statistics.events.${event}`)}</Text>
+              <Text variant="labelBold">{t(`board.events.${event}`)}</Text>
               <Text variant="caption" color="textSecondary">
                 {t('ranking.record', countOutcomes(record))}
               </Text>
@@ -53,7 +53,7 @@ export function EventsCard({ total, events, showsStandings }: EventsCardProps): 
           </Row>
           <ProgressBar
             progress={calculateWinRate(record)}
-            label={t(`statistics.events.${event}`)}
+            label={t(`board.events.${event}`)}
             color={`${eventTones[event]}Graphic`}
             height={8}
           />

@@ -51,7 +51,7 @@ export function PointsCard({ total, events }: PointsCardProps): ReactElement {
         {events.map(({ event, record }) => (
           <StatTile
             key={event}
-            label={t(`statistics.events.${event}`)}
+            label={t(`board.events.${event}`)}
             value={formatDelta(calculateAverageMargin(record), 1)}
             valueColor={eventTones[event]}
             caption={t('statistics.points.difference')}

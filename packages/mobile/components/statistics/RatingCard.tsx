@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../services/api/types';
 import { listRatingPoints } from '../../utils/statistics';
-import { TierBadge } from '../avatar/TierBadge';
+import { RatingSummary } from '../profile/RatingSummary';
+import { TierProgress } from '../profile/TierProgress';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
-import { ProgressBar } from '../ui/ProgressBar';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Column } from '../ui/Stack';
 import { RatingTrend } from './RatingTrend';
 
 interface RatingCardProps {
@@ -28,32 +27,16 @@ export function RatingCard({ rating, gameCount }: RatingCardProps): ReactElement
     value: count,
     label: t('statistics.rating.lastGames', { gameCount: count }),
   }));
-  const nextTierLabel = nextTier
-    ? t('statistics.rating.nextTier', {
-        tier: t(`profile.tiers.${nextTier.tier}`),
-        points: nextTier.remainingPoints,
-      })
-    : t('statistics.rating.topTier');
+  const peak = t('statistics.rating.peak', { rating: rating.peakRating });
 
   return (
     <Card>
       <Column gap="sm">
-        <Row>
-          <TierBadge tier={rating.tier} size={34} />
-          <Text variant="figureHero">{rating.rating}</Text>
-          <Text variant="labelBold" color="primary">
-            {t(`profile.tiers.${rating.tier}`)}
-          </Text>
-        </Row>
-        <ProgressBar progress={nextTier?.progress ?? 1} label={nextTierLabel} />
-        <Row justify="space-between" wrap>
-          <Text variant="caption" color="textSecondary">
-            {t('statistics.rating.peak', { rating: rating.peakRating })}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {nextTierLabel}
-          </Text>
-        </Row>
+        <RatingSummary standing={rating} />
+        <TierProgress
+          nextTier={nextTier}
+          caption={nextTier ? peak : `${peak} · ${t('statistics.rating.topTier')}`}
+        />
       </Column>
       <Divider />
       <RatingTrend points={listRatingPoints(rating, rangeGameCount)} chartHeight={150} />

@@ -82,7 +82,7 @@ function PreviewFigures({ statistics }: PreviewFiguresProps): ReactElement {
         {events.slice(0, PREVIEW_EVENT_COUNT).map(({ event, record }) => (
           <StatTile
             key={event}
-            label={t(`statistics.events.${event}`)}
+            label={t(`board.events.${event}`)}
             value={formatPercent(calculateWinRate(record))}
             valueColor={eventTones[event]}
           />

@@ -11,7 +11,6 @@ import { Avatar } from '../avatar/Avatar';
 import { TierBadge } from '../avatar/TierBadge';
 import { DeltaPill } from '../scoring/DeltaPill';
 import { Medal } from '../titles/Medal';
-import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
@@ -23,14 +22,14 @@ interface YearlyDetailsProps {
 const MAX_MEDAL_COUNT = 4;
 const MAX_BAR_HEIGHT = 44;
 
-/** The card inside the yearly summary image. */
+/** The content of the card inside the yearly summary image. */
 export function YearlyDetails({ summary }: YearlyDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { rating, bestPartner } = summary;
   const titleKeys = summary.titleKeys.filter(isTitleKey);
 
   return (
-    <Card>
+    <>
       {rating && (
         <Row>
           <TierBadge tier={rating.tier} size={32} />
@@ -83,7 +82,7 @@ export function YearlyDetails({ summary }: YearlyDetailsProps): ReactElement {
           </Column>
         )}
       </Row>
-    </Card>
+    </>
   );
 }
 

@@ -2,21 +2,18 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import type { Schemas } from '../../services/api/types';
 import { formatNumber, formatPercent } from '../../utils/formatNumber';
 import { calculateWinRate } from '../../utils/statistics';
 import { Avatar } from '../avatar/Avatar';
 import { PlayerName } from '../avatar/PlayerName';
-import { Logo } from '../ui/Logo';
-import { ShuttleMark } from '../ui/ShuttleMark';
-import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { ImageText } from '../reports/ImageText';
+import { SummaryImage } from '../reports/SummaryImage';
+import { Row } from '../ui/Stack';
 import { YearlyDetails } from './YearlyDetails';
 
 interface YearlySummaryImageProps {
-  /** The view to capture. It has square corners, so that the file has no transparent pixels. */
   ref: Ref<View>;
   player: Schemas['Player'];
   clubName: string;
@@ -32,73 +29,39 @@ export function YearlySummaryImage({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { record } = summary;
-  const figures = [
-    { label: t('statistics.gameCount'), value: formatNumber(record.gameCount) },
-    { label: t('statistics.winCount'), value: formatNumber(record.winCount) },
-    { label: t('statistics.winRate'), value: formatPercent(calculateWinRate(record)) },
-  ];
 
   return (
-    <View style={styles.frame}>
-      <View ref={ref} collapsable={false} style={[styles.image, { backgroundColor: colors.hero }]}>
-        <View style={styles.watermark}>
-          <ShuttleMark size={170} color={colors.heroInset} />
-        </View>
-        <View>
-          <Text variant="labelBold" color="onHeroSecondary">
-            {t('statistics.year.heading')}
-          </Text>
-          <Text variant="figureScore" color="onHero">
-            {summary.year}
-          </Text>
+    <SummaryImage
+      ref={ref}
+      caption={t('statistics.year.heading')}
+      heading={
+        <>
+          <ImageText variant="figureScore">{summary.year}</ImageText>
           <Row gap="md">
             <Avatar
               avatar={player.avatar}
               displayName={player.displayName}
-              size={56}
+              size={48}
               ringColor={colors.onHero}
             />
-            <View style={styles.fill}>
+            <View style={styles.name}>
               <PlayerName player={player} variant="heading" color="onHero" />
-              <Text variant="caption" color="onHeroSecondary" numberOfLines={1}>
-                {clubName}
-              </Text>
             </View>
           </Row>
-        </View>
-        <Row>
-          {figures.map(({ label, value }) => (
-            <Column key={label} accessible align="center" gap="xxs" style={styles.fill}>
-              <Text variant="figureHero" color="onHero">
-                {value}
-              </Text>
-              <Text variant="captionBold" color="onHeroSecondary">
-                {label}
-              </Text>
-            </Column>
-          ))}
-        </Row>
-        <YearlyDetails summary={summary} />
-        <Row justify="center">
-          <Logo size={26} />
-          <Text variant="bodyBold" color="onHero">
-            {t('common.appName')}
-          </Text>
-        </Row>
-      </View>
-    </View>
+        </>
+      }
+      figures={[
+        { label: t('statistics.gameCount'), value: formatNumber(record.gameCount) },
+        { label: t('statistics.winCount'), value: formatNumber(record.winCount) },
+        { label: t('statistics.winRate'), value: formatPercent(calculateWinRate(record)) },
+      ]}
+      footnote={clubName}
+    >
+      <YearlyDetails summary={summary} />
+    </SummaryImage>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: '100%',
-    maxWidth: 400,
-    alignSelf: 'center',
-    borderRadius: radius.sheet,
-    overflow: 'hidden',
-  },
-  image: { gap: spacing.md, padding: spacing.lg, overflow: 'hidden' },
-  watermark: { position: 'absolute', top: -spacing.sm, right: -spacing.xxl },
-  fill: { flex: 1 },
+  name: { flex: 1 },
 });

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useShareImage } from '../../hooks/useShareImage';
 import { useStatistics } from '../../hooks/useStatistics';
 import type { Schemas } from '../../services/api/types';
+import { PeriodStepper } from '../reports/PeriodStepper';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
-import { Row } from '../ui/Stack';
 import { EmptyStatistics } from './StatisticsScreen';
 import { YearlySummaryImage } from './YearlySummaryImage';
 
@@ -20,9 +19,10 @@ interface YearlySummaryScreenProps {
 export function YearlySummaryScreen({ club }: YearlySummaryScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useStatistics(club.id);
-  const [selectedYear, setSelectedYear] = useState<number | null>(null);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const summaries = query.data?.yearlySummaries ?? [];
-  const summary = summaries.find(({ year }) => year === selectedYear) ?? summaries.at(-1);
+  const index = Math.min(selectedIndex ?? Infinity, summaries.length - 1);
+  const summary = summaries[index];
   const { imageRef, shareImage, isSharing } = useShareImage(`hanewa-${summary?.year}.png`);
 
   return (
@@ -30,6 +30,16 @@ export function YearlySummaryScreen({ club }: YearlySummaryScreenProps): ReactEl
       title={t('statistics.year.title')}
       subtitle={club.name}
       onRefresh={query.refetch}
+      toolbar={
+        summaries.length > 1 && (
+          <PeriodStepper
+            label={t('reports.period.labels.year', { year: summary?.year })}
+            hasPrevious={index > 0}
+            hasNext={index < summaries.length - 1}
+            onStep={(direction) => setSelectedIndex(index + direction)}
+          />
+        )
+      }
       footer={
         summary && (
           <Button
@@ -41,18 +51,6 @@ export function YearlySummaryScreen({ club }: YearlySummaryScreenProps): ReactEl
         )
       }
     >
-      {summaries.length > 1 && (
-        <Row wrap>
-          {summaries.map(({ year }) => (
-            <Chip
-              key={year}
-              label={String(year)}
-              selected={year === summary?.year}
-              onPress={() => setSelectedYear(year)}
-            />
-          ))}
-        </Row>
-      )}
       <QueryState query={query} skeleton={<Skeleton height={560} shape="card" />}>
         {({ player }) =>
           summary ? (

@@ -32,7 +32,7 @@ export const board = {
   details: 'Details',
   detailsLabel: 'Details, court {{number}}',
   courtMenu: 'More actions, court {{number}}',
-  probabilityPending: 'Win probability follows once this is sent',
+  probabilityPending: 'Win probability appears once this is sent',
   void: 'Void',
   noScore: 'No score',
   resting: 'Resting',
@@ -45,6 +45,7 @@ export const board = {
     MD: "Men's doubles",
     WD: "Women's doubles",
     XD: 'Mixed',
+    OPEN: 'Open',
   },
   status: {
     closed: 'This session is closed',
@@ -71,8 +72,8 @@ export const board = {
   },
   swap: {
     hint: 'Tap two names to swap them',
-    chooseSecond: 'Tap who swaps with {{name}}',
-    avoidPair: 'Set not to pair up: {{pairs}}',
+    chooseSecond: 'Tap a player to swap with {{name}}',
+    avoidPair: 'Forbidden pair: {{pairs}}',
   },
   refill: {
     action: 'Next game',
@@ -83,10 +84,10 @@ export const board = {
   substitute: {
     title: 'Substitute a player',
     description: 'Someone who is resting takes over.',
-    outgoing: 'Leaves the court',
-    incoming: 'Takes over',
+    outgoing: 'Coming off',
+    incoming: 'Going on',
     nobodyFree: 'Nobody is free to take over right now',
-    startBreak: 'Put the player who leaves on a break',
+    startBreak: 'Put the player coming off on a break',
     confirm: 'Substitute',
   },
   mode: {
@@ -102,12 +103,12 @@ export const board = {
     genderSplit: {
       label: 'By gender',
       description:
-        'Men and women play on separate courts. One court is mixed when the numbers need it.',
+        'Men and women play on separate courts. One court is mixed if the numbers are uneven.',
     },
   },
   availability: {
     title: 'Late, early, break',
-    description: 'Players are left out of the rounds that they would miss.',
+    description: 'Players sit out any round they would miss.',
     late: 'Late',
     early: 'Early',
     break: 'Break',
@@ -117,7 +118,7 @@ export const board = {
   },
   rules: {
     title: 'Preferred and forbidden pairs',
-    description: 'They apply to every session of the club, and only organisers see them.',
+    description: 'These apply to all club sessions. Only organisers see them.',
     choose: 'Choose two players to add',
     remove: 'Remove {{pair}}',
     conflict: 'These forbidden pairs leave no possible game',
@@ -137,7 +138,7 @@ export const board = {
     summary: 'For gyms with poor signal',
     description:
       'Without signal you can still start planned rounds, swap players and enter scores. Everything is sent once you are connected.',
-    roundCount: 'Rounds to have ready',
+    roundCount: 'Number of rounds',
     confirm_one: 'Plan {{count}} round',
     confirm_other: 'Plan {{count}} rounds',
     kept_one: 'The round already planned stays as it is.',
@@ -145,11 +146,12 @@ export const board = {
     stale: 'Players or settings have changed',
     staleDetail: 'Replan from round {{number}}?',
     replan: 'Replan',
-    discard: 'Drop from here on',
+    discard: 'Clear from here',
   },
   priority: {
     title: 'Pairing priority',
-    description: "Choose what matters most in this club's rounds. Rests stay fair with each.",
+    description:
+      "Choose what matters most in this club's rounds. Rests stay fair whichever you pick.",
     balanced: {
       label: 'Balanced teams',
       description: 'Close games between evenly matched teams',

@@ -3,7 +3,7 @@ export const dues = {
   empty: {
     offTitle: 'No monthly dues yet',
     monthTitle: 'No dues for this month',
-    message: 'Set an amount, and a list of every member is ready on the first of each month.',
+    message: 'Set an amount and get a collection list on the first of each month.',
     action: 'Set up dues',
   },
   settings: {
@@ -15,7 +15,7 @@ export const dues = {
   },
   exemptions: {
     title: 'Exemptions',
-    hint: "For coaches or members on leave. A tap applies at once, from this month's unpaid dues.",
+    hint: 'For coaches or members on leave. Changes apply right away, starting this month.',
     exempt: 'Exempt',
     exemptMember: 'Exempt {{name}}',
   },

@@ -8,7 +8,6 @@ export const fees = {
   methods: { cash: 'Cash', paypay: 'PayPay' },
   markAllPaid: 'Mark all paid',
   allPaid: 'Everyone has paid',
-  formerMember: 'Former member',
   ownFee: 'Your fee',
   row: {
     paid: 'Paid',
@@ -37,7 +36,7 @@ export const fees = {
   instructions: {
     title: 'How to pay',
     fallback: 'Please pay an organiser directly.',
-    copy: 'Copy how to pay',
+    copy: 'Copy payment instructions',
   },
   debt: { session: 'Session on {{date}}', dues: 'Dues for {{month}}' },
   balance: {
@@ -54,7 +53,7 @@ export const fees = {
     itemSummary_other: '{{count}} items · since {{date}}',
     reminded: 'Reminded',
     emptyTitle: 'Nobody owes anything',
-    emptyMessage: 'Fees still unpaid when a session closes gather here, person by person.',
+    emptyMessage: 'Fees left unpaid when a session closes are listed here.',
     selectItems: 'Choose what they have paid.',
     method: 'Paid by',
     settle: 'Mark {{amount}} paid',

@@ -7,6 +7,7 @@ export const pro = {
   lapsed: 'Your PRO ended on {{date}}',
   lapsedDetail: 'All your records are kept, and come back when you renew.',
   lock: {
+    sample: 'Example',
     seePlans: 'See PRO',
     chooseClub: 'Choose your PRO club',
     needsProClub: 'Make this your PRO club to use it.',

@@ -26,9 +26,6 @@ export const profile = {
     losses: 'Losses',
   },
   clubs: 'Record by club',
-  gameCount_one: '{{count}} game',
-  gameCount_other: '{{count}} games',
-  visitor: 'Visitor',
   nameOnly: 'Name only',
   formerMember: 'Former member',
   joinedOn: 'Joined {{date}}',
@@ -46,7 +43,7 @@ export const profile = {
   },
   noClub: {
     title: 'Play your first game',
-    message: 'Join a club or visit a session, and your rating and titles collect here.',
+    message: 'Join a club or visit a session, and your results and titles will appear here.',
     join: 'Join with code',
     find: 'Find sessions',
   },

@@ -2,8 +2,6 @@ export const ranking = {
   title: 'Ranking',
   filterLabel: 'Who is ranked',
   filters: { all: 'All', male: 'Men', female: 'Women' },
-  gameCount_one: '{{count}} game',
-  gameCount_other: '{{count}} games',
   record: '{{winCount}}W {{lossCount}}L',
   entryLabel: 'Rank {{rank}}: {{name}}, rating {{rating}}, {{tier}}',
   emptyTitle: 'Nobody is ranked yet',

@@ -8,7 +8,7 @@ export const reports = {
   },
   figures: {
     sessions: 'Sessions',
-    attendance: 'Attendances',
+    attendance: 'Total turnout',
     average: 'Per session',
     players: 'Players',
     games: 'Games',
@@ -20,14 +20,15 @@ export const reports = {
   },
   attendance: {
     title: 'Attendance totals',
-    lastAttended: 'Last came {{date}}',
-    neverAttended: 'Not in this period',
+    lastAttended: 'Last attended {{date}}',
+    neverAttended: 'None in this period',
     rate: "{{name}}'s attendance rate",
     lock: {
       description: 'See who came how often, without counting.',
       periods: 'By month, year or fiscal year',
+      sampleNames: { first: 'Aoi', second: 'Ren', third: 'Mei' },
       rates: "Each member's count and rate",
-      lastAttended: 'Notice who has not come for a while',
+      lastAttended: 'Spot who has not been for a while',
     },
   },
   activity: {
@@ -38,7 +39,7 @@ export const reports = {
       month: 'Attendance per month',
       year: 'Attendance per year',
     },
-    topAttendees: 'Came most often',
+    topAttendees: 'Most regular players',
     attendedCount_one: '{{count}} session',
     attendedCount_other: '{{count}} sessions',
     rallies: '{{rallies}} rallies together',

@@ -45,6 +45,7 @@ export const board = {
     MD: '男子ダブルス',
     WD: '女子ダブルス',
     XD: 'ミックス',
+    OPEN: 'フリー',
   },
   status: {
     closed: 'この練習は終了しました',
@@ -116,7 +117,7 @@ export const board = {
   },
   rules: {
     title: '固定ペア・NGペア',
-    description: 'サークルのすべての練習に適用されます。幹事だけが見られます。',
+    description: 'クラブのすべての練習に適用されます。幹事だけが見られます。',
     choose: '追加する2人を選ぶ',
     remove: '{{pair}}を削除',
     conflict: '次のNGペアがあるため、試合を組めません',
@@ -148,7 +149,7 @@ export const board = {
   },
   priority: {
     title: '組み合わせの方針',
-    description: 'このサークルの組み合わせで重視することを選べます。どれを選んでも休憩は公平です。',
+    description: 'このクラブの組み合わせで重視することを選べます。どれを選んでも休憩は公平です。',
     balanced: {
       label: 'バランス重視',
       description: 'ペア同士の実力差を小さくして接戦に',

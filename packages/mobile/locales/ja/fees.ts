@@ -8,7 +8,6 @@ export const fees = {
   methods: { cash: '現金', paypay: 'PayPay' },
   markAllPaid: '全員を支払い済みにする',
   allPaid: '全員の集金が終わりました',
-  formerMember: '退会済み',
   ownFee: 'あなたの参加費',
   row: {
     paid: '済み',

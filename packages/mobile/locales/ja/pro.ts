@@ -7,6 +7,7 @@ export const pro = {
   lapsed: 'PROは{{date}}に終了しました',
   lapsedDetail: '記録はすべて残っています。再開すると元どおりに使えます。',
   lock: {
+    sample: '表示例',
     seePlans: 'PROを見る',
     chooseClub: 'PROクラブを選ぶ',
     needsProClub: 'このクラブをPROクラブに選ぶと使えます。',

@@ -2,8 +2,6 @@ export const ranking = {
   title: 'ランキング',
   filterLabel: 'ランキングの対象',
   filters: { all: '全体', male: '男子', female: '女子' },
-  gameCount_one: '{{count}}試合',
-  gameCount_other: '{{count}}試合',
   record: '{{winCount}}勝{{lossCount}}敗',
   entryLabel: '{{rank}}位 {{name}}、レート{{rating}}、{{tier}}',
   emptyTitle: 'まだ順位がありません',
@@ -22,5 +20,5 @@ export const ranking = {
     hidden: '非表示',
     organisersOnly: '幹事だけが変更できます',
   },
-  errors: { ratings_hidden: 'このサークルはレートを非表示にしています。' },
+  errors: { ratings_hidden: 'このクラブはレートを非表示にしています。' },
 };

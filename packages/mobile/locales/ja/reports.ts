@@ -24,8 +24,9 @@ export const reports = {
     neverAttended: 'この期間の参加なし',
     rate: '{{name}}さんの出席率',
     lock: {
-      description: 'だれが何回来たかを、数えなくてもわかります。',
+      description: 'だれが何回来たか、数えなくてもわかります。',
       periods: '月・年・年度ごとに集計',
+      sampleNames: { first: '佐藤', second: '鈴木', third: '高橋' },
       rates: 'メンバーごとの回数と出席率',
       lastAttended: 'しばらく来ていない人にも気づける',
     },
@@ -40,7 +41,7 @@ export const reports = {
     rallies: 'みんなで{{rallies}}ラリー',
     showNames: 'メンバーの名前を入れる',
     showNamesHint: 'クラブの外に投稿するときはオフにできます。',
-    share: '画像を共有する',
+    share: '画像をシェア',
     lock: {
       description: 'クラブの活動を1枚の画像に。グループやSNSでの報告・メンバー募集に使えます。',
       figures: '練習回数・参加人数・試合数',
