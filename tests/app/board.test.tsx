@@ -305,3 +305,23 @@ test('a late player is shown with their arrival time', async () => {
 
   expect(await screen.findByText('From 19:30')).toBeOnTheScreen();
 });
+
+test('a board with too few players leads to the replies', async () => {
+  const board = await createBoard(3);
+  await board.open();
+
+  await press('See replies');
+
+  expect(await screen.findByRole('tab', { name: 'Replies', selected: true })).toBeOnTheScreen();
+});
+
+test("the session's Pairings tab marks the games in progress", async () => {
+  const { organiser, session } = await createBoard(8);
+  const { games } = await createStartedRound(organiser, session);
+  await submitScore(organiser, games[0], 21, 15);
+
+  await renderApp({ user: organiser, path: `/sessions/${session.id}?tab=board` });
+
+  expect(await screen.findByRole('button', { name: /^Court 2/ })).toHaveTextContent(/Playing/);
+  expect(screen.getByRole('button', { name: /^Court 1/ })).not.toHaveTextContent(/Playing/);
+});

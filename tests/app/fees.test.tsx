@@ -164,3 +164,12 @@ test('a free session has no fee panel', async () => {
   expect(screen.queryByRole('tab', { name: 'Fees' })).toBeNull();
   expect(screen.queryByText('Collected')).toBeNull();
 });
+
+test('a fee panel without attendees leads to the replies', async () => {
+  const { organiser, session } = await createAttendedSession([]);
+  await renderApp({ user: organiser, path: getFeesPath(session) });
+
+  await press('See replies');
+
+  expect(await screen.findByRole('tab', { name: 'Replies', selected: true })).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ import {
 import { createProClub } from '../support/feeBuilders';
 import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
+import { listSeededMembers } from './runner/seed';
 
 const WOMEN = ['結衣', '葵', '陽菜', '芽衣'];
 const MEN = ['健太', '翔', '大輔', '蓮', '拓也'];
@@ -26,9 +27,7 @@ const LONG_NAMES = [
 
 /** A mixed session after two scored rounds, with one late player. The avatars are the seeded club's. */
 async function createScoredSession(context: SceneContext) {
-  const seededClubs = await context.organiser.get('/clubs');
-  const seededClub = seededClubs.find((club) => club.role === 'owner');
-  const roster = await context.organiser.get(`/clubs/${seededClub.id}/members`);
+  const roster = await listSeededMembers(context);
   const listByGender = (gender: string) =>
     roster.filter((member) => member.avatar && member.gender === gender).slice(0, 5);
   const profiles = [...listByGender('female'), ...listByGender('male')];

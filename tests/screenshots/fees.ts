@@ -1,17 +1,12 @@
-import { createAttendedSession, getClubDate, type TestUser } from '../support/builders';
-import type { Json } from '../support/apiClient';
+import { createAttendedSession, getClubDate } from '../support/builders';
 import { createProClub } from '../support/feeBuilders';
 import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
-
-async function findProClub(organiser: TestUser) {
-  const clubs = await organiser.get('/clubs');
-  return clubs.find((club: Json) => club.hasOrganiserTools);
-}
+import { findSeededClub } from './runner/seed';
 
 function openSeededTool(route: string): Scene['start'] {
-  return async ({ organiser }) => ({
-    path: `/clubs/${(await findProClub(organiser)).id}/${route}`,
+  return async (context) => ({
+    path: `/clubs/${(await findSeededClub(context)).id}/${route}`,
   });
 }
 

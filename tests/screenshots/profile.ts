@@ -1,6 +1,7 @@
 import { createTestUser } from '../support/builders';
 import { createPlayedClub } from '../support/games';
 import type { Scene } from './runner/scene';
+import { listSeededMembers } from './runner/seed';
 
 function createAvatarScene(category: 'hair' | 'outfit' | 'parts'): Scene {
   return {
@@ -26,9 +27,8 @@ export const scenes: Scene[] = [
   createAvatarScene('parts'),
   {
     name: 'member-card',
-    async start({ organiser }) {
-      const [club] = await organiser.get('/clubs');
-      const members = await organiser.get(`/clubs/${club.id}/members`);
+    async start(context) {
+      const members = await listSeededMembers(context);
       return { path: `/members/${members[2].id}` };
     },
     height: 1500,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { createRandomAvatar } from '@hanewa/mobile/utils/avatarOptions';
 import type { Page } from '@playwright/test';
 
 import {
@@ -16,19 +15,26 @@ import {
 import { createPlayedClub, playGames } from '../support/games';
 import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
+import { listSeededMembers } from './runner/seed';
 
-async function createLiveGame({ opponentName = '結衣', hideRatings = false } = {}) {
+async function createLiveGame(
+  context: SceneContext,
+  { opponentName = '結衣', hideRatings = false } = {},
+) {
+  const avatars = (await listSeededMembers(context)).map(({ avatar }) => avatar);
   const organiser = await createTestUser('美咲', 'female');
+  await setProExpiry(organiser);
+  await organiser.patch('/me', { avatar: avatars[0] });
   const club = await createTestClub(organiser, { name: 'サンデーシャトル' });
   const session = await createTestSession(organiser, club, { courtCount: 1 });
   const membershipIds = [club.membershipId];
   for (const name of ['健太', opponentName, '翔']) {
     const member = await createTestMember(club, name);
-    await member.patch('/me', { avatar: createRandomAvatar(false) });
+    await setProExpiry(member);
+    await member.patch('/me', { avatar: avatars[membershipIds.length] });
     membershipIds.push(member.membershipId);
   }
   await setReplies(organiser, session, membershipIds);
-  await setProExpiry(organiser);
   await playGames({ organiser, session, membershipIds }, 'LWW');
   await organiser.patch(`/clubs/${club.id}`, { hideRatings });
   const [game] = (await createStartedRound(organiser, session)).games;
@@ -61,16 +67,17 @@ async function startWithoutGames(path: string, isPro: boolean) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'entry', start: () => createLiveGame(), interact: (page) => enterScore(page, 21, 17) },
+  { name: 'entry', start: createLiveGame, interact: (page) => enterScore(page, 21, 17) },
   {
     name: 'entry-invalid',
-    start: () => createLiveGame({ opponentName: 'とても長い名前のメンバー'.repeat(3) }),
+    start: (context) =>
+      createLiveGame(context, { opponentName: 'とても長い名前のメンバー'.repeat(3) }),
     interact: createSubmission(21, 20),
   },
   {
     name: 'entry-final',
-    start: async () => {
-      const start = await createLiveGame();
+    start: async (context) => {
+      const start = await createLiveGame(context);
       await submitScore(start.user, start.game, 22, 24);
       return start;
     },
@@ -82,10 +89,10 @@ export const scenes: Scene[] = [
       return { path: `/sessions/${session.id}/games/${randomUUID()}`, user: organiser };
     },
   },
-  { name: 'result', start: () => createLiveGame(), interact: createSubmission(21, 17) },
+  { name: 'result', start: createLiveGame, interact: createSubmission(21, 17) },
   {
     name: 'result-hidden-ratings',
-    start: () => createLiveGame({ hideRatings: true }),
+    start: (context) => createLiveGame(context, { hideRatings: true }),
     interact: createSubmission(17, 21),
   },
   { name: 'ranking', start: '/ranking' },

@@ -63,6 +63,13 @@ export function listOffCourtPlayers(
   };
 }
 
+/** By name, for lists in which an organiser looks someone up. */
+export function listAttendees(board: Board): BoardPlayer[] {
+  return board.players
+    .filter((player) => player.isAttending)
+    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+}
+
 export function listAvailablePlayers(board: Board): BoardPlayer[] {
   return listOffCourtPlayers(board, []).resting;
 }

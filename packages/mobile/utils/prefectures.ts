@@ -2,6 +2,20 @@ import catalogue from '@hanewa/shared/prefectures.json';
 
 export type PrefectureEntry = (typeof catalogue)[number];
 
+const REGIONS = [
+  { region: 'hokkaidoTohoku', firstKey: 'hokkaido' },
+  { region: 'kanto', firstKey: 'ibaraki' },
+  { region: 'chubu', firstKey: 'niigata' },
+  { region: 'kinki', firstKey: 'mie' },
+  { region: 'chugokuShikoku', firstKey: 'tottori' },
+  { region: 'kyushuOkinawa', firstKey: 'fukuoka' },
+] as const;
+
+interface RegionGroup {
+  region: (typeof REGIONS)[number]['region'];
+  entries: PrefectureEntry[];
+}
+
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 /** Folds width, case, katakana, separators and the romanisations of a long "o". */
@@ -24,6 +38,19 @@ export function searchPrefectures(text: string): PrefectureEntry[] {
       (spelling) => spelling.startsWith(query) || query.startsWith(spelling),
     ),
   );
+}
+
+/** The catalogue is in JIS order, in which each region is a contiguous range. */
+export function groupByRegion(entries: PrefectureEntry[]): RegionGroup[] {
+  const startIndexes = REGIONS.map(({ firstKey }) =>
+    catalogue.findIndex(({ key }) => key === firstKey),
+  );
+  return REGIONS.map(({ region }, index) => ({
+    region,
+    entries: catalogue
+      .slice(startIndexes[index], startIndexes[index + 1])
+      .filter((entry) => entries.includes(entry)),
+  })).filter((group) => group.entries.length > 0);
 }
 
 export function findPrefecture(key: string): PrefectureEntry | undefined {

@@ -13,7 +13,7 @@ export interface TitleEntry {
 export interface TitleGroups {
   /** Newest first. */
   earned: TitleEntry[];
-  /** Closest to its threshold first. */
+  /** Closest to its threshold first; on a tie, the lowest threshold. */
   inProgress: TitleEntry[];
   hiddenCount: number;
 }
@@ -36,6 +36,8 @@ export function groupTitles(statuses: Schemas['TitleStatus'][]): TitleGroups {
     else groups.inProgress.push(entry);
   }
   groups.earned.sort((a, b) => Date.parse(b.earnedAt ?? '') - Date.parse(a.earnedAt ?? ''));
-  groups.inProgress.sort((a, b) => b.value / b.threshold - a.value / a.threshold);
+  groups.inProgress.sort(
+    (a, b) => b.value / b.threshold - a.value / a.threshold || a.threshold - b.threshold,
+  );
   return groups;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSetAvailability, type Availability } from '../../hooks/useBoardMutations';
 import { useLastDefined } from '../../hooks/useLastDefined';
+import { listAttendees } from '../../utils/board';
 import type { BoardPlayer } from '../../utils/boardView';
 import { showToast } from '../../utils/toast';
 import { Button } from '../ui/Button';
@@ -31,7 +32,7 @@ export function AvailabilitySheet({
   const setAvailability = useSetAvailability(sessionId);
   const [prompt, setPrompt] = useState<TimePrompt | null>(null);
   const shownPrompt = useLastDefined(prompt);
-  const attendees = board.players.filter((player) => player.isAttending);
+  const attendees = listAttendees(board);
 
   function save(player: BoardPlayer, change: Partial<Availability>): void {
     const { membershipId, arrivalTime, departureTime, isOnBreak } = { ...player, ...change };

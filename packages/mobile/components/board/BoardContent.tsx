@@ -15,7 +15,6 @@ import {
 import type { Board } from '../../utils/boardView';
 import { showToast } from '../../utils/toast';
 import { IconButton } from '../ui/IconButton';
-import { Pill } from '../ui/Pill';
 import { Screen } from '../ui/Screen';
 import { BoardNotices } from './BoardNotices';
 import { BoardSheets, type BoardSheetName } from './BoardSheets';
@@ -23,6 +22,7 @@ import { formatBoardSummary, formatRules } from './boardText';
 import { CurrentCourts } from './CurrentCourts';
 import { EarlierRounds } from './EarlierRounds';
 import { EmptyBoard } from './EmptyBoard';
+import { HeaderStatus } from './HeaderStatus';
 import { NextRoundAction } from './NextRoundAction';
 import { PlannedCourts } from './PlannedCourts';
 import { PlannedRoundActions } from './PlannedRoundActions';
@@ -89,7 +89,12 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
       pairing={pairing}
     />
   ) : (
-    <NextRoundAction board={board} pairing={pairing} onShowRound={setChosenTab} />
+    <NextRoundAction
+      sessionId={sessionId}
+      board={board}
+      pairing={pairing}
+      onShowRound={setChosenTab}
+    />
   );
 
   return (
@@ -99,8 +104,7 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
       subtitle={formatBoardSummary(t, board)}
       actions={
         <>
-          {isLive && <Pill label={t('board.live')} tone="success" hasDot />}
-          {plannedRound && <Pill label={t('board.planned')} />}
+          {(isLive || plannedRound) && <HeaderStatus status={isLive ? 'live' : 'planned'} />}
           {canManage && (
             <IconButton
               icon="options"

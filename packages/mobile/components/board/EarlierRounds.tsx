@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Board, BoardGame } from '../../utils/boardView';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/ListCard';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { GameRow } from './GameRow';
-import { openGame } from './navigation';
+import { GameList } from './GameList';
 
 const ROUNDS_PER_PAGE = 3;
 
@@ -48,16 +46,7 @@ export function EarlierRounds({
           <Text variant="captionBold" color="textSecondary">
             {t('board.round', { number })}
           </Text>
-          <ListCard>
-            {games.map((game) => (
-              <GameRow
-                key={game.id}
-                game={game}
-                ownMembershipId={board.membershipId}
-                onPress={() => openGame(sessionId, game.id)}
-              />
-            ))}
-          </ListCard>
+          <GameList sessionId={sessionId} board={board} games={games} />
         </Column>
       ))}
       {rounds.length > shownCount && (

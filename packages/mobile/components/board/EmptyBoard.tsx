@@ -7,31 +7,18 @@ import { Illustration } from '../ui/Illustration';
 
 interface EmptyBoardProps {
   board: Board;
-  /** Offered to organisers while the session is open. */
-  action?: { label: string; onPress: () => void };
 }
 
-export function EmptyBoard({ board, action }: EmptyBoardProps): ReactElement {
+export function EmptyBoard({ board }: EmptyBoardProps): ReactElement {
   const { t } = useTranslation();
-  const illustration = <Illustration name="court" />;
+  const isOpen = board.status === 'open';
+  const message = t(board.isOrganiser ? 'board.empty.organiser' : 'board.empty.member');
 
-  if (board.status !== 'open')
-    return <EmptyState illustration={illustration} title={t('board.empty.noGames')} />;
-  if (!board.isOrganiser) {
-    return (
-      <EmptyState
-        illustration={illustration}
-        title={t('board.empty.title')}
-        message={t('board.empty.member')}
-      />
-    );
-  }
   return (
     <EmptyState
-      illustration={illustration}
-      title={t('board.empty.title')}
-      message={t('board.empty.organiser')}
-      action={action}
+      illustration={<Illustration name="court" />}
+      title={t(isOpen ? 'board.empty.title' : 'board.empty.noGames')}
+      message={isOpen ? message : undefined}
     />
   );
 }

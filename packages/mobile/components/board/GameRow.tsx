@@ -24,14 +24,14 @@ const AVATAR_SIZE = 24;
 
 interface GameRowProps {
   game: BoardGame;
-  ownMembershipId: string;
+  isOwn: boolean;
+  isInProgress: boolean;
   onPress: () => void;
 }
 
-export function GameRow({ game, ownMembershipId, onPress }: GameRowProps): ReactElement {
+export function GameRow({ game, isOwn, isInProgress, onPress }: GameRowProps): ReactElement {
   const { t } = useTranslation();
   const score = game.status === 'final' ? readScore(game) : null;
-  const isOwn = game.membershipIds.includes(ownMembershipId);
 
   function renderTeam(team: Team): ReactElement {
     const hasLost = score !== null && score[team] < score[getOpposingTeam(team)];
@@ -79,7 +79,8 @@ export function GameRow({ game, ownMembershipId, onPress }: GameRowProps): React
       </Column>
       <Column gap="xs" align="flex-end">
         {game.status === 'void' && <Pill label={t('board.void')} />}
-        {game.status === 'live' && !game.isCurrent && <Pill label={t('board.noScore')} />}
+        {isInProgress && <Pill label={t('board.inProgress')} tone="success" hasDot />}
+        {game.status === 'live' && !isInProgress && <Pill label={t('board.noScore')} />}
         {game.isUnsent && <Pill label={t('offline.notSent')} tone="warning" />}
       </Column>
       <Icon name="forward" color="textSecondary" />

@@ -12,8 +12,10 @@ import {
 import type { Board } from '../../utils/boardView';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { returnToReplies } from './navigation';
 
 interface NextRoundActionProps {
+  sessionId: string;
   board: Board;
   pairing: PairingMutation;
   onShowRound: (number: number) => void;
@@ -21,6 +23,7 @@ interface NextRoundActionProps {
 
 /** Leads from the current courts to the next round, and generates it if none is planned. */
 export function NextRoundAction({
+  sessionId,
   board,
   pairing,
   onShowRound,
@@ -51,6 +54,7 @@ export function NextRoundAction({
           icon="people"
           message={t('board.errors.not_enough_players')}
           detail={t('board.availableCount', { count: availableCount })}
+          action={{ label: t('board.seeReplies'), onPress: () => returnToReplies(sessionId) }}
         />
       )}
       <Button

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePairRules, useSetPairRule } from '../../hooks/usePairRules';
-import type { PairRule } from '../../utils/board';
+import { listAttendees, type PairRule } from '../../utils/board';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -98,7 +98,7 @@ export function PairRulesSheet({ visible, onClose, board }: BoardSheetProps): Re
       </QueryState>
       <PlayerPicker
         label={t('board.rules.choose')}
-        players={board.players.filter((player) => player.isAttending)}
+        players={listAttendees(board)}
         selectedIds={selectedIds}
         onToggle={togglePlayer}
       />

@@ -98,10 +98,10 @@ const styles = StyleSheet.create({
     minHeight: layout.touchTarget,
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
-    borderRadius: radius.full,
+    // A full radius would cut into the second line of text.
+    borderRadius: radius.card,
     borderWidth: BORDER_WIDTH,
   },
-  // A full radius would cut into the text once a long name takes two lines.
   onCourt: {
     borderRadius: radius.sheet,
     minHeight: layout.controlHeight,
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   // The padding makes up for the thinner border, so that selecting a chip moves nothing.
   resting: {
     borderWidth: 1,
+    paddingVertical: BORDER_WIDTH - 1,
     paddingLeft: spacing.xs + BORDER_WIDTH - 1,
     paddingRight: spacing.sm + BORDER_WIDTH - 1,
   },

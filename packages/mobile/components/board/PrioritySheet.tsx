@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdatePairingSettings } from '../../hooks/useBoardMutations';
-import { ProLock } from '../pro/ProLock';
+import { ProLockSheet } from '../pro/ProLockSheet';
 import { SelectSheet } from '../ui/SelectSheet';
-import { Sheet } from '../ui/Sheet';
 import type { BoardSheetProps } from './BoardSheetProps';
 
 const PRIORITIES = ['balanced', 'variety', 'similarLevel'] as const;
@@ -25,16 +24,15 @@ export function PrioritySheet({
 
   if (!board.hasOrganiserTools) {
     return (
-      <Sheet visible={visible} onClose={onClose}>
-        <ProLock
-          scope="club"
-          icon="balance"
-          title={t('board.priority.title')}
-          description={t('board.priority.description')}
-          benefits={options.map((option) => option.description)}
-          onNavigate={onClose}
-        />
-      </Sheet>
+      <ProLockSheet
+        visible={visible}
+        onClose={onClose}
+        scope="club"
+        icon="balance"
+        title={t('board.priority.title')}
+        description={t('board.priority.description')}
+        benefits={options.map((option) => option.description)}
+      />
     );
   }
   return (

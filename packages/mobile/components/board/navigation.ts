@@ -7,3 +7,7 @@ export function openBoard(sessionId: string): void {
 export function openGame(sessionId: string, gameId: string): void {
   router.push(`/sessions/${sessionId}/games/${gameId}`);
 }
+
+export function returnToReplies(sessionId: string): void {
+  router.dismissTo(`/sessions/${sessionId}?tab=replies`);
+}

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { usePrefectureName } from '../../hooks/usePrefectureName';
-import { searchPrefectures } from '../../utils/prefectures';
+import { groupByRegion, searchPrefectures } from '../../utils/prefectures';
 import { Chip } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 interface PrefectureSheetProps {
@@ -63,21 +63,23 @@ function PrefectureSearch({
         autoCorrect={false}
         returnKeyType="search"
       />
-      <Row wrap>
-        {matches.map(({ key }) => (
-          <View key={key} style={styles.cell}>
-            <Chip
-              label={getPrefectureName(key)}
-              selected={key === value}
-              onPress={() => onSelect(key)}
-            />
-          </View>
-        ))}
-      </Row>
+      {groupByRegion(matches).map(({ region, entries }) => (
+        <Column key={region} gap="xs">
+          <Text role="heading" variant="captionBold" color="textSecondary">
+            {t(`discovery.regions.${region}`)}
+          </Text>
+          <Row wrap>
+            {entries.map(({ key }) => (
+              <Chip
+                key={key}
+                label={getPrefectureName(key)}
+                selected={key === value}
+                onPress={() => onSelect(key)}
+              />
+            ))}
+          </Row>
+        </Column>
+      ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '22%' },
-});

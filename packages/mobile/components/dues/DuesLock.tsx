@@ -20,7 +20,7 @@ export function DuesLock(): ReactElement {
     <ProLock
       scope="club"
       icon="dues"
-      title={t('dues.title')}
+      title={t('dues.lock.title')}
       description={t('dues.lock.description')}
       benefits={[t('dues.lock.automatic'), t('dues.lock.exemptions'), t('dues.lock.totals')]}
     >

@@ -62,7 +62,8 @@ export function DuesScreen({ club, heading }: ClubToolProps): ReactElement {
         <IconButton icon="settings" label={t('dues.settings.title')} onPress={openSettings} />
       }
       toolbar={
-        overview && (
+        overview &&
+        (overview.dues.length > 0 || overview.firstMonth < overview.currentMonth) && (
           <PeriodStepper
             label={formatDate(month, language, 'yearMonth')}
             hasPrevious={month > overview.firstMonth}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { calculateTotals, listOutstandingIds, type Charge } from '../../utils/charges';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
 interface BulkPaymentButtonProps {
@@ -13,11 +14,13 @@ interface BulkPaymentButtonProps {
 export function BulkPaymentButton({ charges, onPress }: BulkPaymentButtonProps): ReactElement {
   const { t } = useTranslation();
   const { paidCount, unpaidCount } = calculateTotals(charges);
-  const isComplete = paidCount > 0 && unpaidCount === 0;
 
+  if (paidCount > 0 && unpaidCount === 0) {
+    return <Banner tone="success" icon="checkAll" message={t('fees.allPaid')} />;
+  }
   return (
     <Button
-      label={t(isComplete ? 'fees.allPaid' : 'fees.markAllPaid')}
+      label={t('fees.markAllPaid')}
       icon="checkAll"
       disabled={unpaidCount === 0}
       onPress={() => onPress(listOutstandingIds(charges))}

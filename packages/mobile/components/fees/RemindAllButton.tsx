@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Club } from '../../hooks/useClubs';
 import { useSendPaymentReminders, type MemberArrears } from '../../hooks/useDebts';
-import { ProLock } from '../pro/ProLock';
+import { ProLockSheet } from '../pro/ProLockSheet';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 interface RemindAllButtonProps {
@@ -50,15 +49,14 @@ export function RemindAllButton({ club, members }: RemindAllButtonProps): ReactE
           onConfirm={() => sendReminders.mutate(recipientIds, { onSuccess: closeSheet })}
         />
       ) : (
-        <Sheet visible={isSheetVisible} onClose={closeSheet}>
-          <ProLock
-            scope="club"
-            icon="reminder"
-            title={t('fees.reminder.lockTitle')}
-            description={t('fees.reminder.lockDescription')}
-            onNavigate={closeSheet}
-          />
-        </Sheet>
+        <ProLockSheet
+          visible={isSheetVisible}
+          onClose={closeSheet}
+          scope="club"
+          icon="reminder"
+          title={t('fees.reminder.lockTitle')}
+          description={t('fees.reminder.lockDescription')}
+        />
       )}
     </>
   );

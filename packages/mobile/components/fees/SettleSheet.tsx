@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Club } from '../../hooks/useClubs';
 import { useSendPaymentReminders, useSettleDebts, type MemberArrears } from '../../hooks/useDebts';
@@ -13,6 +14,7 @@ import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
 import { CheckboxRow } from './CheckboxRow';
 
 interface SettleSheetProps {
@@ -90,11 +92,12 @@ export function SettleSheet({ club, member, onClose }: SettleSheetProps): ReactE
         {items.map((debt) => (
           <CheckboxRow
             key={getDebtKey(debt)}
-            label={describeDebt(debt, language)}
-            value={formatYen(debt.amount)}
             checked={debts.includes(debt)}
             onToggle={() => toggleDebt(getDebtKey(debt))}
-          />
+          >
+            <Text style={styles.label}>{describeDebt(debt, language)}</Text>
+            <Text variant="figure">{formatYen(debt.amount)}</Text>
+          </CheckboxRow>
         ))}
       </Column>
       <SegmentedControl
@@ -107,3 +110,7 @@ export function SettleSheet({ club, member, onClose }: SettleSheetProps): ReactE
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});

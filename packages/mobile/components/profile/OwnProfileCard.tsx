@@ -31,6 +31,10 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
   const { colors } = useTheme();
   const displayName = me.displayName ?? '';
   const standing = card?.standing;
+  const nextTier = standing?.nextTier;
+  const caption = standing?.rank
+    ? t('profile.rank', { club: card?.clubName, rank: standing.rank })
+    : (card?.clubName ?? t('profile.editHint'));
 
   return (
     <Card>
@@ -62,25 +66,15 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
             {me.isPro && <Pill label={t('pro.badge')} tone="violet" filled figure />}
             <Icon name="forward" color="neutralGraphic" />
           </Touchable>
-          {standing ? (
-            <RatingSummary standing={standing} />
-          ) : (
-            <Text variant="label" color="textSecondary">
-              {t('profile.editHint')}
+          {standing && <RatingSummary standing={standing} />}
+          {!nextTier && (
+            <Text variant="caption" color="textSecondary">
+              {caption}
             </Text>
           )}
         </View>
       </Row>
-      {card && (
-        <TierProgress
-          nextTier={standing?.nextTier ?? null}
-          caption={
-            standing?.rank
-              ? t('profile.rank', { club: card.clubName, rank: standing.rank })
-              : card.clubName
-          }
-        />
-      )}
+      {nextTier && <TierProgress nextTier={nextTier} caption={caption} />}
     </Card>
   );
 }

@@ -94,6 +94,8 @@ function PodiumStep({ entry }: PodiumStepProps): ReactElement {
 
 const styles = StyleSheet.create({
   podium: {
+    // Without entries, only the header's rounded edge remains.
+    minHeight: radius.sheet,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xxl,
     borderBottomLeftRadius: radius.sheet,

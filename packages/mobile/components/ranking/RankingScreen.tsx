@@ -44,7 +44,11 @@ export function RankingScreen(): ReactElement {
     <ScreenFrame
       variant="hero"
       title={t('ranking.title')}
-      actions={<ClubSwitcher clubs={clubs} club={club} onSelect={selectClub} variant="onPrimary" />}
+      actions={
+        <View style={styles.switcher}>
+          <ClubSwitcher clubs={clubs} club={club} onSelect={selectClub} variant="onPrimary" />
+        </View>
+      }
       toolbar={
         <SegmentedControl
           label={t('ranking.filterLabel')}
@@ -82,14 +86,16 @@ function RankingList({ club, filter }: RankingListProps): ReactElement {
   const entries = filterRanking(query.data ?? [], filter);
   const rows = entries.slice(PODIUM_SIZE);
 
-  const header =
-    entries.length > 0 ? (
+  const header = (
+    <>
       <Podium entries={entries.slice(0, PODIUM_SIZE)} />
-    ) : (
-      <View style={styles.fallback}>
-        <QueryState query={query}>{() => <EmptyRanking />}</QueryState>
-      </View>
-    );
+      {entries.length === 0 && (
+        <View style={styles.fallback}>
+          <QueryState query={query}>{() => <EmptyRanking />}</QueryState>
+        </View>
+      )}
+    </>
+  );
 
   return (
     <ScreenList
@@ -124,5 +130,6 @@ function EmptyRanking(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xxl },
   row: { paddingHorizontal: spacing.lg },
+  switcher: { flexShrink: 1, marginRight: spacing.sm },
   fallback: { padding: spacing.lg },
 });

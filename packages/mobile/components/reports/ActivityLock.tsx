@@ -25,7 +25,7 @@ export function ActivityLock(): ReactElement {
     <ProLock
       scope="club"
       icon="image"
-      title={t('reports.activity.title')}
+      title={t('reports.activity.lock.title')}
       description={t('reports.activity.lock.description')}
       benefits={[
         t('reports.activity.lock.figures'),

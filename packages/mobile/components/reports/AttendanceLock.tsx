@@ -27,7 +27,7 @@ export function AttendanceLock(): ReactElement {
     <ProLock
       scope="club"
       icon="barChart"
-      title={t('reports.attendance.title')}
+      title={t('reports.attendance.lock.title')}
       description={t('reports.attendance.lock.description')}
       benefits={[
         t('reports.attendance.lock.periods'),

@@ -11,7 +11,7 @@ export function ExportLock(): ReactElement {
     <ProLock
       scope="club"
       icon="export"
-      title={t('reports.export.title')}
+      title={t('reports.export.lock.title')}
       description={t('reports.export.lock.description')}
       benefits={[
         t('reports.export.lock.files'),

@@ -5,9 +5,9 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useExportCsv } from '../../hooks/useReports';
 import { createCurrentPeriod, describePeriod, getDateRange } from '../../utils/period';
 import type { ClubToolProps } from '../fees/ClubToolGate';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { ExportFileList } from './ExportFileList';
 import { PeriodPicker } from './PeriodPicker';
 
@@ -36,7 +36,9 @@ export function ExportScreen({ club, heading }: ClubToolProps): ReactElement {
           />
         )}
       />
-      <Banner icon="info" tone="neutral" message={t('reports.export.note')} />
+      <Text variant="caption" color="textSecondary">
+        {t('reports.export.note')}
+      </Text>
     </Screen>
   );
 }

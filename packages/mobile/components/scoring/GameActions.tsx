@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useVoidGame } from '../../hooks/useGame';
 import type { BoardGame } from '../../utils/boardView';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { HeaderStatus } from '../board/HeaderStatus';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
-import { Pill } from '../ui/Pill';
 
 interface GameActionsProps {
   game: BoardGame;
@@ -31,7 +31,7 @@ export function GameActions({ game, canVoid }: GameActionsProps): ReactElement {
 
   return (
     <>
-      {game.status === 'live' && <Pill label={t('board.live')} tone="success" hasDot />}
+      {game.status === 'live' && <HeaderStatus status="live" />}
       {canVoid && (
         <IconButton
           icon="delete"

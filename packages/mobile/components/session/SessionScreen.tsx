@@ -9,6 +9,7 @@ import { formatDate } from '../../utils/formatDate';
 import { isOrganiser } from '../../utils/roles';
 import { isParticipant } from '../../utils/sessionRules';
 import { BoardPanel } from '../board/BoardPanel';
+import { OpenBoardButton } from '../board/OpenBoardButton';
 import { ClubQueryFallback } from '../club/ClubQueryFallback';
 import { FeePanel } from '../fees/FeePanel';
 import { MarkAllPaidButton } from '../fees/MarkAllPaidButton';
@@ -83,7 +84,12 @@ export function SessionScreen({ sessionId, tab }: SessionScreenProps): ReactElem
       );
     case 'board':
       return (
-        <Screen {...frame} toolbar={tabBar} onRefresh={refresh}>
+        <Screen
+          {...frame}
+          toolbar={tabBar}
+          footer={<OpenBoardButton sessionId={sessionId} />}
+          onRefresh={refresh}
+        >
           <BoardPanel sessionId={sessionId} />
           <SessionStandings sessionId={sessionId} />
         </Screen>

@@ -23,7 +23,7 @@ export function StatisticsLock({ isFullScreen = false }: StatisticsLockProps): R
         t('statistics.lock.summary'),
       ]}
     >
-      {isFullScreen ? <StatisticsSample /> : undefined}
+      {isFullScreen && <StatisticsSample />}
     </ProLock>
   );
 }

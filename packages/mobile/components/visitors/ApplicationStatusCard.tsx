@@ -9,6 +9,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { navigateBack } from '../ui/ScreenHeader';
 import { Column } from '../ui/Stack';
 import { ApplicationStateBanner } from './ApplicationState';
+import { ApplicationSteps } from './ApplicationSteps';
 
 interface ApplicationStatusCardProps {
   sessionId: string;
@@ -32,7 +33,7 @@ export function ApplicationStatusCard({
 
   return (
     <Column gap="sm">
-      <ApplicationStateBanner state={state} />
+      {state === 'pendingVisitor' ? <ApplicationSteps /> : <ApplicationStateBanner state={state} />}
       {canWithdraw && state !== 'rejected' && (
         <Button
           label={t('visitors.withdraw.action')}

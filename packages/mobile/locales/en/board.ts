@@ -34,6 +34,8 @@ export const board = {
   courtMenu: 'More actions, court {{number}}',
   probabilityPending: 'Win probability appears once this is sent',
   void: 'Void',
+  inProgress: 'Playing',
+  seeReplies: 'See replies',
   noScore: 'No score',
   resting: 'Resting',
   attendees: 'Attending',

@@ -36,6 +36,14 @@ export const discovery = {
     placeholder: 'Tokyo, 大阪, あいち…',
     notFound: 'No match. Enter a prefecture rather than a city',
   },
+  regions: {
+    hokkaidoTohoku: 'Hokkaido and Tohoku',
+    kanto: 'Kanto',
+    chubu: 'Chubu',
+    kinki: 'Kansai',
+    chugokuShikoku: 'Chugoku and Shikoku',
+    kyushuOkinawa: 'Kyushu and Okinawa',
+  },
   location: {
     denied: 'Location access is off',
     unavailable: 'Your location is unavailable',

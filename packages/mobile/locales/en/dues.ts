@@ -20,7 +20,8 @@ export const dues = {
     exemptMember: 'Exempt {{name}}',
   },
   lock: {
-    description: 'Collect monthly dues as easily as session fees.',
+    title: 'Dues in one tap',
+    description: 'Collect them as easily as session fees.',
     automatic: 'A new list on the first of each month',
     exemptions: 'Exempt coaches and members on leave',
     totals: 'Cash and PayPay totals at a glance',

@@ -24,6 +24,7 @@ export const reports = {
     neverAttended: 'None in this period',
     rate: "{{name}}'s attendance rate",
     lock: {
+      title: 'Turnout at a glance',
       description: 'See who came how often, without counting.',
       periods: 'By month, year or fiscal year',
       sampleNames: { first: 'Aoi', second: 'Ren', third: 'Mei' },
@@ -47,7 +48,8 @@ export const reports = {
     showNamesHint: 'Turn this off to post outside the club.',
     share: 'Share image',
     lock: {
-      description: "Your club's activity in one image, for the group chat or to recruit members.",
+      title: 'Your club in one image',
+      description: 'Post it in the group chat, or use it to recruit members.',
       figures: 'Sessions, players and games',
       sampleClub: 'Your club',
       chart: 'A chart of attendance',
@@ -68,6 +70,7 @@ export const reports = {
     },
     note: 'The files open in Excel and Google Sheets with Japanese text intact.',
     lock: {
+      title: 'Your records in Excel',
       description: "Take your records into the treasurer's report or the gym's paperwork.",
       files: 'Roster, attendance and fees',
       periods: 'By month, year or fiscal year',

@@ -23,6 +23,11 @@ export const visitors = {
     undecided: 'You do not have a place yet.',
     absent: 'You are not joining this session.',
   },
+  steps: {
+    applied: 'Application sent',
+    approved: 'Once approved',
+    approvedDetail: 'The players and the pairings appear here.',
+  },
   withdraw: {
     action: 'Withdraw application',
     title: 'Withdraw your application?',

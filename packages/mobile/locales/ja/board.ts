@@ -34,6 +34,8 @@ export const board = {
   courtMenu: 'コート{{number}}のその他の操作',
   probabilityPending: '予想勝率は送信後に表示されます',
   void: '無効',
+  inProgress: '試合中',
+  seeReplies: '出欠を見る',
   noScore: '未入力',
   resting: '休憩',
   attendees: '参加者',
@@ -53,8 +55,8 @@ export const board = {
   },
   empty: {
     title: '組み合わせはまだありません',
-    organiser: '実力が近く、休憩が公平になる組み合わせをワンタップでつくれます。',
-    member: '幹事が組み合わせをつくると、ここにあなたのコートが表示されます。',
+    organiser: '実力が近く、休憩も公平な組み合わせを\nワンタップでつくれます。',
+    member: '幹事が組み合わせをつくると、\nここにあなたのコートが表示されます。',
     noGames: '試合の記録はありません',
   },
   sentence: {
@@ -117,7 +119,7 @@ export const board = {
   },
   rules: {
     title: '固定ペア・NGペア',
-    description: 'クラブのすべての練習に適用されます。幹事だけが見られます。',
+    description: '毎回の練習に適用され、幹事だけに見えます。',
     choose: '追加する2人を選ぶ',
     remove: '{{pair}}を削除',
     conflict: '次のNGペアがあるため、試合を組めません',
@@ -149,7 +151,7 @@ export const board = {
   },
   priority: {
     title: '組み合わせの方針',
-    description: 'このクラブの組み合わせで重視することを選べます。どれを選んでも休憩は公平です。',
+    description: '休憩は公平なまま、重視することを選べます。',
     balanced: {
       label: 'バランス重視',
       description: 'ペア同士の実力差を小さくして接戦に',

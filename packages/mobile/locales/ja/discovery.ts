@@ -2,8 +2,7 @@ export const discovery = {
   title: '練習をさがす',
   intro: {
     title: '近くの練習に参加しよう',
-    message:
-      'ビジターを募集している30km以内の練習をさがせます。現在地は検索にだけ使い、保存しません。',
+    message: '30km以内のビジター募集をさがせます。\n現在地は検索にだけ使い、保存しません。',
     useLocation: '現在地からさがす',
     choosePrefecture: '都道府県からさがす',
   },
@@ -12,7 +11,7 @@ export const discovery = {
   markerLabel: '{{names}}の練習を表示',
   empty: {
     title: '募集中の練習がありません',
-    message: '新しい練習は随時追加されます。ほかの地域もさがしてみましょう。',
+    message: '新しい練習は随時追加されます。\nほかの地域もさがしてみましょう。',
     action: '都道府県を選ぶ',
   },
   truncated: '日付の近い{{limit}}件を表示しています',
@@ -35,6 +34,14 @@ export const discovery = {
     name: '都道府県名',
     placeholder: '東京、おおさか、Aichi など',
     notFound: '見つかりません。市区町村ではなく、都道府県名を入力してください',
+  },
+  regions: {
+    hokkaidoTohoku: '北海道・東北',
+    kanto: '関東',
+    chubu: '中部',
+    kinki: '近畿',
+    chugokuShikoku: '中国・四国',
+    kyushuOkinawa: '九州・沖縄',
   },
   location: {
     denied: '位置情報が許可されていません',

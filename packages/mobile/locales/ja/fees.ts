@@ -18,7 +18,7 @@ export const fees = {
   sheet: {
     status: '支払い状況',
     amount: '金額',
-    amountHint: 'この練習の、この人の分だけ変わります。0円で無料に。',
+    amountHint: 'この人の今回の分だけ変わります。0円なら無料です。',
   },
   toast: {
     paid: '{{name}}さんから{{amount}}を受け取りました',

@@ -5,7 +5,7 @@ export const pro = {
   freeForever: '出欠・キャンセル待ち・組み合わせ・スコア・参加費は、これからもずっと無料です。',
   activeUntil: '{{date}}まで有効',
   lapsed: 'PROは{{date}}に終了しました',
-  lapsedDetail: '記録はすべて残っています。再開すると元どおりに使えます。',
+  lapsedDetail: '記録は残っています。再開すれば元どおりです。',
   lock: {
     sample: '表示例',
     seePlans: 'PROを見る',
@@ -44,7 +44,7 @@ export const pro = {
     title: 'PROクラブ',
     current: 'PROクラブ：{{name}}',
     none: '未選択',
-    description: '選んだクラブでは、幹事全員がPROの幹事ツールを使えます。',
+    description: '幹事全員がPROの幹事ツールを使えます。',
     noClubs: '運営しているクラブがあると選べます',
     changeableOn: '次に変更できるのは{{date}}です',
     confirmTitle: '「{{name}}」をPROクラブにしますか？',

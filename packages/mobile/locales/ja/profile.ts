@@ -39,11 +39,11 @@ export const profile = {
     opponents: 'vs {{first}}・{{second}}',
     partner: '{{date}} · ペア {{name}}',
     empty: 'まだ試合がありません',
-    emptyMessage: 'スコアを登録すると、ここに結果が並びます。',
+    emptyMessage: '試合の結果がここに並びます。',
   },
   noClub: {
     title: '最初の試合に出よう',
-    message: 'クラブやビジター参加で試合をすると、成績と称号がここに集まります。',
+    message: 'クラブやビジター参加で試合をすると、\n成績と称号がここに集まります。',
     join: '招待コードで参加',
     find: '練習をさがす',
   },

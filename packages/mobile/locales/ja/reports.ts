@@ -24,6 +24,7 @@ export const reports = {
     neverAttended: 'この期間の参加なし',
     rate: '{{name}}さんの出席率',
     lock: {
+      title: '出席がひと目でわかる',
       description: 'だれが何回来たか、数えなくてもわかります。',
       periods: '月・年・年度ごとに集計',
       sampleNames: { first: '佐藤', second: '鈴木', third: '高橋' },
@@ -34,7 +35,11 @@ export const reports = {
   activity: {
     title: '活動まとめ画像',
     caption: '{{period}}の活動まとめ',
-    chartTitle: { day: '練習ごとの参加人数', month: '月ごとののべ参加', year: '年ごとののべ参加' },
+    chartTitle: {
+      day: '練習ごとの参加人数',
+      month: '月別の参加人数（のべ）',
+      year: '年別の参加人数（のべ）',
+    },
     topAttendees: 'たくさん参加した人',
     attendedCount_one: '{{count}}回',
     attendedCount_other: '{{count}}回',
@@ -43,7 +48,8 @@ export const reports = {
     showNamesHint: 'クラブの外に投稿するときはオフにできます。',
     share: '画像をシェア',
     lock: {
-      description: 'クラブの活動を1枚の画像に。グループやSNSでの報告・メンバー募集に使えます。',
+      title: '活動を1枚の画像に',
+      description: 'グループへの報告や、メンバー募集に使えます。',
       figures: '練習回数・参加人数・試合数',
       sampleClub: 'あなたのクラブ',
       chart: '参加人数のグラフ',
@@ -60,6 +66,7 @@ export const reports = {
     },
     note: 'ExcelやGoogleスプレッドシートで、文字化けせずに開けます。',
     lock: {
+      title: '記録をExcelで使う',
       description: '会計報告や体育館への提出書類に、記録をそのまま使えます。',
       files: '名簿・出欠・集金の3種類',
       periods: '月・年・年度で期間を選べる',

@@ -7,7 +7,7 @@ export const titles = {
   hiddenName: '???',
   hiddenLabel: 'シークレットの称号',
   hiddenHint: '条件は獲得するまでのお楽しみ。',
-  firstHint: '試合のスコアを登録すると、最初の称号がもらえます。',
+  firstHint: '1試合すると、最初の称号がもらえます。',
   earnedOn: '{{date}}に獲得',
   lockedLabel: '{{name}}（未獲得）',
   displayed: '表示中',

@@ -23,6 +23,11 @@ export const visitors = {
     undecided: '参加はまだ確定していません。',
     absent: 'この練習には参加しません。',
   },
+  steps: {
+    applied: '申し込み済み',
+    approved: '承認されたら',
+    approvedDetail: '参加者と組み合わせがここに表示されます。',
+  },
   withdraw: {
     action: '申し込みを取り消す',
     title: '申し込みを取り消しますか？',
