@@ -54,20 +54,15 @@ export function listOffCourtPlayers(
 ): { resting: BoardPlayer[]; away: BoardPlayer[] } {
   const playingIds = new Set(games.flatMap((game) => game.membershipIds));
   const awayIds = new Set(unavailablePlayers.map((player) => player.membershipId));
-  const players = board.players.filter(
-    (player) => player.isAttending && !playingIds.has(player.membershipId),
-  );
+  const players = listAttendees(board).filter((player) => !playingIds.has(player.membershipId));
   return {
     resting: players.filter((player) => !awayIds.has(player.membershipId)),
     away: players.filter((player) => awayIds.has(player.membershipId)),
   };
 }
 
-/** By name, for lists in which an organiser looks someone up. */
 export function listAttendees(board: Board): BoardPlayer[] {
-  return board.players
-    .filter((player) => player.isAttending)
-    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+  return board.players.filter((player) => player.isAttending);
 }
 
 export function listAvailablePlayers(board: Board): BoardPlayer[] {

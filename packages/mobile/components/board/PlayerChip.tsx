@@ -80,6 +80,7 @@ export function PlayerChip({
           variant={isFlagged ? 'captionBold' : 'caption'}
           color={isFlagged ? 'danger' : 'textSecondary'}
           numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {formatDetail()}
         </Text>

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 
-import type { PairRule, UnavailablePlayer } from '../../utils/board';
+import { listAttendees, type PairRule, type UnavailablePlayer } from '../../utils/board';
 import type { Board, BoardGame, BoardPlayer } from '../../utils/boardView';
 import { formatTime } from '../../utils/formatDate';
 import { getTeamSlots, type Team } from '../../utils/score';
 
 export function formatBoardSummary(t: TFunction, board: Board): string {
   return [
-    t('board.playerCount', { count: board.players.filter((player) => player.isAttending).length }),
+    t('board.playerCount', { count: listAttendees(board).length }),
     t('board.courtCount', { count: board.courtCount }),
     t(`board.mode.${board.mode}.label`),
   ].join(' · ');

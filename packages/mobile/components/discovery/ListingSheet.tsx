@@ -73,7 +73,7 @@ export function ListingSheet({
       <ListRow
         padded={false}
         icon="calendar"
-        title={`${formatDate(listing.date, language)} ${formatTimeRange(listing.startTime, listing.endTime)}`}
+        title={`${formatDate(listing.date, language)} · ${formatTimeRange(listing.startTime, listing.endTime)}`}
         subtitle={listing.venue}
       />
       <Row align="stretch">

@@ -15,6 +15,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export const PODIUM_SIZE = 3;
+const MAX_STEP_WIDTH = 192;
 
 /** Indexed by rank, so that tied players stand equally high. */
 const STEPS = [
@@ -32,7 +33,11 @@ export function Podium({ entries }: PodiumProps): ReactElement {
   const [first, second, third] = entries;
 
   return (
-    <Row align="flex-end" style={[styles.podium, { backgroundColor: colors.hero }]}>
+    <Row
+      align="flex-end"
+      justify="center"
+      style={[styles.podium, { backgroundColor: colors.hero }]}
+    >
       {[second, first, third].map((entry, index) => (
         <View key={index} style={styles.column}>
           {entry && <PodiumStep entry={entry} />}
@@ -101,7 +106,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  column: { flex: 1 },
+  column: { flex: 1, maxWidth: MAX_STEP_WIDTH },
   entry: { alignItems: 'center', gap: spacing.xxs },
   name: { maxWidth: '100%' },
   step: {

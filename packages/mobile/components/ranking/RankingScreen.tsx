@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { layout, spacing } from '../../constants/theme';
 import { useClubs } from '../../hooks/useClubs';
 import { useRanking } from '../../hooks/useRanking';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -42,6 +42,7 @@ export function RankingScreen(): ReactElement {
 
   return (
     <ScreenFrame
+      wide
       variant="hero"
       title={t('ranking.title')}
       actions={
@@ -129,7 +130,13 @@ function EmptyRanking(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xxl },
-  row: { paddingHorizontal: spacing.lg },
+  // The frame is wide so that the podium spans a tablet; the rows keep the usual width.
+  row: {
+    width: '100%',
+    maxWidth: layout.contentMaxWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   switcher: { flexShrink: 1, marginRight: spacing.sm },
   fallback: { padding: spacing.lg },
 });

@@ -64,7 +64,7 @@ export function NumberGrid({
           </View>
         ))}
         {pointCap > targetPoints && (
-          <View style={[styles.cell, styles.pageCell]}>
+          <View style={[styles.cell, styles.pageCell, !isDeucePage && styles.wideCell]}>
             <Touchable onPress={() => setIsDeucePage(!isDeucePage)} style={keyStyle}>
               <Text variant="labelBold">
                 {isDeucePage
@@ -83,7 +83,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
   // Rounded down, since six exact sixths can exceed the row by a rounding error and wrap.
   cell: { width: `${Math.floor(10_000 / COLUMN_COUNT) / 100}%`, padding: CELL_PADDING },
-  pageCell: { flexGrow: 1, minWidth: '33%' },
+  pageCell: { flexGrow: 1 },
+  wideCell: { minWidth: '33%' },
   key: {
     minHeight: layout.touchTarget,
     alignItems: 'center',

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   cell: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
 });

@@ -70,8 +70,8 @@ export const avatar = {
       championJacket: 'Champion',
     },
     parts: {
-      roundGlasses: 'Round glasses',
-      squareGlasses: 'Square glasses',
+      roundGlasses: 'Round specs',
+      squareGlasses: 'Square specs',
       headband: 'Headband',
       hairClip: 'Hair clip',
       freckles: 'Freckles',

@@ -18,7 +18,7 @@ export const fees = {
   sheet: {
     status: 'Payment',
     amount: 'Amount',
-    amountHint: 'Changes this session for this person only. Enter 0 to waive the fee.',
+    amountHint: 'For this person and session only. 0 waives the fee.',
   },
   toast: {
     paid: 'Received {{amount}} from {{name}}',
@@ -75,7 +75,7 @@ export const fees = {
   settings: {
     title: 'Payment instructions',
     label: 'Instructions',
-    hint: 'Shown to members and visitors who have something to pay.',
+    hint: 'Shown to anyone who has something to pay.',
     placeholder: 'For example: Cash at the door, or PayPay to the ID "hanewa-club".',
     preview: 'What members see',
   },

@@ -1,7 +1,7 @@
 export const pro = {
   badge: 'PRO',
   title: 'Hanewa PRO',
-  tagline: 'See your progress. Spend less time on admin.',
+  tagline: 'See your progress.\nSpend less time on admin.',
   freeForever: 'Attendance, the waitlist, pairing, scores and fees stay free for good.',
   activeUntil: 'Active until {{date}}',
   lapsed: 'Your PRO ended on {{date}}',

@@ -9,7 +9,7 @@ export const scoring = {
   stakeWin: 'Win',
   stakeLoss: 'Lose',
   deuce: 'Deuce',
-  leaveDeuce: '0 to {{points}}',
+  leaveDeuce: '0–{{points}}',
   submit: 'Submit score',
   submitCorrection: 'Update score',
   showResult: 'See result',

@@ -10,9 +10,9 @@ export const statistics = {
   lock: {
     title: 'See your game in numbers',
     description: 'Every game you have played is already recorded. PRO shows it all at once.',
-    history: 'Rating history, and win rate and standing per event',
-    people: 'Head-to-head records and your best partners',
-    summary: 'A monthly goal and a yearly summary to share',
+    history: 'Rating history and win rate by event',
+    people: 'Head-to-head and partner records',
+    summary: 'A monthly goal and a yearly summary',
   },
   rating: {
     title: 'Rating history',
@@ -25,7 +25,7 @@ export const statistics = {
   },
   events: {
     title: 'Wins and losses',
-    standing: 'No. {{rank}} of {{playerCount}}',
+    standing: '#{{rank}} of {{playerCount}}',
     standingRule: 'Standings go by win rate, among members with at least 3 games in the event.',
   },
   points: {
@@ -53,7 +53,7 @@ export const statistics = {
     entry: 'Your {{year}} summary',
     entryDetail: 'Share your year as one picture',
     heading: 'My year in badminton',
-    dayCount: 'Days on court',
+    dayCount: 'Days played',
     longestWinStreak: 'Best streak',
     peakRating: 'Best rating',
     monthlyGames: 'Games by month',

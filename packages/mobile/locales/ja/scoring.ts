@@ -9,7 +9,7 @@ export const scoring = {
   stakeWin: '勝てば',
   stakeLoss: '負ければ',
   deuce: 'デュース',
-  leaveDeuce: '0〜{{points}}点',
+  leaveDeuce: '0〜{{points}}',
   submit: 'スコアを登録',
   submitCorrection: 'スコアを修正',
   showResult: '結果を見る',
