@@ -54,6 +54,6 @@ test('a lapse locks the dues', async () => {
 
   await renderApp(options);
 
-  expect(await screen.findByText(/Collect monthly dues as easily/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'See PRO' })).toBeOnTheScreen();
   expect(screen.queryByText('Aoi')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDues, useUpdateDueSettings, type MonthlyDues } from '../../hooks/useDues';
@@ -7,20 +7,19 @@ import { useMembers, type Member } from '../../hooks/useMembers';
 import { MAX_AMOUNT } from '../../utils/charges';
 import { createIntegerRules, showFormError } from '../../utils/form';
 import { parseInteger } from '../../utils/text';
-import { showToast } from '../../utils/toast';
 import type { ClubToolProps } from '../fees/ClubToolGate';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
+import { FormSwitchRow } from '../ui/FormSwitchRow';
 import { FormTextField } from '../ui/FormTextField';
+import { leaveSavedForm } from '../ui/leaveSavedForm';
 import { ListCardItem } from '../ui/ListCard';
 import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { ScreenFrame } from '../ui/ScreenFrame';
-import { navigateBack } from '../ui/ScreenHeader';
 import { ScreenList } from '../ui/ScreenList';
 import { SectionHeader } from '../ui/SectionHeader';
-import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 import { ExemptionRow } from './ExemptionRow';
 
@@ -65,10 +64,7 @@ function DueSettingsForm({ club, heading, dues, members }: DueSettingsFormProps)
     update.mutate(
       { amount: parseInteger(amount) ?? 0, replacesFees },
       {
-        onSuccess() {
-          showToast(t('common.saved'));
-          navigateBack();
-        },
+        onSuccess: leaveSavedForm,
         onError: (error) => showFormError(form, error),
       },
     ),
@@ -86,18 +82,11 @@ function DueSettingsForm({ club, heading, dues, members }: DueSettingsFormProps)
           prefix="¥"
           inputMode="numeric"
         />
-        <Controller
+        <FormSwitchRow
           control={form.control}
           name="replacesFees"
-          render={({ field }) => (
-            <SwitchRow
-              padded={false}
-              title={t('dues.settings.replacesFees')}
-              subtitle={t('dues.settings.replacesFeesHint')}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          title={t('dues.settings.replacesFees')}
+          subtitle={t('dues.settings.replacesFeesHint')}
         />
       </Card>
       <SectionHeader title={t('dues.exemptions.title')} count={exemptMembershipIds.length} />

@@ -8,14 +8,13 @@ import {
   type PaymentSettings,
 } from '../../hooks/usePaymentSettings';
 import { createTextRules, showFormError } from '../../utils/form';
-import { showToast } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { FormTextField } from '../ui/FormTextField';
+import { leaveSavedForm } from '../ui/leaveSavedForm';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
-import { navigateBack } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 import type { ClubToolProps } from './ClubToolGate';
@@ -36,10 +35,7 @@ export function FeeSettingsScreen({ club, heading }: ClubToolProps): ReactElemen
 
   const submit = form.handleSubmit((settings) =>
     update.mutate(settings, {
-      onSuccess() {
-        showToast(t('common.saved'));
-        navigateBack();
-      },
+      onSuccess: leaveSavedForm,
       onError: (error) => showFormError(form, error),
     }),
   );

@@ -10,6 +10,7 @@ import { AvatarEditorHeader } from '../avatar/AvatarEditorHeader';
 import { AvatarOptionGrid } from '../avatar/AvatarOptionGrid';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
+import { leaveSavedForm } from '../ui/leaveSavedForm';
 import { Screen } from '../ui/Screen';
 import { navigateBack } from '../ui/ScreenHeader';
 import { AccountFormScreen } from './AccountFormScreen';
@@ -37,10 +38,7 @@ function AvatarForm({ me }: { me: Me }): ReactElement {
     updateMe.mutate(
       { avatar: draft },
       {
-        onSuccess() {
-          showToast(t('common.saved'));
-          navigateBack();
-        },
+        onSuccess: leaveSavedForm,
         onError: showErrorToast,
       },
     );

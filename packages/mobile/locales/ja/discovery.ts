@@ -51,7 +51,7 @@ export const discovery = {
   },
   area: {
     label: '活動エリア',
-    hint: '現在地も設定すると、30km以内の人の検索結果に表示されます。',
+    hint: '位置を設定すると、30km以内の検索に表示されます。',
     useLocation: '現在地を使う',
     located: '位置を設定しました',
     rounded: '約1km単位にぼかして保存します。',
