@@ -90,13 +90,16 @@ SELECT
     started_at + interval '12 minutes', started_at + interval '12 minutes'
 FROM rounds, generate_series(1, 3) AS court;
 
-INSERT INTO game_players (game_id, slot, membership_id, rating_before, k_factor, rating_delta)
-SELECT
-    g.id, slot, p.membership_id, 1500, 32, CASE WHEN (slot < 2) = (g.score_a > g.score_b) THEN 1 ELSE -1 END
+INSERT INTO game_players (game_id, slot, membership_id, rating_before, k_factor, rating_delta, started_at, is_win)
+SELECT g.id, slot, p.membership_id, 1500, 32, CASE WHEN is_win THEN 1 ELSE -1 END, g.started_at, is_win
 FROM games g
 JOIN rounds r ON r.id = g.round_id
 CROSS JOIN generate_series(0, 3) AS slot
+CROSS JOIN LATERAL (SELECT (slot < 2) = (g.score_a > g.score_b) AS is_win) AS outcome
 JOIN attendees p ON p.session_id = g.session_id AND p.a = ((r.number - 1) * 13 + (g.court_number - 1) * 4 + slot) % 20;
+
+INSERT INTO event_records (membership_id, event, game_count, win_count)
+SELECT membership_id, 'XD', count(*), count(*) FILTER (WHERE is_win) FROM game_players GROUP BY membership_id;
 
 UPDATE memberships m SET rating = starting_rating + total.delta, games_played = total.game_count
 FROM (
@@ -104,4 +107,8 @@ FROM (
 ) AS total
 WHERE m.id = total.membership_id;
 
-VACUUM ANALYZE;
+-- A table that is analysed while empty gets cached sequential scans, which turn quadratic as the
+-- load fills it. Only the outbox is normally empty in production too.
+VACUUM ANALYZE
+    clubs, users, auth_tokens, memberships, club_sessions, replies, payments, rounds, games,
+    game_players, event_records, outbox;

@@ -93,10 +93,13 @@ CREATE TABLE game_players (
     rating_before integer,
     k_factor integer,
     rating_delta integer,
+    -- Copied from the game while it is final, for the history index and for `event_records`.
+    started_at timestamptz,
+    is_win boolean,
     PRIMARY KEY (game_id, slot),
     UNIQUE (game_id, membership_id) DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON game_players (membership_id);
+CREATE INDEX ON game_players (membership_id, started_at);
 
 -- The nested values in which the board reads a session's rounds with one statement.
 CREATE TYPE board_game AS (

@@ -13,9 +13,41 @@ CREATE INDEX ON title_awards (game_id);
 -- The title metrics over a member's final games, so that a new score need not replay them all.
 CREATE TABLE title_progress (
     membership_id uuid PRIMARY KEY REFERENCES memberships ON DELETE CASCADE,
-    -- A serialised `TitleProgress`.
-    progress jsonb NOT NULL
+    -- Each is a serialised `TitleProgress`: over all games, and over all but the recent ones.
+    progress jsonb NOT NULL,
+    checkpoint jsonb NOT NULL
 );
+
+-- A member's totals over their final games in each event, kept by the trigger below.
+CREATE TABLE event_records (
+    membership_id uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
+    event game_event NOT NULL,
+    game_count integer NOT NULL,
+    win_count integer NOT NULL,
+    PRIMARY KEY (membership_id, event)
+);
+
+-- Subtracts the old result and adds the new one, which covers a score, an edit, a void and a merge.
+CREATE FUNCTION update_event_records() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO event_records AS stored (membership_id, event, game_count, win_count)
+    SELECT change.membership_id, g.event, sum(change.sign), sum(change.sign * change.is_win::int)
+    FROM games g,
+        (VALUES (OLD.membership_id, OLD.is_win, -1), (NEW.membership_id, NEW.is_win, 1))
+            AS change (membership_id, is_win, sign)
+    WHERE g.id = NEW.game_id AND change.is_win IS NOT NULL
+    GROUP BY change.membership_id, g.event
+    ON CONFLICT (membership_id, event) DO UPDATE
+    SET game_count = stored.game_count + excluded.game_count,
+        win_count = stored.win_count + excluded.win_count;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER update_event_records AFTER UPDATE OF membership_id, is_win ON game_players
+FOR EACH ROW WHEN (OLD.is_win IS NOT NULL OR NEW.is_win IS NOT NULL)
+EXECUTE FUNCTION update_event_records();
 
 CREATE TABLE monthly_goals (
     membership_id uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
@@ -25,32 +57,3 @@ CREATE TABLE monthly_goals (
     target integer NOT NULL CHECK (target > 0),
     PRIMARY KEY (membership_id, month)
 );
-
--- Each final game once per player, from that player's side. The slot XOR 1 is the partner, and
--- XOR 2 and 3 are the opponents. They are outer joins, which the planner drops when unused.
-CREATE VIEW player_results AS
-SELECT
-    p.membership_id,
-    p.game_id,
-    p.slot,
-    p.rating_before,
-    p.rating_delta,
-    g.session_id,
-    g.event,
-    g.started_at,
-    g.finished_at,
-    CASE WHEN p.slot < 2 THEN g.score_a ELSE g.score_b END AS points_for,
-    CASE WHEN p.slot < 2 THEN g.score_b ELSE g.score_a END AS points_against,
-    partner.membership_id AS partner_id,
-    ARRAY[first_opponent.membership_id, second_opponent.membership_id] AS opponent_ids,
-    (first_opponent.rating_before + second_opponent.rating_before
-        - p.rating_before - partner.rating_before)::float8 / 2 AS opponent_rating_gap
-FROM game_players p
-JOIN games g ON g.id = p.game_id
-LEFT JOIN game_players partner
-    ON partner.game_id = p.game_id AND partner.slot = p.slot # 1
-LEFT JOIN game_players first_opponent
-    ON first_opponent.game_id = p.game_id AND first_opponent.slot = p.slot # 2
-LEFT JOIN game_players second_opponent
-    ON second_opponent.game_id = p.game_id AND second_opponent.slot = p.slot # 3
-WHERE g.status = 'final';

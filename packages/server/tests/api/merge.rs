@@ -302,6 +302,7 @@ async fn queued_write_for_twice_merged_entry_applies_to_kept_entry(pool: PgPool)
 #[sqlx::test]
 async fn merge_accounts_for_every_table_that_references_memberships(pool: PgPool) {
     let moved_tables = [
+        "event_records",
         "game_players",
         "games",
         "memberships",

@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{ResponseExt, TestApp, TestSession, TestUser};
+use crate::support::{ResponseExt, TestApp, TestSession, TestUser, collect_values};
 
 async fn get_card(viewer: &TestUser, membership_id: Uuid) -> Value {
     viewer
@@ -91,6 +91,67 @@ async fn a_voided_game_is_not_shown(pool: PgPool) {
         get_card(&session.club.owner, membership_ids[0]).await["recentGames"],
         json!([])
     );
+}
+
+#[sqlx::test]
+async fn lists_the_last_five_final_games_newest_first(pool: PgPool) {
+    let court = TestApp::new(pool).create_court().await;
+    for points_against in 1..=6 {
+        court.play_game(21, points_against).await;
+    }
+    let voided_id = court.play_game(21, 7).await;
+    court.void_game(voided_id).await.assert_status_success();
+    court.start_game().await;
+
+    let card = get_card(court.get_owner(), court.players[0]).await;
+
+    assert_eq!(
+        collect_values(&card["recentGames"], "/pointsAgainst"),
+        json!([6, 5, 4, 3, 2])
+    );
+}
+
+#[sqlx::test]
+async fn a_corrected_winner_moves_the_win_to_the_other_team(pool: PgPool) {
+    let court = TestApp::new(pool).create_court().await;
+    let game_id = court.play_game(21, 15).await;
+
+    court
+        .score_game(game_id, 15, 21)
+        .await
+        .assert_status_success();
+
+    let (owner, [first_id, _, third_id, _]) = (court.get_owner(), court.players);
+    assert_eq!(get_card(owner, first_id).await["winCount"], 0);
+    assert_eq!(get_card(owner, third_id).await["winCount"], 1);
+}
+
+#[sqlx::test]
+async fn a_void_removes_the_win(pool: PgPool) {
+    let court = TestApp::new(pool).create_court().await;
+    court.play_game(21, 15).await;
+    let game_id = court.play_game(21, 15).await;
+
+    court.void_game(game_id).await.assert_status_success();
+
+    let card = get_card(court.get_owner(), court.players[0]).await;
+    assert_eq!(card["winCount"], 1);
+}
+
+#[sqlx::test]
+async fn a_merge_adds_up_the_wins_of_both_entries(pool: PgPool) {
+    let court = TestApp::new(pool).create_court().await;
+    let (club, [kept_id, second_id, third_id, fourth_id]) = (&court.session.club, court.players);
+    let retired_id = club.add_name_only_member("Duplicate", "male").await;
+    court.play_game(21, 15).await;
+    let lineup = [retired_id, second_id, third_id, fourth_id];
+    court.play_lineup(lineup, 21, 15).await;
+
+    let request = json!({ "keptId": kept_id, "retiredId": retired_id });
+    let response = club.owner.post(&club.build_path("/merges"), request).await;
+
+    response.assert_status_success();
+    assert_eq!(get_card(&club.owner, kept_id).await["winCount"], 2);
 }
 
 #[sqlx::test]

@@ -44,7 +44,7 @@ impl Fixture {
         types
     }
 
-    async fn turn_off(&self, preference: &str) {
+    async fn disable_preference(&self, preference: &str) {
         let request = json!({ "notificationPreferences": { preference: false } });
         self.member.patch("/me", request).await.assert_status_ok();
     }
@@ -150,7 +150,7 @@ async fn reminds_again_after_the_session_moves(pool: PgPool) {
 #[sqlx::test]
 async fn sends_a_missed_reminder_late(pool: PgPool) {
     let fixture = Fixture::with_reply(pool, "08:00", "attending").await;
-    fixture.turn_off("morningOf").await;
+    fixture.disable_preference("morningOf").await;
 
     assert_eq!(
         fixture.run_jobs_at("2027-01-10 07:30").await,
@@ -168,7 +168,7 @@ async fn sends_no_reminder_once_the_session_has_started(pool: PgPool) {
 #[sqlx::test]
 async fn sends_no_reminder_that_is_toggled_off(pool: PgPool) {
     let fixture = Fixture::with_reply(pool, "08:00", "attending").await;
-    fixture.turn_off("eveningBefore").await;
+    fixture.disable_preference("eveningBefore").await;
 
     assert_eq!(fixture.run_jobs_at("2027-01-09 19:00").await, NONE);
 }

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use crate::payment::helpers::{
     add_guest, create_closed_session, create_pro_club, find_entry, post_action,
 };
-use crate::support::{ResponseExt, TestClub};
+use crate::support::{ResponseExt, TestClub, collect_values};
 
 async fn get_report(club: &TestClub, path: &str) -> Value {
     club.owner.get(&club.build_path(path)).await.expect_json()
@@ -109,6 +109,24 @@ async fn the_summary_counts_each_player_once_and_ranks_only_members(pool: PgPool
     assert_eq!(summary["sessions"], expected_sessions);
     assert_eq!(summary["playerCount"], 2);
     assert_eq!(summary["topAttendees"].as_array().unwrap().len(), 1);
+}
+
+#[sqlx::test]
+async fn the_summary_ranks_the_three_members_who_attended_most(pool: PgPool) {
+    let club = create_pro_club(pool).await;
+    let mut member_ids = Vec::new();
+    for name in ["Aoi", "Ben", "Chie", "Dai"] {
+        member_ids.push(club.add_name_only_member(name, "female").await);
+    }
+    create_closed_session(&club, "2027-01-05", &member_ids).await;
+    create_closed_session(&club, "2027-01-06", &member_ids[3..]).await;
+
+    let summary = get_report(&club, "/activity-summary").await;
+
+    assert_eq!(
+        collect_values(&summary["topAttendees"], "/player/displayName"),
+        json!(["Dai", "Aoi", "Ben"])
+    );
 }
 
 #[sqlx::test]

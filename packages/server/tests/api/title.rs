@@ -18,7 +18,7 @@ async fn get_title(court: &TestCourt, membership_id: Uuid, key: &str) -> Value {
     titles.find(|title| title["key"] == key).unwrap().clone()
 }
 
-async fn holds_title(court: &TestCourt, slot: usize, key: &str) -> bool {
+async fn has_title(court: &TestCourt, slot: usize, key: &str) -> bool {
     !get_title(court, court.players[slot], key).await["earnedAt"].is_null()
 }
 
@@ -71,7 +71,7 @@ async fn awards_an_upset_from_the_team_means_before_the_game(pool: PgPool) {
 
     court.play_game(15, 21).await;
 
-    assert!(holds_title(&court, 3, "first_upset").await);
+    assert!(has_title(&court, 3, "first_upset").await);
 }
 
 #[sqlx::test]
@@ -84,8 +84,8 @@ async fn moves_a_title_to_the_other_team_when_the_winner_is_corrected(pool: PgPo
         .await
         .assert_status_success();
 
-    assert!(!holds_title(&court, 0, "first_win").await);
-    assert!(holds_title(&court, 2, "first_win").await);
+    assert!(!has_title(&court, 0, "first_win").await);
+    assert!(has_title(&court, 2, "first_win").await);
 }
 
 #[sqlx::test]
@@ -94,11 +94,11 @@ async fn withdraws_a_streak_when_one_of_its_games_is_voided(pool: PgPool) {
     let first_game_id = court.play_game(21, 15).await;
     court.play_game(21, 15).await;
     court.play_game(21, 15).await;
-    assert!(holds_title(&court, 0, "win_streak_3").await);
+    assert!(has_title(&court, 0, "win_streak_3").await);
 
     court.void_game(first_game_id).await.assert_status_success();
 
-    assert!(!holds_title(&court, 0, "win_streak_3").await);
+    assert!(!has_title(&court, 0, "win_streak_3").await);
 }
 
 #[sqlx::test]
@@ -109,7 +109,7 @@ async fn keeps_a_title_that_another_game_still_earns(pool: PgPool) {
 
     court.void_game(first_game_id).await.assert_status_success();
 
-    assert!(holds_title(&court, 0, "first_win").await);
+    assert!(has_title(&court, 0, "first_win").await);
 }
 
 #[sqlx::test]
@@ -125,7 +125,70 @@ async fn counts_streaks_in_play_order_when_a_score_arrives_late(pool: PgPool) {
         .await
         .assert_status_success();
 
-    assert!(!holds_title(&court, 0, "win_streak_3").await);
+    assert!(!has_title(&court, 0, "win_streak_3").await);
+}
+
+/// Wins twice, then a third time a week later, which moves the first two into the checkpoint.
+async fn play_streak_across_checkpoint(court: &TestCourt) -> [Uuid; 3] {
+    let first_game_id = court.play_game(21, 15).await;
+    let second_game_id = court.play_game(21, 15).await;
+    court.get_owner().app.set_time("2027-01-17 19:00");
+    [first_game_id, second_game_id, court.play_game(21, 15).await]
+}
+
+#[sqlx::test]
+async fn continues_a_streak_from_the_checkpoint(pool: PgPool) {
+    let court = TestApp::new(pool).create_court().await;
+    play_streak_across_checkpoint(&court).await;
+
+    court.play_game(21, 15).await;
+
+    let title = get_title(&court, court.players[0], "win_streak_5").await;
+    assert_eq!(title["value"], 4);
+}
+
+#[sqlx::test]
+async fn withdraws_a_streak_when_a_game_after_the_checkpoint_is_voided(pool: PgPool) {
+    let court = TestApp::new(pool).create_court().await;
+    let [_, _, game_id] = play_streak_across_checkpoint(&court).await;
+
+    court.void_game(game_id).await.assert_status_success();
+
+    let title = get_title(&court, court.players[0], "win_streak_3").await;
+    assert_eq!(
+        (&title["value"], &title["earnedAt"]),
+        (&json!(2), &json!(null))
+    );
+}
+
+#[sqlx::test]
+async fn withdraws_a_streak_when_the_last_game_of_the_checkpoint_is_voided(pool: PgPool) {
+    let court = TestApp::new(pool).create_court().await;
+    let [_, game_id, _] = play_streak_across_checkpoint(&court).await;
+
+    court.void_game(game_id).await.assert_status_success();
+
+    let title = get_title(&court, court.players[0], "win_streak_3").await;
+    assert_eq!(
+        (&title["value"], &title["earnedAt"]),
+        (&json!(2), &json!(null))
+    );
+}
+
+#[sqlx::test]
+async fn a_score_does_not_read_the_games_in_the_checkpoint(pool: PgPool) {
+    let court = TestApp::new(pool.clone()).create_court().await;
+    let [game_id, _, _] = play_streak_across_checkpoint(&court).await;
+    sqlx::query("DELETE FROM games WHERE id = $1")
+        .bind(game_id)
+        .execute(&pool)
+        .await
+        .unwrap();
+
+    court.play_game(21, 15).await;
+
+    let title = get_title(&court, court.players[0], "games_10").await;
+    assert_eq!(title["value"], 4);
 }
 
 #[sqlx::test]

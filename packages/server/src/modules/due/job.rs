@@ -1,5 +1,8 @@
+use chrono::NaiveDate;
+use sqlx::PgConnection;
+use uuid::Uuid;
+
 use super::month::YearMonth;
-use super::service::create_missing_dues;
 use crate::club_time::parse_time_zone;
 use crate::error::AppResult;
 use crate::state::AppState;
@@ -28,4 +31,28 @@ pub async fn create_monthly_dues(state: &AppState) -> AppResult<()> {
         .collect::<AppResult<Vec<_>>>()?;
     create_missing_dues(&mut transaction, &club_months).await?;
     Ok(transaction.commit().await?)
+}
+
+/// Gives each current member who is not exempt a row for their club's month.
+async fn create_missing_dues(
+    connection: &mut PgConnection,
+    club_months: &[(Uuid, YearMonth)],
+) -> AppResult<()> {
+    let (club_ids, first_days): (Vec<Uuid>, Vec<NaiveDate>) = club_months
+        .iter()
+        .map(|&(club_id, month)| (club_id, month.get_first_day()))
+        .unzip();
+    sqlx::query!(
+        "INSERT INTO monthly_dues (club_id, month, membership_id, amount)
+         SELECT c.id, billed.month, m.id, c.monthly_due_amount
+         FROM unnest($1::uuid[], $2::date[]) AS billed (club_id, month)
+         JOIN clubs c ON c.id = billed.club_id AND c.monthly_due_amount > 0
+         JOIN memberships m ON m.club_id = c.id AND m.is_current_member AND NOT m.is_dues_exempt
+         ON CONFLICT DO NOTHING",
+        &club_ids,
+        &first_days,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }

@@ -22,7 +22,7 @@ impl YearMonth {
         Self::from_date(instant.with_timezone(&time_zone).date_naive())
     }
 
-    pub fn first_day(self) -> NaiveDate {
+    pub fn get_first_day(self) -> NaiveDate {
         self.0
     }
 }

@@ -1,4 +1,3 @@
-use chrono::NaiveDate;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -9,6 +8,7 @@ use crate::db::{resolve_membership_id, resolve_membership_ids};
 use crate::enums::PaymentMethod;
 use crate::error::{AppError, AppResult};
 use crate::extractors::ProOrganiser;
+use crate::modules::membership::queries::lock_club;
 use crate::state::AppState;
 
 pub(super) async fn get_dues(
@@ -38,7 +38,7 @@ pub(super) async fn get_dues(
            WHERE d.club_id = $1 AND d.month = $2
            ORDER BY m.display_name, m.id"#,
         organiser.club_id,
-        month.first_day(),
+        month.get_first_day(),
     )
     .fetch_all(&state.pool)
     .await?;
@@ -79,7 +79,13 @@ pub(super) async fn update_settings(
     .execute(&mut *transaction)
     .await?;
     let month = YearMonth::from_instant(state.now(), organiser.time_zone);
-    sync_unpaid_dues(&mut transaction, organiser.club_id, month).await?;
+    let membership_ids = sqlx::query_scalar!(
+        "SELECT id FROM memberships WHERE club_id = $1",
+        organiser.club_id
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    sync_unpaid_dues(&mut transaction, &membership_ids, month).await?;
     Ok(transaction.commit().await?)
 }
 
@@ -91,12 +97,7 @@ pub(super) async fn set_exemption(
 ) -> AppResult<()> {
     let club_id = organiser.club_id;
     let mut transaction = state.pool.begin().await?;
-    sqlx::query!(
-        "SELECT id FROM clubs WHERE id = $1 FOR NO KEY UPDATE",
-        club_id
-    )
-    .fetch_optional(&mut *transaction)
-    .await?;
+    lock_club(&mut transaction, club_id).await?;
     let membership_id = resolve_membership_id(&mut transaction, club_id, membership_id).await?;
     sqlx::query!(
         "UPDATE memberships SET is_dues_exempt = $2 WHERE id = $1",
@@ -106,7 +107,7 @@ pub(super) async fn set_exemption(
     .execute(&mut *transaction)
     .await?;
     let month = YearMonth::from_instant(state.now(), organiser.time_zone);
-    sync_unpaid_dues(&mut transaction, club_id, month).await?;
+    sync_unpaid_dues(&mut transaction, &[membership_id], month).await?;
     Ok(transaction.commit().await?)
 }
 
@@ -133,7 +134,7 @@ pub async fn set_status(
     membership_ids: &[Uuid],
     edit: &StatusEdit,
 ) -> AppResult<()> {
-    let first_days: Vec<_> = months.iter().map(|month| month.first_day()).collect();
+    let first_days: Vec<_> = months.iter().map(|month| month.get_first_day()).collect();
     sqlx::query!(
         "UPDATE monthly_dues SET
              paid_at = CASE WHEN $3 THEN coalesce(paid_at, $5) END,
@@ -150,50 +151,31 @@ pub async fn set_status(
     Ok(())
 }
 
-/// Gives each current member who is not exempt a row for their club's month.
-pub(super) async fn create_missing_dues(
-    connection: &mut PgConnection,
-    club_months: &[(Uuid, YearMonth)],
-) -> AppResult<()> {
-    let (club_ids, first_days): (Vec<Uuid>, Vec<NaiveDate>) = club_months
-        .iter()
-        .map(|&(club_id, month)| (club_id, month.first_day()))
-        .unzip();
-    sqlx::query!(
-        "INSERT INTO monthly_dues (club_id, month, membership_id, amount)
-         SELECT c.id, billed.month, m.id, c.monthly_due_amount
-         FROM unnest($1::uuid[], $2::date[]) AS billed (club_id, month)
-         JOIN clubs c ON c.id = billed.club_id AND c.monthly_due_amount > 0
-         JOIN memberships m ON m.club_id = c.id AND m.is_current_member AND NOT m.is_dues_exempt
-         ON CONFLICT DO NOTHING",
-        &club_ids,
-        &first_days,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-/// Applies the club's amount and exemptions to the unpaid dues of `month`. The caller holds the
-/// club's lock.
+/// Applies the club's amount and exemptions to the members' dues of `month`: creates the missing
+/// rows, and updates or deletes the unpaid ones. The caller holds the club's lock.
 async fn sync_unpaid_dues(
     connection: &mut PgConnection,
-    club_id: Uuid,
+    membership_ids: &[Uuid],
     month: YearMonth,
 ) -> AppResult<()> {
     sqlx::query!(
         "MERGE INTO monthly_dues d
          USING (
-             SELECT m.id, CASE WHEN m.is_dues_exempt THEN 0 ELSE c.monthly_due_amount END AS amount
+             SELECT m.id, m.club_id, m.is_current_member,
+                    CASE WHEN m.is_dues_exempt THEN 0 ELSE c.monthly_due_amount END AS amount
              FROM memberships m JOIN clubs c ON c.id = m.club_id
-             WHERE m.club_id = $1
-         ) AS billed ON d.membership_id = billed.id AND d.month = $2 AND d.paid_at IS NULL
+             WHERE m.id = ANY ($1)
+         ) AS billed ON d.membership_id = billed.id AND d.month = $2
+         WHEN MATCHED AND d.paid_at IS NOT NULL THEN DO NOTHING
          WHEN MATCHED AND billed.amount = 0 THEN DELETE
-         WHEN MATCHED THEN UPDATE SET amount = billed.amount",
-        club_id,
-        month.first_day(),
+         WHEN MATCHED AND billed.amount <> d.amount THEN UPDATE SET amount = billed.amount
+         WHEN NOT MATCHED AND billed.is_current_member AND billed.amount > 0 THEN
+             INSERT (club_id, month, membership_id, amount)
+             VALUES (billed.club_id, $2, billed.id, billed.amount)",
+        membership_ids,
+        month.get_first_day(),
     )
-    .execute(&mut *connection)
+    .execute(connection)
     .await?;
-    create_missing_dues(connection, &[(club_id, month)]).await
+    Ok(())
 }

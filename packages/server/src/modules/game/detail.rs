@@ -61,7 +61,7 @@ pub async fn get_game_detail(
                 rating_change: (row.rating_before.zip(row.rating_delta))
                     .filter(|_| !viewer.hide_ratings)
                     .map(|(before, delta)| RatingChange::new(before, delta)),
-                stake: stakes.map(|stakes| stakes[slot]),
+                stake: stakes.and_then(|stakes| stakes.get(slot).copied()),
                 new_title_keys: row.new_title_keys,
             })
             .collect(),
@@ -69,13 +69,13 @@ pub async fn get_game_detail(
 }
 
 fn calculate_stakes(ratings: [i32; 4], k_factors: [i32; 4]) -> [Stake; 4] {
-    let deltas_if_a_wins = calculate_game_deltas(ratings, k_factors, Team::A);
-    let deltas_if_b_wins = calculate_game_deltas(ratings, k_factors, Team::B);
-    std::array::from_fn(|slot| {
-        let (win, loss) = match Team::from_slot(slot) {
-            Team::A => (deltas_if_a_wins[slot], deltas_if_b_wins[slot]),
-            Team::B => (deltas_if_b_wins[slot], deltas_if_a_wins[slot]),
-        };
-        Stake { win, loss }
-    })
+    let [a1_win, a2_win, b1_loss, b2_loss] = calculate_game_deltas(ratings, k_factors, Team::A);
+    let [a1_loss, a2_loss, b1_win, b2_win] = calculate_game_deltas(ratings, k_factors, Team::B);
+    [
+        (a1_win, a1_loss),
+        (a2_win, a2_loss),
+        (b1_win, b1_loss),
+        (b2_win, b2_loss),
+    ]
+    .map(|(win, loss)| Stake { win, loss })
 }

@@ -122,7 +122,8 @@ pub async fn mark_void(connection: &mut PgConnection, game_id: Uuid) -> AppResul
 }
 
 /// Stores a game's rating values, in slot order, and applies the difference from the previous
-/// ones to the memberships. Empty slices clear the values, which reverses the game.
+/// ones to the memberships. Empty slices clear the values, which reverses the game. Call it after
+/// the game's score or void is stored, since it also copies the result to the players' rows.
 pub async fn replace_ratings(
     connection: &mut PgConnection,
     game_id: Uuid,
@@ -134,9 +135,11 @@ pub async fn replace_ratings(
         "WITH replaced AS (
              UPDATE game_players p
              SET rating_before = ($2::int[])[p.slot + 1], k_factor = ($3::int[])[p.slot + 1],
-                 rating_delta = ($4::int[])[p.slot + 1]
-             FROM game_players previous
-             WHERE p.game_id = $1 AND previous.game_id = $1 AND previous.slot = p.slot
+                 rating_delta = ($4::int[])[p.slot + 1],
+                 started_at = CASE WHEN g.status = 'final' THEN g.started_at END,
+                 is_win = (p.slot < 2) = (g.score_a > g.score_b)
+             FROM games g, game_players previous
+             WHERE g.id = $1 AND p.game_id = $1 AND previous.game_id = $1 AND previous.slot = p.slot
              RETURNING p.membership_id, previous.rating_delta AS old_delta, p.rating_delta AS new_delta
          )
          UPDATE memberships m

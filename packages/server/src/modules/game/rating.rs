@@ -12,12 +12,6 @@ pub enum Team {
     B,
 }
 
-impl Team {
-    pub fn from_slot(slot: usize) -> Self {
-        if slot < 2 { Self::A } else { Self::B }
-    }
-}
-
 /// Returns K for the next game of a player who has finished `games_played` games.
 pub fn get_k_factor(games_played: i32) -> i32 {
     if games_played < NEW_PLAYER_GAME_COUNT {
@@ -42,14 +36,15 @@ fn calculate_rating_delta(k_factor: i32, win_probability: f64, is_win: bool) -> 
 /// Returns each player's rating change for a win of `winner`. Arrays are in slot order.
 pub fn calculate_game_deltas(ratings: [i32; 4], k_factors: [i32; 4], winner: Team) -> [i32; 4] {
     let [a1, a2, b1, b2] = ratings;
-    std::array::from_fn(|slot| {
-        let team = Team::from_slot(slot);
-        let win_probability = match team {
-            Team::A => calculate_win_probability([a1, a2], [b1, b2]),
-            Team::B => calculate_win_probability([b1, b2], [a1, a2]),
-        };
-        calculate_rating_delta(k_factors[slot], win_probability, team == winner)
-    })
+    let [k_a1, k_a2, k_b1, k_b2] = k_factors;
+    let probability_a = calculate_win_probability([a1, a2], [b1, b2]);
+    let probability_b = calculate_win_probability([b1, b2], [a1, a2]);
+    [
+        calculate_rating_delta(k_a1, probability_a, winner == Team::A),
+        calculate_rating_delta(k_a2, probability_a, winner == Team::A),
+        calculate_rating_delta(k_b1, probability_b, winner == Team::B),
+        calculate_rating_delta(k_b2, probability_b, winner == Team::B),
+    ]
 }
 
 fn calculate_team_rating(ratings: [i32; 2]) -> f64 {

@@ -9,7 +9,7 @@ use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::content::NotificationContent;
-use super::wording::{Subject, format_body, format_email_footer, format_title};
+use super::text::{NotificationContext, format_body, format_email_footer, format_title};
 use crate::adapters::mailer::Email;
 use crate::adapters::push::{PushError, PushMessage, PushSender};
 use crate::enums::{Language, SessionStatus};
@@ -77,18 +77,18 @@ pub async fn load_deliveries(
 }
 
 /// An error means that the delivery should be tried again.
-pub async fn deliver(state: &AppState, delivery: &Delivery) -> anyhow::Result<()> {
+pub async fn deliver_notification(state: &AppState, delivery: &Delivery) -> anyhow::Result<()> {
     if !delivery.is_type_enabled || delivery.is_outdated_reminder(state.now()) {
         return Ok(());
     }
-    let subject = Subject {
+    let context = NotificationContext {
         club_name: &delivery.club_name,
         time_zone: &delivery.time_zone,
         starts_at: delivery.notified_starts_at,
         venue: delivery.venue.as_deref(),
     };
     let title = format_title(&delivery.content, delivery.language);
-    let body = format_body(&subject, delivery.language)?;
+    let body = format_body(&context, delivery.language)?;
 
     if let Some(sender) = &state.adapters.push_sender {
         let can_fall_back =

@@ -4,7 +4,7 @@ use sqlx::types::Json;
 
 use super::content::NotificationContent;
 use super::schema::{Inbox, InboxItem};
-use super::wording::{Subject, format_body, format_title};
+use super::text::{NotificationContext, format_body, format_title};
 use crate::error::AppResult;
 use crate::extractors::AuthUser;
 use crate::state::AppState;
@@ -27,7 +27,7 @@ pub async fn get_inbox(state: &AppState, user: &AuthUser) -> AppResult<Inbox> {
     .await?;
 
     let items = rows.into_iter().map(|row| {
-        let subject = Subject {
+        let context = NotificationContext {
             club_name: &row.club_name,
             time_zone: &row.time_zone,
             starts_at: row.session_starts_at,
@@ -36,7 +36,7 @@ pub async fn get_inbox(state: &AppState, user: &AuthUser) -> AppResult<Inbox> {
         Ok(InboxItem {
             id: row.id,
             title: format_title(&row.content, user.language),
-            body: format_body(&subject, user.language)?,
+            body: format_body(&context, user.language)?,
             content: row.content.0,
             club_id: row.club_id,
             session_id: row.session_id,

@@ -8,4 +8,4 @@ pub mod reminder;
 pub mod router;
 mod schema;
 pub mod service;
-mod wording;
+mod text;

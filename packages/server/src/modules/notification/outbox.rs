@@ -9,7 +9,7 @@ use chrono::TimeDelta;
 use futures_util::{StreamExt, stream};
 use tokio_util::sync::CancellationToken;
 
-use super::delivery::{deliver, load_deliveries};
+use super::delivery::{deliver_notification, load_deliveries};
 use crate::error::AppResult;
 use crate::state::AppState;
 
@@ -66,7 +66,7 @@ async fn deliver_batch(state: &AppState, lane: Lane) -> AppResult<usize> {
     }
     let failed_ids: Vec<i64> = stream::iter(load_deliveries(state, &notification_ids).await?)
         .map(async |delivery| {
-            let error = deliver(state, &delivery).await.err()?;
+            let error = deliver_notification(state, &delivery).await.err()?;
             tracing::warn!(notification_id = delivery.id, %error, "delivery failed");
             Some(delivery.id)
         })

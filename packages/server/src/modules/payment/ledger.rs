@@ -95,7 +95,7 @@ pub async fn update_payment(
 
 /// Sets the status of `membership_ids`, also of one who has declined since the organiser saw them
 /// listed. `None` means everyone who has a fee to pay.
-pub async fn mark_all(
+pub async fn mark_all_payments(
     state: &AppState,
     organiser: &SessionOrganiser,
     membership_ids: Option<Vec<Uuid>>,

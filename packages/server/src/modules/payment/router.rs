@@ -64,7 +64,7 @@ async fn mark_all_paid(
     organiser: SessionOrganiser,
     ValidJson(request): ValidJson<MarkAllPaidRequest>,
 ) -> AppResult<StatusCode> {
-    ledger::mark_all(
+    ledger::mark_all_payments(
         &state,
         &organiser,
         request.membership_ids,
@@ -84,7 +84,7 @@ async fn mark_all_unpaid(
     ValidJson(request): ValidJson<MarkAllUnpaidRequest>,
 ) -> AppResult<StatusCode> {
     let membership_ids = Some(request.membership_ids);
-    ledger::mark_all(&state, &organiser, membership_ids, false, request.write).await?;
+    ledger::mark_all_payments(&state, &organiser, membership_ids, false, request.write).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -2,17 +2,17 @@
 
 use uuid::Uuid;
 
-use crate::error::AppResult;
+use crate::error::{AppError, AppResult};
 use crate::state::AppState;
 
 pub async fn get_instructions(state: &AppState, club_id: Uuid) -> AppResult<String> {
-    let instructions = sqlx::query_scalar!(
+    sqlx::query_scalar!(
         "SELECT payment_instructions FROM clubs WHERE id = $1",
         club_id
     )
     .fetch_optional(&state.pool)
-    .await?;
-    Ok(instructions.unwrap_or_default())
+    .await?
+    .ok_or_else(|| AppError::not_found("not_found", format!("club {club_id} does not exist")))
 }
 
 pub async fn set_instructions(

@@ -15,6 +15,8 @@ pub async fn list_recent_games(
     membership_ids: &[Uuid],
 ) -> AppResult<HashMap<Uuid, Vec<RecentGame>>> {
     // Slots 0 and 1 are team A, so `slot / 2` is the team and `slot # 1` is the partner's slot.
+    // The bound on `started_at` limits the index range; the planner assumes a short history, and
+    // would otherwise sort all of it.
     let rows = sqlx::query!(
         r#"SELECT requested.id AS "membership_id!", g.game_id AS "game_id!",
                   g.session_id AS "session_id!", g.event AS "event!", s.starts_at, c.time_zone,
@@ -23,7 +25,12 @@ pub async fn list_recent_games(
                   lineup.partner_name AS "partner_name!", lineup.opponent_names AS "opponent_names!"
            FROM unnest($1::uuid[]) AS requested (id)
            CROSS JOIN LATERAL (
-               SELECT * FROM player_results WHERE membership_id = requested.id
+               SELECT * FROM player_results
+               WHERE membership_id = requested.id AND started_at >= coalesce((
+                   SELECT started_at FROM game_players
+                   WHERE membership_id = requested.id AND started_at IS NOT NULL
+                   ORDER BY started_at DESC OFFSET $2::bigint - 1 LIMIT 1
+               ), '-infinity')
                ORDER BY started_at DESC, finished_at DESC LIMIT $2
            ) g
            CROSS JOIN LATERAL (

@@ -61,8 +61,8 @@ async fn load_cards(
         r#"SELECT m.player AS "player!", m.rating AS "rating!", m.games_played AS "games_played!",
                   m.joined_at AS "joined_at!", m.is_current_member AS "is_current_member!",
                   c.id AS club_id, c.name, c.time_zone, c.hide_ratings,
-                  (SELECT count(*)::int FROM player_results p
-                   WHERE p.membership_id = m.id AND p.points_for > p.points_against) AS "win_count!",
+                  (SELECT coalesce(sum(win_count), 0)::int FROM event_records
+                   WHERE membership_id = m.id) AS "win_count!",
                   CASE WHEN m.is_current_member AND m.games_played > 0 THEN (
                       SELECT count(*) + 1 FROM memberships other
                       WHERE other.club_id = m.club_id AND other.is_current_member

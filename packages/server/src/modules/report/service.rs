@@ -3,12 +3,19 @@ use uuid::Uuid;
 
 use super::period::Period;
 use super::schema::{ActivitySummary, AttendanceTotals, HeldSession, MemberAttendance};
-use crate::enums::MemberRole;
 use crate::error::AppResult;
 use crate::extractors::ProOrganiser;
 use crate::state::AppState;
 
-const TOP_ATTENDEE_COUNT: usize = 3;
+const TOP_ATTENDEE_COUNT: i64 = 3;
+
+#[derive(PartialEq)]
+enum Listing {
+    /// Every current member, and anyone else who attended.
+    All,
+    /// The `TOP_ATTENDEE_COUNT` current members who attended most.
+    Top,
+}
 
 struct SessionRow {
     id: Uuid,
@@ -25,7 +32,7 @@ pub async fn get_attendance_totals(
     let session_ids: Vec<_> = sessions.iter().map(|session| session.id).collect();
     Ok(AttendanceTotals {
         session_count: sessions.len(),
-        members: count_attendance(state, organiser, &session_ids).await?,
+        members: count_attendance(state, organiser, &session_ids, Listing::All).await?,
     })
 }
 
@@ -36,10 +43,11 @@ pub async fn get_activity_summary(
 ) -> AppResult<ActivitySummary> {
     let sessions = list_held_sessions(state, organiser.club_id, period).await?;
     let session_ids: Vec<_> = sessions.iter().map(|session| session.id).collect();
-    let mut attendees = count_attendance(state, organiser, &session_ids).await?;
-    attendees.retain(|member| member.attended_count > 0);
-    let games = sqlx::query!(
-        r#"SELECT count(*) AS "game_count!", coalesce(sum(score_a + score_b), 0) AS "rally_count!"
+    let top_attendees = count_attendance(state, organiser, &session_ids, Listing::Top).await?;
+    let totals = sqlx::query!(
+        r#"SELECT count(*) AS "game_count!", coalesce(sum(score_a + score_b), 0) AS "rally_count!",
+                  (SELECT count(DISTINCT membership_id) FROM replies
+                   WHERE session_id = ANY ($1) AND state = 'attending') AS "player_count!"
            FROM games WHERE session_id = ANY ($1) AND status = 'final'"#,
         &session_ids,
     )
@@ -57,14 +65,10 @@ pub async fn get_activity_summary(
                 attendee_count: session.attendee_count,
             })
             .collect(),
-        player_count: attendees.len(),
-        game_count: games.game_count,
-        rally_count: games.rally_count,
-        top_attendees: attendees
-            .into_iter()
-            .filter(|member| !member.has_left && member.player.role != MemberRole::Visitor)
-            .take(TOP_ATTENDEE_COUNT)
-            .collect(),
+        player_count: totals.player_count as usize,
+        game_count: totals.game_count,
+        rally_count: totals.rally_count,
+        top_attendees,
     })
 }
 
@@ -94,21 +98,33 @@ async fn count_attendance(
     state: &AppState,
     organiser: &ProOrganiser,
     session_ids: &[Uuid],
+    listing: Listing,
 ) -> AppResult<Vec<MemberAttendance>> {
     let rows = sqlx::query!(
-        r#"SELECT m.player AS "player!", m.left_at, coalesce(a.attended_count, 0) AS "attended_count!",
-                  a.last_started_at
-           FROM membership_players m
-           LEFT JOIN (
+        r#"WITH attendance AS (
                SELECT r.membership_id, count(*) AS attended_count, max(s.starts_at) AS last_started_at
                FROM replies r JOIN club_sessions s ON s.id = r.session_id
-               WHERE r.session_id = ANY ($2) AND r.state = 'attending'
+               WHERE s.club_id = $1 AND s.id = ANY ($2) AND r.state = 'attending'
                GROUP BY r.membership_id
-           ) a ON a.membership_id = m.id
-           WHERE m.club_id = $1 AND (m.is_current_member OR a.attended_count > 0)
-           ORDER BY a.attended_count DESC NULLS LAST, m.display_name, m.id"#,
+           ), listed AS (
+               SELECT m.id, m.display_name, coalesce(a.attended_count, 0) AS attended_count,
+                      a.last_started_at
+               FROM memberships m LEFT JOIN attendance a ON a.membership_id = m.id
+               WHERE m.club_id = $1 AND CASE
+                   WHEN $3 THEN m.is_current_member AND a.attended_count > 0
+                   ELSE m.is_current_member OR a.attended_count > 0
+               END
+               ORDER BY attended_count DESC, m.display_name, m.id
+               LIMIT CASE WHEN $3 THEN $4::bigint END
+           )
+           SELECT m.player AS "player!", m.left_at, l.attended_count AS "attended_count!",
+                  l.last_started_at
+           FROM listed l JOIN membership_players m ON m.id = l.id
+           ORDER BY l.attended_count DESC, l.display_name, l.id"#,
         organiser.club_id,
         session_ids,
+        listing == Listing::Top,
+        TOP_ATTENDEE_COUNT,
     )
     .fetch_all(&state.pool)
     .await?;

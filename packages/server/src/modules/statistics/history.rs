@@ -75,15 +75,14 @@ pub fn build_rating_history(starting_rating: i32, games: &[PlayedGame]) -> Vec<D
     let mut rating = starting_rating;
     games
         .chunk_by(|first, second| first.date == second.date)
-        .map(|daily_games| DailyRatings {
-            date: daily_games[0].date,
-            ratings: daily_games
-                .iter()
-                .map(|game| {
-                    rating += game.rating_delta;
-                    rating
-                })
-                .collect(),
+        .filter_map(|daily_games| {
+            let date = daily_games.first()?.date;
+            let ratings = daily_games.iter().map(|game| {
+                rating += game.rating_delta;
+                rating
+            });
+            let ratings = ratings.collect();
+            Some(DailyRatings { date, ratings })
         })
         .collect()
 }
@@ -102,11 +101,13 @@ pub fn find_longest_win_streak(games: &[PlayedGame]) -> i32 {
 }
 
 pub fn count_games_by_month(games: &[PlayedGame]) -> Vec<i32> {
-    let mut game_counts = vec![0; 12];
-    for game in games {
-        game_counts[game.date.month0() as usize] += 1;
-    }
-    game_counts
+    let count_games = |month| {
+        games
+            .iter()
+            .filter(|game| game.date.month() == month)
+            .count()
+    };
+    (1..=12).map(|month| count_games(month) as i32).collect()
 }
 
 /// Measures a goal for the month that starts on `month`. A rating goal runs from the rating at

@@ -11,7 +11,7 @@ use crate::error::AppResult;
 use crate::extractors::ClubMember;
 use crate::player::{Player, PlayerRow};
 
-const MIN_STANDING_GAME_COUNT: i64 = 3;
+const MIN_STANDING_GAME_COUNT: i32 = 3;
 
 pub type PlayersById = HashMap<Uuid, Player>;
 
@@ -99,13 +99,10 @@ pub async fn load_standings(
            FROM (
                SELECT r.membership_id, r.event, count(*) OVER (PARTITION BY r.event) AS player_count,
                       rank() OVER (
-                          PARTITION BY r.event
-                          ORDER BY avg((r.points_for > r.points_against)::int) DESC
+                          PARTITION BY r.event ORDER BY r.win_count::float8 / r.game_count DESC
                       ) AS rank
-               FROM memberships m JOIN player_results r ON r.membership_id = m.id
-               WHERE m.club_id = $1 AND m.is_current_member
-               GROUP BY r.membership_id, r.event
-               HAVING count(*) >= $3
+               FROM memberships m JOIN event_records r ON r.membership_id = m.id
+               WHERE m.club_id = $1 AND m.is_current_member AND r.game_count >= $3
            ) ranked
            WHERE membership_id = $2"#,
         member.club_id,

@@ -1,7 +1,7 @@
 use std::cmp::Reverse;
 use std::collections::{BTreeMap, HashMap};
 
-use chrono::{DateTime, Datelike, Days, NaiveDate, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use uuid::Uuid;
 
 use super::history::{self, PlayedGame};
@@ -14,6 +14,7 @@ use super::summary::summarise_years;
 use crate::enums::GameEvent;
 use crate::error::AppResult;
 use crate::extractors::ClubMember;
+use crate::modules::due::month::YearMonth;
 use crate::modules::game::tier::{Tier, find_next_tier};
 use crate::modules::ranking::service::require_visible_ratings;
 use crate::state::AppState;
@@ -95,8 +96,7 @@ pub async fn delete_monthly_goal(state: &AppState, member: &ClubMember) -> AppRe
 }
 
 fn get_current_month(member: &ClubMember, now: DateTime<Utc>) -> NaiveDate {
-    let today = now.with_timezone(&member.time_zone).date_naive();
-    today - Days::new(today.day0().into())
+    YearMonth::from_instant(now, member.time_zone).get_first_day()
 }
 
 fn list_events(

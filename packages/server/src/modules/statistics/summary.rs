@@ -19,11 +19,11 @@ pub fn summarise_years(
     let mut start = starting_rating;
     games
         .chunk_by(|first, second| first.date.year() == second.date.year())
-        .map(|games| {
-            let year = games[0].date.year();
+        .filter_map(|games| {
+            let year = games.first()?.date.year();
             let rating = start.map(|start| summarise_rating(start, games));
             start = rating.as_ref().map(|rating| rating.end);
-            YearlySummary {
+            Some(YearlySummary {
                 year,
                 record: history::sum_games(games),
                 day_count: games
@@ -38,7 +38,7 @@ pub fn summarise_years(
                     .filter(|title| title.year == year)
                     .map(|title| title.key.clone())
                     .collect(),
-            }
+            })
         })
         .collect()
 }

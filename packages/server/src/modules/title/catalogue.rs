@@ -33,6 +33,10 @@ pub struct Title {
     pub hidden: bool,
 }
 
+#[expect(
+    clippy::expect_used,
+    reason = "the catalogue is bundled, and the tests parse it"
+)]
 pub static TITLES: LazyLock<Vec<Title>> = LazyLock::new(|| {
     serde_json::from_str(include_str!("../../../../shared/titles.json"))
         .expect("titles.json must be an array of titles with known metrics")

@@ -3,6 +3,7 @@
 mod catalogue;
 mod progress;
 mod queries;
+mod replay;
 pub mod router;
 pub mod schema;
 pub mod service;

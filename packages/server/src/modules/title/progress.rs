@@ -54,10 +54,9 @@ pub struct TitleProgress {
 }
 
 impl TitleProgress {
-    /// Whether a game that started at `started_at` is the only one of `games_played` games not
-    /// added yet, and the latest. False after an edit, a void or a score that arrives out of order.
-    pub fn can_append(&self, games_played: i32, started_at: DateTime<Utc>) -> bool {
-        self.game_count + 1 == games_played && self.last_started_at <= started_at
+    /// The start of the latest game added; the Unix epoch before the first.
+    pub fn get_last_started_at(&self) -> DateTime<Utc> {
+        self.last_started_at
     }
 
     /// Adds `game`, which must follow every game added so far in play order.

@@ -6,25 +6,33 @@ use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::progress::{TitleGame, TitleProgress};
+use super::replay::Replay;
 use crate::error::AppResult;
 
-pub type ProgressByMembership = BTreeMap<Uuid, TitleProgress>;
+pub type ReplaysByMembership = BTreeMap<Uuid, Replay>;
 
 /// Pairs of membership id and title key, as the parallel arrays that `unnest` takes.
 pub type MemberTitles = (Vec<Uuid>, Vec<String>);
 
-/// Returns the stored progress of a game's players, each with whether the game can be appended.
+/// The stored state of one of a game's players. Both folds are empty before their first game.
+pub struct StoredProgress {
+    pub membership_id: Uuid,
+    pub game_started_at: DateTime<Utc>,
+    pub progress: TitleProgress,
+    pub checkpoint: TitleProgress,
+}
+
 pub async fn load_game_progress(
     connection: &mut PgConnection,
     game_id: Uuid,
-) -> AppResult<Vec<(Uuid, TitleProgress, bool)>> {
+) -> AppResult<Vec<StoredProgress>> {
     let rows = sqlx::query!(
-        r#"SELECT m.id, m.games_played, g.started_at AS "started_at!", g.status = 'final' AS "is_final!",
-                  t.progress AS "progress?: Json<TitleProgress>"
+        r#"SELECT p.membership_id, g.started_at AS "started_at!",
+                  t.progress AS "progress?: Json<TitleProgress>",
+                  t.checkpoint AS "checkpoint?: Json<TitleProgress>"
            FROM games g
            JOIN game_players p ON p.game_id = g.id
-           JOIN memberships m ON m.id = p.membership_id
-           LEFT JOIN title_progress t ON t.membership_id = m.id
+           LEFT JOIN title_progress t ON t.membership_id = p.membership_id
            WHERE g.id = $1"#,
         game_id,
     )
@@ -32,20 +40,24 @@ pub async fn load_game_progress(
     .await?;
     Ok(rows
         .into_iter()
-        .map(|row| {
-            let progress = row.progress.unwrap_or_default().0;
-            let can_append = row.is_final && progress.can_append(row.games_played, row.started_at);
-            (row.id, progress, can_append)
+        .map(|row| StoredProgress {
+            membership_id: row.membership_id,
+            game_started_at: row.started_at,
+            progress: row.progress.unwrap_or_default().0,
+            checkpoint: row.checkpoint.unwrap_or_default().0,
         })
         .collect())
 }
 
-/// Returns, in play order, every final game of `membership_ids` and all four sides of `game_id`.
+/// Returns, in play order, the final games of each member that follow their replay's checkpoint.
 pub async fn load_title_games(
     connection: &mut PgConnection,
-    membership_ids: &[Uuid],
-    game_id: Option<Uuid>,
+    replays: &ReplaysByMembership,
 ) -> AppResult<Vec<TitleGame>> {
+    let (membership_ids, checkpoint_times): (Vec<Uuid>, Vec<DateTime<Utc>>) = replays
+        .iter()
+        .map(|(id, replay)| (*id, replay.checkpoint.get_last_started_at()))
+        .unzip();
     Ok(sqlx::query_as!(
         TitleGame,
         r#"SELECT r.membership_id AS "membership_id!", r.started_at AS "started_at!",
@@ -53,61 +65,48 @@ pub async fn load_title_games(
                   r.points_for AS "points_for!", r.points_against AS "points_against!",
                   s.target_points, r.partner_id AS "partner_id!",
                   r.opponent_rating_gap AS "opponent_rating_gap!"
-           FROM player_results r
+           FROM unnest($1::uuid[], $2::timestamptz[]) AS replayed (membership_id, checkpoint_at)
+           JOIN player_results r
+               ON r.membership_id = replayed.membership_id AND r.started_at > replayed.checkpoint_at
            JOIN club_sessions s ON s.id = r.session_id
-           WHERE r.membership_id = ANY($1) OR r.game_id = $2
            ORDER BY r.started_at, r.finished_at, r.game_id"#,
-        membership_ids,
-        game_id,
+        &membership_ids,
+        &checkpoint_times,
     )
     .fetch_all(connection)
     .await?)
 }
 
-/// Saves `progress`, and awards each title that it earns and the member does not hold yet.
+/// Saves `replays`, awards each title that they earn and the member does not hold yet, and
+/// withdraws `lost_titles`. A user stops displaying a lost title unless they hold it in another club.
 pub async fn save_progress(
     connection: &mut PgConnection,
-    progress: &ProgressByMembership,
+    replays: &ReplaysByMembership,
+    (lost_membership_ids, lost_title_keys): &MemberTitles,
     game_id: Option<Uuid>,
     now: DateTime<Utc>,
 ) -> AppResult<()> {
-    let (membership_ids, title_keys): MemberTitles = progress
+    let (membership_ids, title_keys): MemberTitles = replays
         .iter()
-        .flat_map(|(id, progress)| {
-            let keys = progress.list_title_keys().into_iter();
+        .flat_map(|(id, replay)| {
+            let keys = replay.progress.list_title_keys().into_iter();
             keys.map(|key| (*id, key.to_owned()))
         })
         .unzip();
     sqlx::query!(
         "WITH saved AS (
-             INSERT INTO title_progress (membership_id, progress)
-             SELECT key::uuid, value FROM jsonb_each($1)
-             ON CONFLICT (membership_id) DO UPDATE SET progress = excluded.progress
-         )
-         INSERT INTO title_awards (membership_id, title_key, game_id, earned_at)
-         SELECT membership_id, title_key, $4, $5
-         FROM unnest($2::uuid[], $3::text[]) AS earned (membership_id, title_key)
-         ON CONFLICT DO NOTHING",
-        Json(progress) as _,
-        &membership_ids,
-        &title_keys,
-        game_id,
-        now,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-/// Deletes the awards, and stops displaying a title that its user holds in no other club.
-pub async fn withdraw_titles(
-    connection: &mut PgConnection,
-    (membership_ids, title_keys): &MemberTitles,
-) -> AppResult<()> {
-    sqlx::query!(
-        "WITH withdrawn AS (
+             INSERT INTO title_progress (membership_id, progress, checkpoint)
+             SELECT key::uuid, value -> 'progress', value -> 'checkpoint' FROM jsonb_each($1)
+             ON CONFLICT (membership_id) DO UPDATE
+             SET progress = excluded.progress, checkpoint = excluded.checkpoint
+         ), awarded AS (
+             INSERT INTO title_awards (membership_id, title_key, game_id, earned_at)
+             SELECT membership_id, title_key, $4, $5
+             FROM unnest($2::uuid[], $3::text[]) AS earned (membership_id, title_key)
+             ON CONFLICT DO NOTHING
+         ), withdrawn AS (
              DELETE FROM title_awards
-             WHERE (membership_id, title_key) IN (SELECT * FROM unnest($1::uuid[], $2::text[]))
+             WHERE (membership_id, title_key) IN (SELECT * FROM unnest($6::uuid[], $7::text[]))
              RETURNING membership_id, title_key
          )
          UPDATE users u SET displayed_title_key = NULL
@@ -116,8 +115,13 @@ pub async fn withdraw_titles(
              SELECT FROM memberships other JOIN title_awards a ON a.membership_id = other.id
              WHERE other.user_id = u.id AND other.id <> m.id AND a.title_key = w.title_key
          )",
-        membership_ids,
-        title_keys,
+        Json(replays) as _,
+        &membership_ids,
+        &title_keys,
+        game_id,
+        now,
+        lost_membership_ids,
+        lost_title_keys,
     )
     .execute(connection)
     .await?;

@@ -4,15 +4,16 @@ use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::catalogue::TITLES;
-use super::progress::{TitleGame, TitleProgress};
-use super::queries::{self, MemberTitles, ProgressByMembership};
+use super::progress::TitleProgress;
+use super::queries::{self, MemberTitles, ReplaysByMembership};
+use super::replay::Replay;
 use super::schema::{TitleCollection, TitleStatus};
 use crate::error::{AppError, AppResult};
 use crate::extractors::ClubMember;
 use crate::state::AppState;
 
-/// Awards and withdraws the titles of a game's players, after its score or void and the new
-/// `games_played` are stored. The caller holds the locks on the four memberships.
+/// Awards and withdraws the titles of a game's players, after its score or void is stored.
+/// The caller holds the locks on the four memberships.
 ///
 /// Only a title that held before this change is withdrawn, so one that a merge kept stays.
 pub async fn sync_titles(
@@ -20,32 +21,28 @@ pub async fn sync_titles(
     game_id: Uuid,
     now: DateTime<Utc>,
 ) -> AppResult<()> {
-    let mut progress = ProgressByMembership::new();
+    let mut replays = ReplaysByMembership::new();
     let mut previous_titles = Vec::new();
-    let mut replayed_ids = Vec::new();
-    for (id, stored, can_append) in queries::load_game_progress(connection, game_id).await? {
-        previous_titles.extend(stored.list_title_keys().into_iter().map(|key| (id, key)));
-        if can_append {
-            progress.insert(id, stored);
-        } else {
-            progress.insert(id, TitleProgress::default());
-            replayed_ids.push(id);
-        }
+    for stored in queries::load_game_progress(connection, game_id).await? {
+        let id = stored.membership_id;
+        let title_keys = stored.progress.list_title_keys();
+        previous_titles.extend(title_keys.into_iter().map(|key| (id, key)));
+        replays.insert(
+            id,
+            Replay::resume(stored.checkpoint, stored.game_started_at),
+        );
     }
-
-    let games = queries::load_title_games(connection, &replayed_ids, Some(game_id)).await?;
-    add_games(&mut progress, &games);
-    queries::save_progress(connection, &progress, Some(game_id), now).await?;
+    replay_games(connection, &mut replays, now).await?;
 
     let lost_titles: MemberTitles = previous_titles
         .into_iter()
-        .filter(|(id, key)| !progress[id].list_title_keys().contains(key))
+        .filter(|(id, key)| {
+            let replay = replays.get(id);
+            replay.is_some_and(|replay| !replay.progress.list_title_keys().contains(key))
+        })
         .map(|(id, key)| (id, key.to_owned()))
         .unzip();
-    if !lost_titles.0.is_empty() {
-        queries::withdraw_titles(connection, &lost_titles).await?;
-    }
-    Ok(())
+    queries::save_progress(connection, &replays, &lost_titles, Some(game_id), now).await
 }
 
 /// Gives the kept entry both entries' titles. Call it after the games have moved to `kept_id`.
@@ -58,22 +55,24 @@ pub async fn merge_titles(
     // The partners are replayed too, since their progress names the retired entry.
     let mut replayed_ids = queries::move_awards(connection, kept_id, retired_id).await?;
     replayed_ids.push(kept_id);
-    let mut progress: ProgressByMembership = replayed_ids
-        .iter()
-        .map(|id| (*id, TitleProgress::default()))
+    let mut replays: ReplaysByMembership = replayed_ids
+        .into_iter()
+        .map(|id| (id, Replay::default()))
         .collect();
-    let games = queries::load_title_games(connection, &replayed_ids, None).await?;
-    add_games(&mut progress, &games);
-    queries::save_progress(connection, &progress, None, now).await
+    replay_games(connection, &mut replays, now).await?;
+    queries::save_progress(connection, &replays, &MemberTitles::default(), None, now).await
 }
 
-fn add_games(progress: &mut ProgressByMembership, games: &[TitleGame]) {
-    for game in games {
-        progress
-            .entry(game.membership_id)
-            .or_default()
-            .add_game(game);
+async fn replay_games(
+    connection: &mut PgConnection,
+    replays: &mut ReplaysByMembership,
+    now: DateTime<Utc>,
+) -> AppResult<()> {
+    for game in queries::load_title_games(connection, replays).await? {
+        let replay = replays.entry(game.membership_id).or_default();
+        replay.add_game(&game, now);
     }
+    Ok(())
 }
 
 pub async fn get_titles(

@@ -8,7 +8,7 @@ use super::helpers::{
 };
 use crate::support::{ResponseExt, TestApp, TestClub};
 
-async fn settle(club: &TestClub, membership_id: Uuid, request: Value) {
+async fn settle_debts(club: &TestClub, membership_id: Uuid, request: Value) {
     let path = club.build_path(&format!("/arrears/{membership_id}"));
     club.owner
         .patch(&path, request)
@@ -78,7 +78,7 @@ async fn settles_only_the_named_debts(pool: PgPool) {
     create_closed_session(&club, "2027-01-06", &[owner_id]).await;
 
     let request = json!({ "sessionIds": [settled.id], "months": ["2027-01"], "isPaid": true, "method": "paypay" });
-    settle(&club, owner_id, request).await;
+    settle_debts(&club, owner_id, request).await;
 
     assert_eq!(get_arrears(&club).await["totalAmount"], 600);
     assert_eq!(get_payment(&settled, owner_id).await["method"], "paypay");
@@ -91,9 +91,9 @@ async fn undoing_a_settlement_restores_the_debts(pool: PgPool) {
     let session = create_closed_session(&club, "2027-01-06", &[owner_id]).await;
     let create_request =
         |is_paid| json!({ "sessionIds": [session.id], "months": [], "isPaid": is_paid });
-    settle(&club, owner_id, create_request(true)).await;
+    settle_debts(&club, owner_id, create_request(true)).await;
 
-    settle(&club, owner_id, create_request(false)).await;
+    settle_debts(&club, owner_id, create_request(false)).await;
 
     assert_eq!(get_arrears(&club).await["totalAmount"], 600);
 }

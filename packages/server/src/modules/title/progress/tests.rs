@@ -50,7 +50,7 @@ fn set_unique_session(game: &mut TitleGame, index: u128) {
     game.session_id = Uuid::from_u128(index);
 }
 
-fn holds_title(key: &str, games: &[TitleGame]) -> bool {
+fn has_title(key: &str, games: &[TitleGame]) -> bool {
     let mut progress = TitleProgress::default();
     for game in games {
         progress.add_game(game);
@@ -68,12 +68,12 @@ macro_rules! define_title_tests {
 
             #[test]
             fn is_earned_at_the_threshold() {
-                assert!(holds_title(stringify!($key), &$sufficient));
+                assert!(has_title(stringify!($key), &$sufficient));
             }
 
             #[test]
             fn is_not_earned_just_below_the_threshold() {
-                assert!(!holds_title(stringify!($key), &$insufficient));
+                assert!(!has_title(stringify!($key), &$insufficient));
             }
         })*
     };

@@ -9,7 +9,7 @@ use crate::error::AppResult;
 use crate::text::format_yen;
 
 /// The club and session that a notification is about.
-pub struct Subject<'a> {
+pub struct NotificationContext<'a> {
     pub club_name: &'a str,
     pub time_zone: &'a str,
     pub starts_at: Option<DateTime<Utc>>,
@@ -74,11 +74,11 @@ pub fn format_title(content: &NotificationContent, language: Language) -> String
     }
 }
 
-/// Formats `subject` as `Sunday Shuttle · Sun 10 Jan 19:00 · Central Gym`.
-pub fn format_body(subject: &Subject, language: Language) -> AppResult<String> {
-    let mut segments = vec![subject.club_name.to_owned()];
-    if let Some(starts_at) = subject.starts_at {
-        let start = starts_at.with_timezone(&parse_time_zone(subject.time_zone)?);
+/// Formats `context` as `Sunday Shuttle · Sun 10 Jan 19:00 · Central Gym`.
+pub fn format_body(context: &NotificationContext, language: Language) -> AppResult<String> {
+    let mut segments = vec![context.club_name.to_owned()];
+    if let Some(starts_at) = context.starts_at {
+        let start = starts_at.with_timezone(&parse_time_zone(context.time_zone)?);
         segments.push(format!(
             "{} {}",
             format_date(start.date_naive(), language),
@@ -86,7 +86,7 @@ pub fn format_body(subject: &Subject, language: Language) -> AppResult<String> {
         ));
     }
     segments.extend(
-        subject
+        context
             .venue
             .filter(|venue| !venue.is_empty())
             .map(str::to_owned),
