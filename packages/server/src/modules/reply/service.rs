@@ -141,13 +141,17 @@ pub async fn release_upcoming_places(
 }
 
 pub fn require_open_session(session: &LockedSession) -> AppResult<()> {
-    let (code, status) = match session.status {
-        SessionStatus::Open => return Ok(()),
-        SessionStatus::Closed => ("session_closed", "closed"),
-        SessionStatus::Cancelled => ("session_cancelled", "cancelled"),
-    };
-    let message = format!("session {} is {status}", session.id);
-    Err(AppError::conflict(code, message))
+    match session.status {
+        SessionStatus::Open => Ok(()),
+        SessionStatus::Closed => Err(AppError::conflict(
+            "session_closed",
+            format!("session {} is closed", session.id),
+        )),
+        SessionStatus::Cancelled => Err(AppError::conflict(
+            "session_cancelled",
+            format!("session {} is cancelled", session.id),
+        )),
+    }
 }
 
 /// Someone outside the club gets a place only from an organiser: replying cannot replace the

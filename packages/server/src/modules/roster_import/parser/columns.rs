@@ -9,6 +9,8 @@ use crate::enums::Gender;
 
 /// Bounds the work of inferring columns, which reads every row once per column.
 const MAX_INFERRED_COLUMN_COUNT: usize = 30;
+/// A row of group labels, or Excel's `sep=,`, may precede the column labels.
+const MAX_HEADER_ROW_COUNT: usize = 2;
 
 #[derive(Debug)]
 pub struct Layout {
@@ -44,24 +46,31 @@ impl NameColumn {
 
 /// Returns the index of the record that labels the columns, if there is one.
 pub fn find_header_index(records: &[Record]) -> Option<usize> {
-    records.iter().position(is_header).or_else(|| {
-        let index = count_title_rows(records);
-        let (first_row, body) = records.get(index..)?.split_first()?;
-        is_header_without_name_label(first_row, body).then_some(index)
-    })
+    records
+        .iter()
+        .position(is_header)
+        .or_else(|| find_header_without_name_label(records))
 }
 
-/// Recognises `あだ名, 電話番号` or `No., プレイヤー` by the label of another column. A first row that has
-/// only unknown words stays a member, since a name can be any word.
-fn is_header_without_name_label(record: &Record, body: &[Record]) -> bool {
+/// Recognises `あだ名, 電話番号` or `No., プレイヤー` by the label of another column. A row that has only
+/// unknown words stays a member, since a name can be any word.
+fn find_header_without_name_label(records: &[Record]) -> Option<usize> {
     let is_number = |cell: &str| cell.chars().all(char::is_numeric);
-    let is_label = |(index, cell): (usize, &String)| {
-        is_detail_label(cell) || (is_heading(cell) && is_column_of(body, index, is_number))
-    };
     let is_value = |cell: &String| parse_gender(cell).is_some() || cell.contains(char::is_numeric);
-    record.cells.len() > 1
-        && record.cells.iter().enumerate().any(is_label)
-        && !record.cells.iter().any(is_value)
+    let is_label = |(index, cell): (usize, &String)| {
+        is_detail_label(cell) || (is_heading(cell) && is_column_of(records, index, is_number))
+    };
+    records
+        .iter()
+        .enumerate()
+        .skip(count_title_rows(records))
+        .take(MAX_HEADER_ROW_COUNT)
+        .take_while(|(_, record)| !record.cells.iter().any(is_value))
+        .filter(|(_, record)| {
+            record.cells.len() > 1 && record.cells.iter().enumerate().any(is_label)
+        })
+        .map(|(index, _)| index)
+        .last()
 }
 
 /// Whether `record` labels the columns of a table. A single label above a list is a heading.

@@ -151,6 +151,16 @@ fn recognises_header_with_unknown_name_label_by_its_number_column() {
 }
 
 #[test]
+fn recognises_header_with_unknown_name_label_below_group_labels() {
+    assert_members_with_gender("基本,詳細\nあだ名,区分\n山田 太郎,男\n佐藤 花子,女\n髙橋 健,男");
+}
+
+#[test]
+fn recognises_header_with_unknown_name_label_below_a_separator_line() {
+    assert_members_without_gender("sep=,\nNo.,プレイヤー\n1,山田 太郎\n2,佐藤 花子\n3,髙橋 健");
+}
+
+#[test]
 fn keeps_first_row_that_has_only_unknown_words() {
     assert_entries(
         "山田,未記入\n佐藤,女",
