@@ -37,6 +37,10 @@ struct LayerOption {
     is_pro: bool,
 }
 
+#[expect(
+    clippy::expect_used,
+    reason = "the file is compiled in, and every sign-in test parses it"
+)]
 static CATALOGUE: LazyLock<Catalogue> = LazyLock::new(|| {
     serde_json::from_str(include_str!("../../shared/avatar-parts.json"))
         .expect("avatar-parts.json matches `Catalogue`")

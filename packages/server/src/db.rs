@@ -115,7 +115,10 @@ pub async fn resolve_membership_id(
     club_id: Uuid,
     membership_id: Uuid,
 ) -> AppResult<Uuid> {
-    Ok(resolve_membership_ids(connection, club_id, &[membership_id]).await?[0])
+    let mut resolved_ids = resolve_membership_ids(connection, club_id, &[membership_id]).await?;
+    Ok(resolved_ids
+        .pop()
+        .context("no membership id was resolved")?)
 }
 
 /// [`resolve_membership_id`] for several ids, in their order.

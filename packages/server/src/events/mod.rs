@@ -93,20 +93,19 @@ impl EventHub {
 
     fn publish_to_topic(&self, topic: Topic, kind: EventKind) {
         self.deliver_locally(topic, kind);
-        // `send` fails only when nobody is subscribed.
-        self.outgoing.send((topic, kind)).ok();
+        send_to_subscribers(&self.outgoing, (topic, kind));
     }
 
     fn deliver_locally(&self, topic: Topic, kind: EventKind) {
         if let Some(sender) = lock_channels(&self.channels).get(&topic) {
-            sender.send(kind).ok();
+            send_to_subscribers(sender, kind);
         }
     }
 
     fn resync_all_sessions(&self) {
         for (topic, sender) in lock_channels(&self.channels).iter() {
             if matches!(topic, Topic::Session(_)) {
-                sender.send(EventKind::Resync).ok();
+                send_to_subscribers(sender, EventKind::Resync);
             }
         }
     }
@@ -133,6 +132,14 @@ impl Drop for TopicGuard {
             channels.remove(&self.topic);
         }
     }
+}
+
+#[expect(
+    clippy::unused_result_ok,
+    reason = "`send` fails only when nobody is subscribed"
+)]
+fn send_to_subscribers<T>(sender: &broadcast::Sender<T>, event: T) {
+    sender.send(event).ok();
 }
 
 fn lock_channels(

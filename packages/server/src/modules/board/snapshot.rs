@@ -93,7 +93,7 @@ impl Snapshot {
         let index = self
             .players
             .binary_search_by_key(&membership_id, |entry| entry.player.membership_id);
-        index.ok().map(|index| &self.players[index])
+        self.players.get(index.ok()?)
     }
 
     /// Returns the position of `round_id` among the planned rounds.
