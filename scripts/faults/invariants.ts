@@ -1,5 +1,5 @@
 import { queryNumber, runSql } from '../support/postgres';
-import type { Ledger } from './load';
+import type { WriteLog } from './load';
 
 /** Each query selects the rows that break its invariant. */
 const VIOLATION_QUERIES = {
@@ -29,7 +29,7 @@ export async function countViolations(databaseUrl: string): Promise<Record<strin
   return counts;
 }
 
-export async function countMissingWrites(databaseUrl: string, ledger: Ledger): Promise<number> {
+export async function countMissingWrites(databaseUrl: string, writeLog: WriteLog): Promise<number> {
   const rows = await runSql(
     databaseUrl,
     `SELECT write_id::text FROM applied_writes
@@ -39,8 +39,8 @@ export async function countMissingWrites(databaseUrl: string, ledger: Ledger): P
   );
   const storedFacts = new Set(rows.split('\n'));
   const acknowledgedFacts = [
-    ...ledger.replyWriteIds,
-    ...[...ledger.scoreBByGameId, ...ledger.isAttendingByMembershipId].map((pair) =>
+    ...writeLog.replyWriteIds,
+    ...[...writeLog.scoreBByGameId, ...writeLog.isAttendingByMembershipId].map((pair) =>
       pair.join(' '),
     ),
   ];

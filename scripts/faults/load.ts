@@ -10,7 +10,7 @@ const REPLY_WRITERS_PER_CLUB = 4;
 const RETRY_DELAY_MS = 50;
 const ROUND_INTERVAL_MS = 500;
 
-export interface Ledger {
+export interface WriteLog {
   /** `writeId` of each acknowledged reply. */
   replyWriteIds: string[];
   /** The last acknowledged reply of each membership whose later writes were all answered. */
@@ -20,18 +20,18 @@ export interface Ledger {
 }
 
 /** Even clubs reply and odd clubs play, until `signal` aborts. */
-export async function runLoad(origin: string, signal: AbortSignal): Promise<Ledger> {
-  const ledger: Ledger = {
+export async function runLoad(origin: string, signal: AbortSignal): Promise<WriteLog> {
+  const writeLog: WriteLog = {
     replyWriteIds: [],
     isAttendingByMembershipId: new Map(),
     scoreBByGameId: new Map(),
     failureCount: 0,
   };
-  const repeat = async (write: () => Promise<void>): Promise<void> => {
+  const repeatWrite = async (write: () => Promise<void>): Promise<void> => {
     while (!signal.aborted) {
       await write().catch(async (error: unknown) => {
         if (error instanceof RefusalError && ![409, 503].includes(error.status)) throw error;
-        ledger.failureCount += 1;
+        writeLog.failureCount += 1;
         await sleep(RETRY_DELAY_MS);
       });
     }
@@ -40,12 +40,12 @@ export async function runLoad(origin: string, signal: AbortSignal): Promise<Ledg
   const writers = Array.from({ length: CLUB_COUNT }, (_, clubIndex) =>
     clubIndex % 2 === 0
       ? Array.from({ length: REPLY_WRITERS_PER_CLUB }, (_, writerIndex) =>
-          repeat(() => writeReply(origin, clubIndex, writerIndex, ledger)),
+          repeatWrite(() => writeReply(origin, clubIndex, writerIndex, writeLog)),
         )
-      : [repeat(() => playRound(origin, clubIndex, ledger))],
+      : [repeatWrite(() => playRound(origin, clubIndex, writeLog))],
   );
   await Promise.all(writers.flat());
-  return ledger;
+  return writeLog;
 }
 
 /** Each writer has its own members, so the order of one member's replies is known. */
@@ -53,7 +53,7 @@ async function writeReply(
   origin: string,
   clubIndex: number,
   writerIndex: number,
-  ledger: Ledger,
+  writeLog: WriteLog,
 ): Promise<void> {
   const membersPerWriter = MEMBER_COUNT / REPLY_WRITERS_PER_CLUB;
   const memberIndex = writerIndex * membersPerWriter + Math.floor(Math.random() * membersPerWriter);
@@ -61,25 +61,25 @@ async function writeReply(
   const isAttending = Math.random() < 0.7;
   const writeId = crypto.randomUUID();
 
-  ledger.isAttendingByMembershipId.delete(membershipId);
+  writeLog.isAttendingByMembershipId.delete(membershipId);
   await setReply(
     createApi(origin, getToken(clubIndex, memberIndex)),
     { sessionId: getUpcomingSessionId(clubIndex), membershipId },
     isAttending ? 'attending' : 'absent',
     writeId,
   );
-  ledger.replyWriteIds.push(writeId);
-  ledger.isAttendingByMembershipId.set(membershipId, isAttending);
+  writeLog.replyWriteIds.push(writeId);
+  writeLog.isAttendingByMembershipId.set(membershipId, isAttending);
 }
 
-async function playRound(origin: string, clubIndex: number, ledger: Ledger): Promise<void> {
+async function playRound(origin: string, clubIndex: number, writeLog: WriteLog): Promise<void> {
   const api = createApi(origin, getToken(clubIndex));
   const games = await startRound(api, getUpcomingSessionId(clubIndex));
   await Promise.all(
     games.map(async (game) => {
       const scoreB = Math.floor(Math.random() * 20);
       await submitScore(api, game.id, scoreB);
-      ledger.scoreBByGameId.set(game.id, scoreB);
+      writeLog.scoreBByGameId.set(game.id, scoreB);
     }),
   );
   await sleep(ROUND_INTERVAL_MS);

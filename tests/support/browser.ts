@@ -36,7 +36,7 @@ export function getLaunchOptions(): LaunchOptions {
 }
 
 /** Opens a blank page with storage of its own, signed in as `user`, without the dev menu. */
-export async function openPhone(
+export async function openAppPage(
   browser: Browser,
   user: TestUser | null,
   options: BrowserContextOptions = {},

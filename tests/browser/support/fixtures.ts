@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
-import { getLaunchOptions, openPhone } from '../../support/browser';
+import { getLaunchOptions, openAppPage } from '../../support/browser';
 import type { TestUser } from '../../support/builders';
 
 interface Fixtures {
@@ -17,7 +17,7 @@ export const test = baseTest.extend<Fixtures>({
     const errors: string[] = [];
 
     await provide(async (user, path = '/', options = {}) => {
-      const page = await openPhone(browser, user, options);
+      const page = await openAppPage(browser, user, options);
       pages.push(page);
       page.on('pageerror', (error) => errors.push(error.message));
       page.on('console', (message) => {

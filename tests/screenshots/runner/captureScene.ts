@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import type { Browser, Page, Request } from '@playwright/test';
 
-import { openPhone } from '../../support/browser';
+import { openAppPage } from '../../support/browser';
 import type { Scene, SceneContext } from './scene';
 
 const DEFAULT_HEIGHT = 844;
@@ -67,7 +67,7 @@ export async function captureScene(
   const height = scene.height ?? DEFAULT_HEIGHT;
   const { path, user = context.organiser } =
     typeof scene.start === 'string' ? { path: scene.start } : await scene.start(context);
-  const page = await openPhone(browser, user, {
+  const page = await openAppPage(browser, user, {
     locale: language,
     colorScheme: appearances[0].theme,
     viewport: { width: appearances[0].width, height },
