@@ -14,6 +14,9 @@ export const layout = {
   wideContentMaxWidth: 1120,
 } as const;
 
+/** Limits on the system's text size. `compact` is for a single line in a slot that cannot widen. */
+export const maxFontScales = { large: 1.3, compact: 1.5, regular: 2 } as const;
+
 export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
 export const opacity = { disabled: 0.45, pressed: 0.85 } as const;

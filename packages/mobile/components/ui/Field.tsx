@@ -48,6 +48,6 @@ export function Field({ label, optional, hint, error, style, children }: FieldPr
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   label: { flexShrink: 1 },
 });

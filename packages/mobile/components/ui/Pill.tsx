@@ -40,6 +40,7 @@ export function Pill({
         variant={figure ? 'figureSmall' : 'captionBold'}
         color={content}
         numberOfLines={1}
+        compact
         style={styles.label}
       >
         {label}

@@ -48,6 +48,7 @@ export function ScreenHeader({
             variant={isStack ? 'subheading' : 'title'}
             color={isHero ? 'onHero' : 'text'}
             numberOfLines={1}
+            compact
           >
             {title}
           </Text>
@@ -57,6 +58,7 @@ export function ScreenHeader({
             variant="caption"
             color={isHero ? 'onHeroSecondary' : 'textSecondary'}
             numberOfLines={1}
+            compact
           >
             {subtitle}
           </Text>

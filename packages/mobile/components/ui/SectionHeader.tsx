@@ -29,8 +29,8 @@ export function SectionHeader({
       <View style={styles.spacer} />
       {trailing}
       {action && (
-        <Touchable hitSlop={spacing.md} onPress={action.onPress}>
-          <Text variant="labelBold" color="primary">
+        <Touchable hitSlop={spacing.md} onPress={action.onPress} style={styles.action}>
+          <Text variant="labelBold" color="primary" align="right">
             {action.label}
           </Text>
         </Touchable>
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
   },
   title: { flexShrink: 1 },
+  action: { maxWidth: '50%' },
   spacer: { flex: 1 },
 });

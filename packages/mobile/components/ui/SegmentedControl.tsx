@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
               isSelected && { backgroundColor: colors[thumb], boxShadow: shadows.card },
             ]}
           >
-            <Text variant="labelBold" color={isSelected ? active : idle} align="center">
+            <Text variant="labelBold" color={isSelected ? active : idle} align="center" compact>
               {option.label}
             </Text>
           </Touchable>

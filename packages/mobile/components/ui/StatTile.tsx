@@ -40,7 +40,11 @@ export function StatTile({
         {label}
       </Text>
       <View style={styles.valueRow}>
-        <Text variant={size === 'large' ? 'figureDisplay' : 'figureLarge'} color={valueColor}>
+        <Text
+          variant={size === 'large' ? 'figureDisplay' : 'figureLarge'}
+          color={valueColor}
+          compact
+        >
           {value}
         </Text>
         {unit ? (

@@ -2,7 +2,14 @@ import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { layout, radius, spacing, typography, type TextVariant } from '../../constants/theme';
+import {
+  layout,
+  maxFontScales,
+  radius,
+  spacing,
+  typography,
+  type TextVariant,
+} from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
@@ -45,7 +52,7 @@ export function TextField({
         {prefix !== undefined && <Text color="textSecondary">{prefix}</Text>}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScales.regular}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primaryGraphic}
           onFocus={(event) => {
