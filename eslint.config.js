@@ -20,7 +20,7 @@ const SWALLOWED_ERROR_MESSAGE = 'Report, rethrow or convert the error instead of
 const swallowedErrors = [
   'CatchClause > BlockStatement[body.length=0]',
   "CallExpression[callee.property.name='catch'] > :function[body.body.length=0]",
-  "CallExpression[callee.property.name='catch'] > :function[body.name='undefined']",
+  "CallExpression[callee.property.name='catch'] > :function > Identifier.body[name='undefined']",
 ].map((selector) => ({ selector, message: SWALLOWED_ERROR_MESSAGE }));
 
 module.exports = defineConfig([
