@@ -82,9 +82,11 @@ WHERE p.paid_at IS NOT NULL OR EXISTS (
     WHERE a.session_id = p.session_id AND a.membership_id = p.membership_id
 )
 UNION ALL
-SELECT a.session_id, a.membership_id, f.amount, NULL, NULL
+-- The fee is a subquery, since the planner would drive a join from the club's whole roster.
+SELECT a.session_id, a.membership_id, (
+    SELECT amount FROM session_fees WHERE session_id = a.session_id AND membership_id = a.membership_id
+), NULL, NULL
 FROM billable_attendees a
-JOIN session_fees f USING (session_id, membership_id)
 WHERE NOT EXISTS (
     SELECT FROM payments p WHERE p.session_id = a.session_id AND p.membership_id = a.membership_id
 );

@@ -14,7 +14,8 @@ CREATE TABLE notifications (
 );
 CREATE INDEX ON notifications (user_id, id);
 CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
-CREATE INDEX ON notifications (club_id);
+-- Account deletion finds the notifications that name the user by this expression.
+CREATE INDEX ON notifications (club_id, (content ->> 'name'));
 CREATE INDEX ON notifications (session_id);
 CREATE INDEX ON notifications USING brin (created_at);
 
