@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import { normalizeCode } from '../../utils/text';
@@ -29,7 +28,6 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode();
   const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
-  useBackHandler(true, onBack);
 
   const submitCode = form.handleSubmit(({ code }) => {
     verifyCode.mutate(

@@ -8,9 +8,9 @@ import { formatDate } from '../../utils/formatDate';
 import { DateTile } from '../session/DateTile';
 import { NewSessionButton } from '../session/NewSessionButton';
 import { SessionRow } from '../session/SessionRow';
-import { Banner } from '../ui/Banner';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
 
 interface DaySessionsProps {
   date: string;
@@ -25,7 +25,9 @@ export function DaySessions({ date, sessions }: DaySessionsProps): ReactElement 
 
   return (
     <>
-      {holidayName !== undefined && <Banner tone="rose" icon="calendar" message={holidayName} />}
+      {holidayName !== undefined && (
+        <Text variant="labelBold" color="sunday">{`${dayName} ${holidayName}`}</Text>
+      )}
       <ListCard>
         {sessions.map((session) => (
           <SessionRow key={session.id} session={session} title={session.clubName} />

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBackHandler } from '../../hooks/useBackHandler';
 import type { Schemas } from '../../services/api/types';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -33,7 +32,6 @@ export function RosterPreview({
   onEdit,
 }: RosterPreviewProps): ReactElement {
   const { t } = useTranslation();
-  useBackHandler(true, onEdit);
   const { rows, skippedRows } = preview;
   // Duplicates start unchecked, and can be checked: two members may share a name.
   const [checkedRows, setCheckedRows] = useState(

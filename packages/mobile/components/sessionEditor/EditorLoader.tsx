@@ -8,6 +8,7 @@ import { DEFAULT_SETTINGS, type SessionSettings } from '../../utils/sessionForm'
 import { OrganiserOnlyScreen } from '../club/OrganiserOnlyScreen';
 import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
+import { EditorSkeleton } from './EditorSkeleton';
 
 interface EditorData {
   club: Club;
@@ -36,7 +37,7 @@ export function EditorLoader({ clubId, title, children }: EditorLoaderProps): Re
     const pendingQuery = [clubQuery, defaultsQuery].find(({ data }) => !data) ?? templatesQuery;
     return (
       <Screen title={title}>
-        <QueryFallback query={pendingQuery} />
+        <QueryFallback query={pendingQuery} skeleton={<EditorSkeleton />} />
       </Screen>
     );
   }

@@ -6,6 +6,7 @@ import { isOrganiser } from '../../utils/roles';
 import { OrganiserOnlyScreen } from '../club/OrganiserOnlyScreen';
 import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
+import { EditorSkeleton } from './EditorSkeleton';
 import { EditSessionForm } from './EditSessionForm';
 import { NewSessionScreen } from './NewSessionScreen';
 
@@ -24,7 +25,7 @@ export function SourceSessionScreen({ sessionId, mode }: SourceSessionScreenProp
   if (!session) {
     return (
       <Screen title={title}>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<EditorSkeleton />} />
       </Screen>
     );
   }
