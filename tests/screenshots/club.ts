@@ -10,7 +10,9 @@ import {
   getClubDate,
   setReplies,
 } from '../support/builders';
+import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
+import { startInNewClub } from './runner/startInNewClub';
 
 const PASTED_ROSTER = [
   'サンデーシャトル 名簿\t',
@@ -43,21 +45,9 @@ function startInClub(route: string) {
   };
 }
 
-function startInNewClub(route: string) {
-  return async () => {
-    const user = await createTestUser('美咲');
-    const club = await createTestClub(user, { name: 'サンデーシャトル' });
-    return { user, path: route.replace(':clubId', club.id) };
-  };
-}
-
 function pressButtons(...keys: string[]) {
   return async (page: Page, { t }: SceneContext) => {
-    for (const key of keys)
-      await page
-        .getByRole('button', { name: t(key) })
-        .last()
-        .click();
+    for (const key of keys) await pressButton(page, t(key));
   };
 }
 

@@ -1,8 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import {
   createAttendedSession,
-  createTestClub,
   createTestMember,
   createTestSession,
   createTestUser,
@@ -12,7 +9,9 @@ import {
   type TestUser,
 } from '../support/builders';
 import { createClosedSession, createProClub } from '../support/feeBuilders';
+import { pressButton } from './runner/interactions';
 import type { Scene } from './runner/scene';
+import { startInNewClub } from './runner/startInNewClub';
 
 async function findNextSession(user: TestUser) {
   const [session] = await user.get('/me/upcoming-sessions');
@@ -39,12 +38,6 @@ async function createWaitlistedMember() {
   return { user, path: `/sessions/${session.id}` };
 }
 
-async function startWithoutSessions(route: string) {
-  const user = await createTestUser('美咲');
-  const club = await createTestClub(user, { name: 'サンデーシャトル' });
-  return { user, path: route.replace(':clubId', club.id) };
-}
-
 async function startAtLapsedTemplates() {
   const { organiser, club } = await createProClub({ name: 'サンデーシャトル' });
   const settings = {
@@ -61,20 +54,16 @@ async function startAtLapsedTemplates() {
   return { user: organiser, path };
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 export const scenes: Scene[] = [
-  { name: 'home', start: '/', height: 960 },
+  { name: 'home', start: '/' },
   {
     name: 'home-waitlisted',
     start: async () => ({ ...(await createWaitlistedMember()), path: '/' }),
   },
   { name: 'home-no-clubs', start: async () => ({ path: '/', user: await createTestUser() }) },
-  { name: 'home-no-sessions', start: () => startWithoutSessions('/') },
+  { name: 'home-no-sessions', start: startInNewClub('/') },
   { name: 'upcoming', start: ({ member }) => ({ path: '/upcoming', user: member }) },
-  { name: 'upcoming-empty', start: () => startWithoutSessions('/upcoming') },
+  { name: 'upcoming-empty', start: startInNewClub('/upcoming') },
   { name: 'detail', start: ({ member }) => startAtNextSession(member) },
   {
     name: 'detail-organiser',
@@ -165,11 +154,11 @@ export const scenes: Scene[] = [
   },
   {
     name: 'editor-past',
-    start: () => startWithoutSessions(`/sessions/new?clubId=:clubId&date=${getClubDate(-2)}`),
+    start: startInNewClub(`/sessions/new?clubId=:clubId&date=${getClubDate(-2)}`),
   },
   { name: 'edit', start: ({ organiser }) => startAtNextSession(organiser, '/edit') },
   { name: 'templates', start: ({ organiser }) => startAtTemplates(organiser) },
-  { name: 'templates-empty', start: () => startWithoutSessions('/clubs/:clubId/templates') },
+  { name: 'templates-empty', start: startInNewClub('/clubs/:clubId/templates') },
   { name: 'templates-locked', start: startAtLapsedTemplates },
   { name: 'template-editor', start: ({ organiser }) => startAtTemplates(organiser, '/new') },
   {
