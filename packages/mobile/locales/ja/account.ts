@@ -11,7 +11,7 @@ export const account = {
       detail: '参加予定の枠は、次の人にゆずられます。',
     },
     history: {
-      title: '試合と支払いの記録は匿名で残ります',
+      title: '試合と支払いは匿名で残ります',
       detail: 'ほかの人のレートは変わりません。',
     },
     subscription: {

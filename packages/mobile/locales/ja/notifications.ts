@@ -20,7 +20,7 @@ export const notifications = {
   status: {
     undetermined: {
       title: 'プッシュ通知はオフです',
-      message: 'オンにすると、くり上げやリマインダーがすぐに届きます。',
+      message: 'オンにすると、くり上げや\nリマインダーがすぐに届きます。',
     },
     denied: {
       title: '通知が許可されていません',
@@ -34,7 +34,7 @@ export const notifications = {
   preferences: {
     eveningBefore: { title: '前日のリマインダー', description: '練習の前日 19:00' },
     morningOf: { title: '当日のリマインダー', description: '練習の当日 7:00' },
-    promotion: { title: 'くり上げ', description: 'キャンセル待ちから参加になったとき' },
+    promotion: { title: 'くり上げ', description: '空きが出て参加になったとき' },
     nudge: { title: '回答のお願い', description: '練習の2日前に未回答のとき' },
     email: { title: 'メールで受け取る', description: 'プッシュ通知が届かないとき' },
   },

@@ -3,7 +3,7 @@ export const roster = {
   search: '名前で検索',
   openSearch: 'メンバーを検索',
   closeSearch: '検索を閉じる',
-  noMatch: '「{{query}}」に一致するメンバーはいません',
+  noMatch: '「{{query}}」は見つかりません',
   noMatchHint: '名前の一部だけでも検索できます。',
   searchPlaceholder: '例：山田',
   picker: { empty: '選べるメンバーがいません', openClub: 'クラブに戻る' },

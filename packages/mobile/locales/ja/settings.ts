@@ -3,7 +3,7 @@ export const settings = {
   general: '一般',
   account: 'アカウント',
   about: 'このアプリについて',
-  language: { title: '言語', system: '端末の設定に合わせる', ja: '日本語', en: 'English' },
+  language: { title: '言語', system: '端末と同じ', ja: '日本語', en: 'English' },
   terms: '利用規約',
   privacy: 'プライバシーポリシー',
   signOut: {
