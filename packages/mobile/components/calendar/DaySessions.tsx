@@ -26,7 +26,7 @@ export function DaySessions({ date, sessions }: DaySessionsProps): ReactElement 
   return (
     <>
       {holidayName !== undefined && (
-        <Text variant="labelBold" color="sunday">{`${dayName} ${holidayName}`}</Text>
+        <Text variant="labelBold" color="sunday">{`${dayName} · ${holidayName}`}</Text>
       )}
       <ListCard>
         {sessions.map((session) => (
