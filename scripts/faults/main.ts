@@ -37,17 +37,17 @@ async function checkFaults(cluster: Cluster): Promise<boolean> {
   let violationCount = 0;
   for (const [name, injectFault] of Object.entries(faults)) {
     const load = new AbortController();
-    const [ledger] = await Promise.all([
+    const [writeLog] = await Promise.all([
       runLoad(server.origin, load.signal),
       repeatFault(injectFault).finally(() => load.abort()),
     ]);
     const violations = {
-      'acknowledged writes missing': await countMissingWrites(databaseUrl, ledger),
+      'acknowledged writes missing': await countMissingWrites(databaseUrl, writeLog),
       ...(await countViolations(databaseUrl)),
       'health check failures': (await fetch(`${server.origin}/api/v1/health`)).ok ? 0 : 1,
     };
-    const acknowledged = `${ledger.replyWriteIds.length} replies, ${ledger.scoreBByGameId.size} scores`;
-    console.log(`${name}: ${acknowledged}, ${ledger.failureCount} failed calls`, violations);
+    const acknowledged = `${writeLog.replyWriteIds.length} replies, ${writeLog.scoreBByGameId.size} scores`;
+    console.log(`${name}: ${acknowledged}, ${writeLog.failureCount} failed calls`, violations);
     violationCount += sumCounts(violations);
   }
   await server.stop();
