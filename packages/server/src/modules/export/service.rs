@@ -57,13 +57,18 @@ pub async fn export_attendance(
     organiser: &ProOrganiser,
     period: Period,
 ) -> AppResult<CsvFile> {
+    // `OFFSET 0` makes the planner read the replies per session instead of the club's whole history.
     let rows = sqlx::query!(
-        "SELECT s.starts_at, s.venue, m.display_name, m.role, r.state
+        "SELECT s.starts_at, s.venue, r.display_name, r.role, r.state
          FROM club_sessions s
-         JOIN replies r ON r.session_id = s.id AND r.state NOT IN ('pending_visitor', 'rejected')
-         JOIN memberships m ON m.id = r.membership_id AND m.club_id = $1
+         CROSS JOIN LATERAL (
+             SELECT m.display_name, m.role, r.state
+             FROM replies r JOIN memberships m ON m.id = r.membership_id
+             WHERE r.session_id = s.id AND r.state NOT IN ('pending_visitor', 'rejected')
+             OFFSET 0
+         ) r
          WHERE s.club_id = $1 AND s.starts_at >= $2 AND s.starts_at < $3 AND s.status <> 'cancelled'
-         ORDER BY s.starts_at, s.id, r.state, m.display_name",
+         ORDER BY s.starts_at, s.id, r.state, r.display_name",
         organiser.club_id,
         period.start,
         period.end,
