@@ -20,10 +20,10 @@ async function createBoard(playerCount: number, courtCount = 2) {
   const { organiser, club, session, membershipIds } = fixture;
   return {
     ...fixture,
-    open: (user = organiser) => renderApp({ user, path: `/sessions/${session.id}/board` }),
-    fetch: () => organiser.get(`/sessions/${session.id}/board`),
+    renderScreen: (user = organiser) => renderApp({ user, path: `/sessions/${session.id}/board` }),
+    fetchState: () => organiser.get(`/sessions/${session.id}/board`),
     getNames: (ids: string[]) => ids.map((id) => names[membershipIds.indexOf(id)]),
-    avoidPair: (firstId: string, secondId: string) =>
+    addAvoidRule: (firstId: string, secondId: string) =>
       organiser.put(`/clubs/${club.id}/pair-rules/${firstId}/${secondId}`, { kind: 'avoid' }),
   };
 }
@@ -41,8 +41,8 @@ function queryCourts() {
 test('acceptance check 4: a round places 8 of 9 attendees, without the break or an avoid pair', async () => {
   const board = await createBoard(9);
   const [firstId, ...otherIds] = board.membershipIds;
-  for (const otherId of otherIds.slice(0, 6)) await board.avoidPair(firstId, otherId);
-  await board.open();
+  for (const otherId of otherIds.slice(0, 6)) await board.addAvoidRule(firstId, otherId);
+  await board.renderScreen();
   await press('Late, early, break');
   await press('Player 9, Break', 'checkbox');
   await press('Done');
@@ -61,7 +61,7 @@ test('acceptance check 5: two tapped names exchange places', async () => {
   const board = await createBoard(8);
   const { games } = await generateRound(board.organiser, board.session);
   const [first, second] = games.map((game) => board.getNames(game.membershipIds));
-  await board.open();
+  await board.renderScreen();
 
   await press(first[0]);
   await press(second[3]);
@@ -69,14 +69,14 @@ test('acceptance check 5: two tapped names exchange places', async () => {
   await findCourt(1, [second[3], ...first.slice(1)]);
   await findCourt(2, [...second.slice(0, 3), first[0]]);
   await waitFor(async () =>
-    expect((await board.fetch()).rounds[0].games[0].membershipIds[0]).toBe(
+    expect((await board.fetchState()).rounds[0].games[0].membershipIds[0]).toBe(
       games[1].membershipIds[3],
     ),
   );
 });
 
 test('three attendees cannot generate a round', async () => {
-  await (await createBoard(3)).open();
+  await (await createBoard(3)).renderScreen();
 
   expect(await screen.findByText('Need at least 4 players')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Generate round' })).toBeDisabled();
@@ -85,8 +85,8 @@ test('three attendees cannot generate a round', async () => {
 test('the board names the avoid pairs that leave no game', async () => {
   const board = await createBoard(4);
   const [firstId, ...otherIds] = board.membershipIds;
-  for (const otherId of otherIds) await board.avoidPair(firstId, otherId);
-  await board.open();
+  for (const otherId of otherIds) await board.addAvoidRule(firstId, otherId);
+  await board.renderScreen();
 
   await press('Generate round');
 
@@ -96,9 +96,9 @@ test('the board names the avoid pairs that leave no game', async () => {
 test('a swap that joins an avoid pair warns and is allowed', async () => {
   const board = await createBoard(4);
   const [{ membershipIds }] = (await generateRound(board.organiser, board.session)).games;
-  await board.avoidPair(membershipIds[0], membershipIds[2]);
+  await board.addAvoidRule(membershipIds[0], membershipIds[2]);
   const [a, b, c, d] = board.getNames(membershipIds);
-  await board.open();
+  await board.renderScreen();
 
   await press(b);
   await press(c);
@@ -115,7 +115,7 @@ test('a player who declines blocks the start until a resting player replaces the
     membershipIds[0],
     board.membershipIds.find((id) => !membershipIds.includes(id)),
   ]);
-  await board.open();
+  await board.renderScreen();
   expect(await screen.findByRole('button', { name: 'Start' })).toBeDisabled();
 
   await press(`${decliningName}, Not attending`);
@@ -128,7 +128,7 @@ test('a player who declines blocks the start until a resting player replaces the
 test('a new attendee brings an offer to replan', async () => {
   const board = await createBoard(7);
   await generateRound(board.organiser, board.session);
-  await board.open();
+  await board.renderScreen();
   await screen.findByRole('button', { name: 'Start' });
 
   await setReplies(
@@ -142,7 +142,7 @@ test('a new attendee brings an offer to replan', async () => {
 });
 
 test('planning ahead prepares the rounds that fit the session', async () => {
-  await (await createBoard(8)).open();
+  await (await createBoard(8)).renderScreen();
 
   await press('Pairing settings');
   await press(/^Plan ahead/);
@@ -155,7 +155,7 @@ test('a swap and a start made offline show as not sent, and reach the server lat
   const board = await createBoard(4);
   const [{ membershipIds }] = (await generateRound(board.organiser, board.session)).games;
   const [a, b, c, d] = board.getNames(membershipIds);
-  await board.open();
+  await board.renderScreen();
   await findCourt(1, [a, b, c, d]);
   network.setOnline(false);
 
@@ -168,7 +168,7 @@ test('a swap and a start made offline show as not sent, and reach the server lat
   network.setOnline(true);
 
   await waitFor(async () => {
-    const [game] = (await board.fetch()).rounds[0].games;
+    const [game] = (await board.fetchState()).rounds[0].games;
     expect([game.status, board.getNames(game.membershipIds)]).toEqual(['live', [d, b, c, a]]);
   });
 });
@@ -179,7 +179,7 @@ test('a player back from a break can be swapped in offline', async () => {
   await board.organiser.put(availabilityPath, { isOnBreak: true });
   const [{ membershipIds }] = (await generateRound(board.organiser, board.session)).games;
   const [a, b, c, d] = board.getNames(membershipIds);
-  await board.open();
+  await board.renderScreen();
   await findCourt(1, [a, b, c, d]);
   network.setOnline(false);
 
@@ -190,7 +190,7 @@ test('a player back from a break can be swapped in offline', async () => {
 });
 
 test('the availability sheet renders only the first rows of a long list', async () => {
-  await (await createBoard(60)).open();
+  await (await createBoard(60)).renderScreen();
 
   await press('Late, early, break');
 
@@ -205,7 +205,7 @@ test('a finished court takes its next game from those waiting', async () => {
   const [waitingName] = board.getNames(
     board.membershipIds.filter((id) => !playingIds.includes(id)),
   );
-  await board.open();
+  await board.renderScreen();
 
   await press('Next game, court 1');
 
@@ -221,7 +221,7 @@ test('an organiser substitutes a resting player in a live game', async () => {
   const [restingName] = board.getNames(
     board.membershipIds.filter((id) => !membershipIds.includes(id)),
   );
-  await board.open();
+  await board.renderScreen();
 
   await press('More actions, court 1');
   await press(/^Substitute a player/);
@@ -236,7 +236,7 @@ test('an organiser substitutes a resting player in a live game', async () => {
 test('one score renders only its own court again', async () => {
   const board = await createBoard(8);
   const { games } = await createStartedRound(board.organiser, board.session);
-  await board.open();
+  await board.renderScreen();
   const otherNames = board.getNames(games[1].membershipIds);
   const propsBefore = (await findCourt(2, otherNames)).props;
 
@@ -259,7 +259,7 @@ test('a member sees their own court first, read-only', async () => {
     })),
   });
 
-  await board.open(member);
+  await board.renderScreen(member);
 
   await waitFor(() => expect(queryCourts()[0]).toHaveAccessibleName(/^Court 2, your court/));
   expect(
@@ -268,7 +268,7 @@ test('a member sees their own court first, read-only', async () => {
 });
 
 test('an organiser adds a forbidden pair', async () => {
-  await (await createBoard(4)).open();
+  await (await createBoard(4)).renderScreen();
   await press('Pairing settings');
   await press('Preferred and forbidden pairs');
   await press('Forbidden', 'tab');
@@ -286,17 +286,17 @@ test('a PRO club chooses the pairing priority', async () => {
   const board = await createBoard(4);
   await setProExpiry(board.organiser);
   await board.organiser.patch('/me', { proClubId: board.club.id });
-  await board.open();
+  await board.renderScreen();
 
   await press('Pairing settings');
   await press(/^Pairing priority/);
   await press(/^Partner variety/, 'radio');
 
-  await waitFor(async () => expect((await board.fetch()).priority).toBe('variety'));
+  await waitFor(async () => expect((await board.fetchState()).priority).toBe('variety'));
 });
 
 test('a late player is shown with their arrival time', async () => {
-  await (await createBoard(4)).open();
+  await (await createBoard(4)).renderScreen();
   await press('Late, early, break');
 
   await press('Player 1, Late', 'checkbox');
@@ -308,7 +308,7 @@ test('a late player is shown with their arrival time', async () => {
 
 test('a board with too few players leads to the replies', async () => {
   const board = await createBoard(3);
-  await board.open();
+  await board.renderScreen();
 
   await press('See replies');
 

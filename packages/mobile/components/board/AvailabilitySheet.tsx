@@ -34,7 +34,7 @@ export function AvailabilitySheet({
   const shownPrompt = useLastDefined(prompt);
   const attendees = listAttendees(board);
 
-  function save(player: BoardPlayer, change: Partial<Availability>): void {
+  function saveAvailability(player: BoardPlayer, change: Partial<Availability>): void {
     const { membershipId, arrivalTime, departureTime, isOnBreak } = { ...player, ...change };
     if (arrivalTime && departureTime && departureTime <= arrivalTime) {
       showToast(t('board.availability.departureBeforeArrival'), 'error');
@@ -43,14 +43,14 @@ export function AvailabilitySheet({
     }
   }
 
-  function toggle(player: BoardPlayer, kind: AvailabilityKind): void {
-    if (kind === 'break') save(player, { isOnBreak: !player.isOnBreak });
+  function toggleAvailability(player: BoardPlayer, kind: AvailabilityKind): void {
+    if (kind === 'break') saveAvailability(player, { isOnBreak: !player.isOnBreak });
     else if (player[TIME_FIELDS[kind]] === null) setPrompt({ player, kind });
-    else save(player, { [TIME_FIELDS[kind]]: null });
+    else saveAvailability(player, { [TIME_FIELDS[kind]]: null });
   }
 
   function closePrompt(): void {
-    if (prompt?.time) save(prompt.player, { [TIME_FIELDS[prompt.kind]]: prompt.time });
+    if (prompt?.time) saveAvailability(prompt.player, { [TIME_FIELDS[prompt.kind]]: prompt.time });
     setPrompt(null);
   }
 
@@ -66,7 +66,7 @@ export function AvailabilitySheet({
           data: attendees,
           keyExtractor: (player) => player.membershipId,
           renderItem: ({ item }) => (
-            <AvailabilityRow player={item} onToggle={(kind) => toggle(item, kind)} />
+            <AvailabilityRow player={item} onToggle={(kind) => toggleAvailability(item, kind)} />
           ),
         }}
       >

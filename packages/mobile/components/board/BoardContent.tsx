@@ -47,7 +47,7 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
   const chosenRound = listPlannedRounds(board).find((round) => round.number === chosenTab);
   const plannedRound =
     chosenTab === 'current' ? undefined : (chosenRound ?? findDefaultRound(board));
-  const number = (plannedRound ?? startedRound)?.number;
+  const roundNumber = (plannedRound ?? startedRound)?.number;
   const isOpen = board.status === 'open';
   const canManage = board.isOrganiser && isOpen;
   const isLive = isOpen && !plannedRound && listRunningGames(board).length > 0;
@@ -100,7 +100,9 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
   return (
     <Screen
       wide
-      title={number === undefined ? t('board.title') : t('board.round', { number })}
+      title={
+        roundNumber === undefined ? t('board.title') : t('board.round', { number: roundNumber })
+      }
       subtitle={formatBoardSummary(t, board)}
       actions={
         <>

@@ -29,7 +29,7 @@ export function NextRoundAction({
   onShowRound,
 }: NextRoundActionProps): ReactElement {
   const { t } = useTranslation();
-  const number = (findLastStartedRound(board)?.number ?? 0) + 1;
+  const roundNumber = (findLastStartedRound(board)?.number ?? 0) + 1;
   const [nextRound] = listPlannedRounds(board);
   const availableCount = listAvailablePlayers(board).length;
   const hasEnoughPlayers = availableCount >= PLAYERS_PER_COURT;
@@ -64,7 +64,10 @@ export function NextRoundAction({
         disabled={!hasEnoughPlayers}
         loading={pairing.isPending && pairing.variables.type === 'plan'}
         onPress={() =>
-          pairing.mutate({ type: 'plan', roundCount: 1 }, { onSuccess: () => onShowRound(number) })
+          pairing.mutate(
+            { type: 'plan', roundCount: 1 },
+            { onSuccess: () => onShowRound(roundNumber) },
+          )
         }
       />
     </>

@@ -60,7 +60,7 @@ function DueSettingsForm({ club, heading, dues, members }: DueSettingsFormProps)
     resetOptions: { keepDirtyValues: true },
   });
 
-  const submit = form.handleSubmit(({ amount, replacesFees }) =>
+  const submitForm = form.handleSubmit(({ amount, replacesFees }) =>
     update.mutate(
       { amount: parseInteger(amount) ?? 0, replacesFees },
       {
@@ -100,7 +100,11 @@ function DueSettingsForm({ club, heading, dues, members }: DueSettingsFormProps)
     <ScreenFrame
       {...heading}
       footer={
-        <Button label={t('common.save')} loading={update.isPending} onPress={() => void submit()} />
+        <Button
+          label={t('common.save')}
+          loading={update.isPending}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <ScreenList

@@ -38,12 +38,14 @@ export function DuesScreen({ club, heading }: ClubToolProps): ReactElement {
   }
 
   function editDues(charge: Charge, edit: ChargeEdit): void {
-    const send = ({ isPaid, method }: ChargeEdit, onSuccess?: () => void): void => {
+    const sendEdit = ({ isPaid, method }: ChargeEdit, onSuccess?: () => void): void => {
       const membershipIds = [charge.player.membershipId];
       markDues({ month, membershipIds, isPaid: isPaid === true, method }, { onSuccess });
     };
-    send(edit, () =>
-      showUndoToast(describeChargeEdit(charge, edit), () => send(invertChargeEdit(charge, edit))),
+    sendEdit(edit, () =>
+      showUndoToast(describeChargeEdit(charge, edit), () =>
+        sendEdit(invertChargeEdit(charge, edit)),
+      ),
     );
   }
 

@@ -80,7 +80,7 @@ function ChargeForm({
     ...PAYMENT_METHODS.map((value) => ({ value, label: t(`fees.methods.${value}`) })),
   ];
 
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     const edit = createEdit(charge, values);
     if (Object.keys(edit).length > 0) onSave(charge, edit);
     onClose();
@@ -113,7 +113,7 @@ function ChargeForm({
           selectTextOnFocus
         />
       )}
-      <Button label={t('common.save')} onPress={() => void submit()} />
+      <Button label={t('common.save')} onPress={() => void submitForm()} />
     </>
   );
 }

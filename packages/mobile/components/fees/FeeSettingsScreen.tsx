@@ -33,7 +33,7 @@ export function FeeSettingsScreen({ club, heading }: ClubToolProps): ReactElemen
   });
   const instructions = useWatch({ control: form.control, name: 'paymentInstructions' });
 
-  const submit = form.handleSubmit((settings) =>
+  const submitForm = form.handleSubmit((settings) =>
     update.mutate(settings, {
       onSuccess: leaveSavedForm,
       onError: (error) => showFormError(form, error),
@@ -48,7 +48,7 @@ export function FeeSettingsScreen({ club, heading }: ClubToolProps): ReactElemen
           <Button
             label={t('common.save')}
             loading={update.isPending}
-            onPress={() => void submit()}
+            onPress={() => void submitForm()}
           />
         )
       }
