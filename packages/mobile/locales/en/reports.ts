@@ -48,7 +48,7 @@ export const reports = {
     showNamesHint: 'Turn this off to post outside the club.',
     share: 'Share image',
     lock: {
-      title: 'Your club in one image',
+      title: 'One image to share',
       description: 'Post it in the group chat, or use it to recruit members.',
       figures: 'Sessions, players and games',
       sampleClub: 'Your club',
@@ -70,7 +70,7 @@ export const reports = {
     },
     note: 'The files open in Excel and Google Sheets with Japanese text intact.',
     lock: {
-      title: 'Your records in Excel',
+      title: 'Records in Excel',
       description: "Take your records into the treasurer's report or the gym's paperwork.",
       files: 'Roster, attendance and fees',
       periods: 'By month, year or fiscal year',

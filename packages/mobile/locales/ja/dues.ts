@@ -9,9 +9,9 @@ export const dues = {
   settings: {
     title: '月会費の設定',
     amount: '1か月の金額',
-    amountHint: '今月の未払い分から変わります。やめるときは空欄に。',
+    amountHint: '今月の未払い分から反映。やめるときは空欄に。',
     replacesFees: '練習の参加費を含める',
-    replacesFeesHint: '練習ごとの参加費は、ビジターだけが払います。',
+    replacesFeesHint: '参加費はビジターだけが払います。',
   },
   exemptions: {
     title: '免除する人',
@@ -20,7 +20,7 @@ export const dues = {
     exemptMember: '{{name}}さんを免除',
   },
   lock: {
-    title: '月会費もワンタップで',
+    title: '月会費もかんたん',
     description: '練習の参加費と同じ手軽さで集められます。',
     automatic: '毎月1日に集金リストを自動で作成',
     exemptions: 'コーチや休会中の人は免除に',

@@ -24,8 +24,8 @@ export const reports = {
     neverAttended: 'この期間の参加なし',
     rate: '{{name}}さんの出席率',
     lock: {
-      title: '出席がひと目でわかる',
-      description: 'だれが何回来たか、数えなくてもわかります。',
+      title: '出席がひと目で',
+      description: 'だれが何回来たかを自動で数えます。',
       periods: '月・年・年度ごとに集計',
       sampleNames: { first: '佐藤', second: '鈴木', third: '高橋' },
       rates: 'メンバーごとの回数と出席率',
@@ -49,7 +49,7 @@ export const reports = {
     share: '画像をシェア',
     lock: {
       title: '活動を1枚の画像に',
-      description: 'グループへの報告や、メンバー募集に使えます。',
+      description: '活動報告やメンバー募集に使えます。',
       figures: '練習回数・参加人数・試合数',
       sampleClub: 'あなたのクラブ',
       chart: '参加人数のグラフ',
@@ -60,11 +60,11 @@ export const reports = {
     title: 'CSV書き出し',
     action: '書き出す',
     files: {
-      roster: { name: '名簿', description: '期間中に在籍したメンバー', action: '名簿を書き出す' },
+      roster: { name: '名簿', description: '期間中のメンバー', action: '名簿を書き出す' },
       attendance: { name: '出欠', description: '練習ごとの全員の回答', action: '出欠を書き出す' },
-      fees: { name: '集金', description: '参加費と月会費の支払い', action: '集金を書き出す' },
+      fees: { name: '集金', description: '参加費と月会費', action: '集金を書き出す' },
     },
-    note: 'ExcelやGoogleスプレッドシートで、文字化けせずに開けます。',
+    note: 'Excelやスプレッドシートでそのまま開けます。',
     lock: {
       title: '記録をExcelで使う',
       description: '会計報告や体育館への提出書類に、記録をそのまま使えます。',

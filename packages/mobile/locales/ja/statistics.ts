@@ -9,9 +9,9 @@ export const statistics = {
   emptyAction: '練習の予定を見る',
   lock: {
     title: '成績を数字で見る',
-    description: 'これまでの全試合の分析を、すぐに見られます。',
+    description: 'これまでの全試合を、すぐに分析します。',
     history: 'レートの推移と、種目別の勝率・順位',
-    people: '対戦相手ごとの戦績と、パートナーとの相性',
+    people: '対戦相手・パートナーごとの戦績',
     summary: '月間目標と、シェアできる年間まとめ',
   },
   rating: {
