@@ -120,7 +120,9 @@ const styles = StyleSheet.create({
   texts: { flexShrink: 1 },
   title: {
     position: 'absolute',
-    top: -spacing.md,
+    // Anchored by its lower edge, so that larger text grows away from the name.
+    bottom: '100%',
+    marginBottom: -6,
     right: 0,
     maxWidth: '70%',
     minHeight: 0,
