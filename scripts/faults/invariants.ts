@@ -16,6 +16,12 @@ const VIOLATION_QUERIES = {
     SELECT FROM memberships m
     WHERE rating <> starting_rating
       + (SELECT coalesce(sum(rating_delta), 0) FROM game_players WHERE membership_id = m.id)`,
+  'line-up copies that differ from their players': `
+    SELECT FROM games g
+    WHERE membership_ids <> ARRAY(SELECT membership_id FROM game_players WHERE game_id = g.id ORDER BY slot)`,
+  'event records that differ from their games': `
+    SELECT FROM memberships m
+    WHERE games_played <> (SELECT coalesce(sum(game_count), 0) FROM event_records WHERE membership_id = m.id)`,
   'transactions left open': `
     SELECT FROM pg_stat_activity
     WHERE state LIKE 'idle in transaction%' AND state_change < now() - interval '1 second'`,

@@ -24,11 +24,13 @@ async function checkFaults(cluster: Cluster): Promise<boolean> {
     focusSessionCount: 3,
   });
   let server = await startProductionServer({ databaseUrl });
+  const restartServer = async (signal: NodeJS.Signals): Promise<void> => {
+    await server.stop(signal);
+    server = await startProductionServer({ databaseUrl, port: server.port });
+  };
   const faults = {
-    'server killed': async (): Promise<void> => {
-      await server.stop('SIGKILL');
-      server = await startProductionServer({ databaseUrl, port: server.port });
-    },
+    'server stopped': (): Promise<void> => restartServer('SIGTERM'),
+    'server killed': (): Promise<void> => restartServer('SIGKILL'),
     'PostgreSQL crashed': cluster.crashAndRestart,
     'clients disconnected': (): Promise<void> =>
       abandonRequests(server.origin, ABANDONED_REQUEST_COUNT),

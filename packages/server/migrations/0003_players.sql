@@ -39,11 +39,14 @@ $$;
 CREATE TRIGGER fill_membership_profile BEFORE INSERT OR UPDATE OF user_id ON memberships
 FOR EACH ROW EXECUTE FUNCTION fill_membership_profile();
 
--- Assigning `user_id` runs the trigger above on each of the user's entries.
 CREATE FUNCTION refresh_membership_profiles() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-    UPDATE memberships SET user_id = NEW.id WHERE user_id = NEW.id;
+    UPDATE memberships
+    SET display_name = coalesce(NEW.display_name, display_name), gender = NEW.gender,
+        avatar = NEW.avatar, displayed_title_key = NEW.displayed_title_key,
+        pro_expires_at = NEW.pro_expires_at
+    WHERE user_id = NEW.id;
     RETURN NULL;
 END
 $$;

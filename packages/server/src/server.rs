@@ -30,6 +30,7 @@ pub async fn serve(state: AppState, router: Router) -> anyhow::Result<()> {
     let shutdown = CancellationToken::new();
     let mut scheduler = jobs::start_scheduler(state.clone()).await?;
     let outbox_worker = tokio::spawn(outbox::run_workers(state.clone(), shutdown.clone()));
+    let write_tasks = state.write_tasks.clone();
     let relay = tokio::spawn(async move { relay_events(&state.events, &state.pool).await });
 
     let mut interrupt = signal(SignalKind::interrupt())?;
@@ -47,6 +48,8 @@ pub async fn serve(state: AppState, router: Router) -> anyhow::Result<()> {
     })
     .await?;
 
+    write_tasks.close();
+    write_tasks.wait().await;
     shutdown.cancel();
     scheduler.shutdown().await?;
     outbox_worker.await?;

@@ -5,6 +5,7 @@ use std::sync::Arc;
 
 use chrono::{DateTime, Utc};
 use sqlx::PgPool;
+use tokio_util::task::TaskTracker;
 
 use crate::adapters::Adapters;
 use crate::config::Config;
@@ -18,6 +19,8 @@ pub struct AppServices {
     pub config: Config,
     pub adapters: Adapters,
     pub events: EventHub,
+    /// The write requests in progress, which can outlive their clients.
+    pub write_tasks: TaskTracker,
 }
 
 impl AppState {
@@ -27,6 +30,7 @@ impl AppState {
             config,
             adapters,
             events: EventHub::default(),
+            write_tasks: TaskTracker::new(),
         }))
     }
 

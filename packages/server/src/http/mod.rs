@@ -9,7 +9,7 @@ use std::time::Duration;
 
 use anyhow::Context;
 use axum::Router;
-use axum::extract::{DefaultBodyLimit, Request};
+use axum::extract::{DefaultBodyLimit, Request, State};
 use axum::http::header::CACHE_CONTROL;
 use axum::http::{HeaderValue, StatusCode};
 use axum::middleware::{Next, from_fn, from_fn_with_state};
@@ -45,7 +45,7 @@ pub fn create_router(state: AppState) -> Router {
             AppError::Internal(anyhow::anyhow!("the handler panicked")).into_response()
         }))
         .layer(from_fn(enforce_timeout))
-        .layer(from_fn(finish_writes))
+        .layer(from_fn_with_state(state.clone(), finish_writes))
         // Otherwise iOS keeps responses on disk after a sign-out.
         .layer(SetResponseHeaderLayer::if_not_present(
             CACHE_CONTROL,
@@ -79,10 +79,14 @@ async fn enforce_timeout(request: Request, next: Next) -> AppResult<Response> {
 
 /// A handler is dropped when its client disconnects. A write gets its own task, so that a lost
 /// signal cannot stop it between the commit and the event that tells the other phones.
-async fn finish_writes(request: Request, next: Next) -> AppResult<Response> {
+async fn finish_writes(
+    State(state): State<AppState>,
+    request: Request,
+    next: Next,
+) -> AppResult<Response> {
     if request.method().is_safe() {
         return Ok(next.run(request).await);
     }
-    let task = tokio::spawn(next.run(request).in_current_span());
+    let task = state.write_tasks.spawn(next.run(request).in_current_span());
     Ok(task.await.context("the handler's task failed")?)
 }

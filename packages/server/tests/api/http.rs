@@ -4,6 +4,7 @@ use std::num::NonZeroU32;
 use axum::http::Method;
 use axum_test::TestResponse;
 use chrono::TimeDelta;
+use hanewa_server::db::lock_session;
 use hanewa_server::http::openapi::create_document;
 use serde_json::json;
 use sqlx::PgPool;
@@ -186,4 +187,19 @@ async fn response_may_not_be_cached(pool: PgPool) {
     user.get("/me")
         .await
         .assert_header("cache-control", "no-store");
+}
+
+#[sqlx::test]
+async fn request_blocked_by_a_lock_times_out_with_503(pool: PgPool) {
+    let club = TestApp::new(pool.clone()).create_club().await;
+    let session = club.create_session(json!({})).await;
+    let mut lock_holder = pool.begin().await.unwrap();
+    lock_session(&mut lock_holder, session.id).await.unwrap();
+
+    let response = club
+        .owner
+        .post(&session.build_path("/close"), json!({}))
+        .await;
+
+    response.assert_error(503, "timeout");
 }

@@ -33,8 +33,7 @@ pub async fn load_game(connection: &mut PgConnection, game_id: Uuid) -> AppResul
         r#"SELECT g.id, score_a, score_b, finished_at, score_edited_at, substituted_ids,
                   CASE WHEN g.status = 'planned' AND r.started_at IS NOT NULL
                        THEN 'live' ELSE g.status END AS "status!",
-                  ARRAY(SELECT membership_id FROM game_players WHERE game_id = $1 ORDER BY slot)
-                      AS "membership_ids!"
+                  membership_ids
            FROM games g JOIN rounds r ON r.id = g.round_id WHERE g.id = $1"#,
         game_id,
     )
