@@ -84,10 +84,10 @@ function listOverrides(fixture: Fixture): Partial<Record<OperationId, Overrides>
   };
 }
 
-/** Random values would almost never meet all of a session's limits at once. */
+/** The schema cannot express the rules of these three, so random values would rarely pass. */
 function buildValidSettings(prefix: string): Overrides {
-  const settings = Object.entries(SESSION_SETTINGS);
-  return Object.fromEntries(settings.map(([name, value]) => [`${prefix}.${name}`, value]));
+  const names = ['startTime', 'endTime', 'targetPoints'] as const;
+  return Object.fromEntries(names.map((name) => [`${prefix}.${name}`, SESSION_SETTINGS[name]]));
 }
 
 async function requestCode(origin: string): Promise<Overrides> {

@@ -152,6 +152,17 @@ async fn sessions_created_together_make_one_notification(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn batch_with_a_past_date_leads_to_its_first_upcoming_session(pool: PgPool) {
+    let (_, club) = create_club(pool).await;
+
+    let dates = json!({ "date": "2027-01-03", "additionalDates": ["2027-01-10", "2027-01-17"] });
+    let session = club.create_session(dates).await;
+
+    let detail = club.owner.get(&session.build_path("")).await.expect_json();
+    assert_eq!(detail["date"], "2027-01-10");
+}
+
+#[sqlx::test]
 async fn past_session_makes_no_notification(pool: PgPool) {
     let (_, club) = create_club(pool).await;
     let member = club.add_member("Misaki").await;

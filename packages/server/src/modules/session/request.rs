@@ -22,14 +22,18 @@ pub struct CreateSessionRequest {
     pub additional_dates: Vec<NaiveDate>,
     pub start_time: LocalTime,
     pub end_time: LocalTime,
-    #[schema(value_type = String)]
+    #[schema(value_type = String, min_length = 1, max_length = 100)]
     pub venue: Text,
+    #[schema(minimum = 1, maximum = 10)]
     pub court_count: i32,
+    #[schema(minimum = 4, maximum = 200)]
     pub capacity: Option<i32>,
     /// 0 by default.
+    #[schema(minimum = 0, maximum = 100_000)]
     pub fee: Option<i32>,
+    #[schema(minimum = 0, maximum = 100_000)]
     pub visitor_fee: Option<i32>,
-    #[schema(value_type = Option<String>)]
+    #[schema(value_type = Option<String>, max_length = 1000)]
     pub notes: Option<Text>,
     /// 21 by default.
     pub target_points: Option<i32>,

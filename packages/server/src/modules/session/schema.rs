@@ -79,17 +79,18 @@ pub struct SessionDefaults {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CreatedSessions {
-    /// The earliest session.
+    /// The first session that has not ended, or else the earliest.
     pub id: Uuid,
-    /// The link to the earliest session.
+    /// The link to the session `id`.
     pub url: String,
     /// All of them, by date.
     pub ids: Vec<Uuid>,
 }
 
 impl CreatedSessions {
-    pub fn from_ids(config: &Config, ids: Vec<Uuid>) -> Option<Self> {
-        let id = *ids.first()?;
+    /// The first `ended_count` of `ids` are in the past.
+    pub fn from_ids(config: &Config, ids: Vec<Uuid>, ended_count: usize) -> Option<Self> {
+        let id = *ids.get(ended_count).or(ids.first())?;
         let url = build_session_url(config, id);
         Some(Self { id, url, ids })
     }

@@ -58,7 +58,9 @@ pub(super) async fn publish_sessions(
     let mut transaction = state.pool.begin().await?;
     let ids = create_sessions(&mut transaction, batch, state.now()).await?;
     transaction.commit().await?;
-    Ok(CreatedSessions::from_ids(&state.config, ids).context("no session was created")?)
+    let ended_count = schedules.partition_point(|schedule| schedule.ends_at <= state.now());
+    Ok(CreatedSessions::from_ids(&state.config, ids, ended_count)
+        .context("no session was created")?)
 }
 
 /// Returns the ids in the order of `batch.schedules`. Members get one notification for them all.

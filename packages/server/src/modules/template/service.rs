@@ -85,7 +85,7 @@ pub(super) async fn save_template(
     transaction.commit().await?;
     Ok(SavedTemplate {
         id,
-        created_sessions: CreatedSessions::from_ids(&state.config, session_ids),
+        created_sessions: CreatedSessions::from_ids(&state.config, session_ids, 0),
     })
 }
 
