@@ -5,6 +5,7 @@ const HERMES_MESSAGE = 'Hermes does not implement this, although the browser pre
 const missingFromHermes = [
   { object: 'Intl', property: 'PluralRules' },
   { object: 'Intl', property: 'Segmenter' },
+  { property: 'formatToParts' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'ListFormat' },
   { object: 'Intl', property: 'DisplayNames' },

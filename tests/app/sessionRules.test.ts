@@ -77,11 +77,11 @@ test('a new start time keeps the length, within the day', () => {
   expect(shiftEndTime(range, '23:00')).toBe('23:55');
 });
 
-test("the local time follows the given time zone, not the device's", () => {
+test("the local time follows the given offset, not the device's", () => {
   const instantMs = Date.parse('2027-01-09T15:05:00Z');
 
-  expect(getLocalTime(instantMs, 'Asia/Tokyo')).toEqual({ date: '2027-01-10', time: '00:05' });
-  expect(getLocalTime(instantMs, 'Europe/London')).toEqual({ date: '2027-01-09', time: '15:05' });
+  expect(getLocalTime(instantMs, 540)).toEqual({ date: '2027-01-10', time: '00:05' });
+  expect(getLocalTime(instantMs, 0)).toEqual({ date: '2027-01-09', time: '15:05' });
 });
 
 test.each([

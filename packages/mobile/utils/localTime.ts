@@ -5,21 +5,13 @@ export interface LocalTime {
   time: string;
 }
 
-/** An undefined `timeZone` is the device's. */
-export function getLocalTime(instantMs: number, timeZone: string | undefined): LocalTime {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  }).formatToParts(instantMs);
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+const MINUTE_MS = 60_000;
+
+/** An undefined `utcOffsetMinutes` is the device's. */
+export function getLocalTime(instantMs: number, utcOffsetMinutes: number | undefined): LocalTime {
+  const offsetMinutes = utcOffsetMinutes ?? -new Date(instantMs).getTimezoneOffset();
+  const isoText = new Date(instantMs + offsetMinutes * MINUTE_MS).toISOString();
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }
 
 export function hasPassed({ date, time }: LocalTime, now: LocalTime): boolean {

@@ -272,3 +272,13 @@ async fn deletes_club_with_played_games(pool: PgPool) {
 
     assert_eq!(club.owner.get("/clubs").await.expect_json(), json!([]));
 }
+
+#[sqlx::test]
+async fn reports_the_present_offset_of_the_time_zone(pool: PgPool) {
+    let user = TestApp::new(pool).create_user("Aoi").await;
+
+    let request = json!({ "name": "Club", "timeZone": "America/New_York" });
+    let club = user.post("/clubs", request).await.expect_json();
+
+    assert_eq!(club["utcOffsetMinutes"], -300);
+}

@@ -14,6 +14,8 @@ pub async fn list_clubs(
     Ok(sqlx::query_as!(
         Club,
         r#"SELECT c.id, c.name, c.invite_code, $4 || c.invite_code AS "invite_url!", c.time_zone,
+                  (extract(epoch FROM timezone(c.time_zone, $3::timestamptz) - timezone('UTC', $3)) / 60)::int
+                      AS "utc_offset_minutes!",
                   c.is_public, c.latitude, c.longitude, c.prefecture AS "prefecture: Prefecture",
                   c.hide_ratings, m.role, m.id AS membership_id,
                   EXISTS (SELECT FROM club_entitlements e WHERE e.club_id = c.id AND e.expires_at > $3)

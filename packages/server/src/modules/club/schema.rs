@@ -18,6 +18,8 @@ pub struct Club {
     pub invite_code: String,
     pub invite_url: String,
     pub time_zone: String,
+    /// The present offset of `timeZone`, since the app has no time-zone data.
+    pub utc_offset_minutes: i32,
     pub is_public: bool,
     #[schema(required)]
     pub latitude: Option<f64>,
