@@ -52,7 +52,7 @@ LANGUAGE sql STABLE AS $$
     FROM date_trunc('month', starts_at AT TIME ZONE club.time_zone) AS month_start
 $$;
 
--- The standard fee of each session for each roster entry of its club.
+-- The standard fee of each session for each roster entry of its club. Select by both ids.
 CREATE VIEW session_fees AS
 SELECT
     s.id AS session_id,
@@ -65,7 +65,8 @@ SELECT
     END AS amount
 FROM club_sessions s
 JOIN clubs c ON c.id = s.club_id
-JOIN memberships m ON m.club_id = s.club_id;
+-- With `=`, the planner may reach the session or the entry by scanning all of the club's.
+JOIN memberships m ON m.club_id IS NOT DISTINCT FROM s.club_id;
 
 CREATE VIEW billable_attendees AS
 SELECT r.session_id, r.membership_id
