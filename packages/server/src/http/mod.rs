@@ -29,6 +29,22 @@ use crate::state::AppState;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(9);
 
 pub fn create_router(state: AppState) -> Router {
+    // Outermost first. One tuple, because each `layer` call boxes every route again.
+    let middleware = (
+        from_fn(logging::log_request),
+        from_fn_with_state(
+            throttle::Throttle::new(&state),
+            throttle::limit_request_rate,
+        ),
+        // Otherwise iOS keeps responses on disk after a sign-out.
+        SetResponseHeaderLayer::if_not_present(CACHE_CONTROL, HeaderValue::from_static("no-store")),
+        from_fn_with_state(state.clone(), finish_writes),
+        from_fn(enforce_timeout),
+        CatchPanicLayer::custom(|_| {
+            AppError::Internal(anyhow::anyhow!("the handler panicked")).into_response()
+        }),
+        DefaultBodyLimit::max(MAX_BODY_BYTES),
+    );
     Router::from(create_api_router())
         .merge(modules::create_page_router())
         .fallback(async || AppError::not_found("not_found", "no route matches the path"))
@@ -40,22 +56,7 @@ pub fn create_router(state: AppState) -> Router {
                 message,
             )
         })
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
-        .layer(CatchPanicLayer::custom(|_| {
-            AppError::Internal(anyhow::anyhow!("the handler panicked")).into_response()
-        }))
-        .layer(from_fn(enforce_timeout))
-        .layer(from_fn_with_state(state.clone(), finish_writes))
-        // Otherwise iOS keeps responses on disk after a sign-out.
-        .layer(SetResponseHeaderLayer::if_not_present(
-            CACHE_CONTROL,
-            HeaderValue::from_static("no-store"),
-        ))
-        .layer(from_fn_with_state(
-            throttle::Throttle::new(&state),
-            throttle::limit_request_rate,
-        ))
-        .layer(from_fn(logging::log_request))
+        .layer(middleware)
         .with_state(state)
 }
 
