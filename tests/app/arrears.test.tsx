@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestMember, setProExpiry } from '../support/builders';
 import { createClosedSession, createProClub } from '../support/feeBuilders';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 /** Aoi owes ¥500 for each of two sessions. */
 async function createDebtor() {
@@ -18,7 +18,7 @@ test('Home shows a member what they owe and how to pay', async () => {
   await organiser.put(`/clubs/${club.id}/payment-settings`, { paymentInstructions: 'ID: hanewa' });
   await renderApp({ user: member });
 
-  await press('Still to pay ¥1,000');
+  await pressControl('Still to pay ¥1,000');
 
   expect(await screen.findByText('ID: hanewa')).toBeOnTheScreen();
 });
@@ -26,10 +26,10 @@ test('Home shows a member what they owe and how to pay', async () => {
 test('an organiser settles part of what a member owes', async () => {
   const { organiser, member, path } = await createDebtor();
   await renderApp({ user: organiser, path });
-  await press(/Aoi/);
+  await pressControl(/Aoi/);
 
-  await press(/Session on/, 'checkbox');
-  await press('Mark ¥500 paid');
+  await pressControl(/Session on/, 'checkbox');
+  await pressControl('Mark ¥500 paid');
 
   expect(await screen.findByText(/^1 item/)).toBeOnTheScreen();
   expect(await member.get('/me/balances')).toMatchObject([{ totalAmount: 500 }]);
@@ -38,11 +38,11 @@ test('an organiser settles part of what a member owes', async () => {
 test('a settlement can be undone', async () => {
   const { organiser, path } = await createDebtor();
   await renderApp({ user: organiser, path });
-  await press(/Aoi/);
-  await press('Mark ¥1,000 paid');
+  await pressControl(/Aoi/);
+  await pressControl('Mark ¥1,000 paid');
   await screen.findByText('Nobody owes anything');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByText(/^2 items/)).toBeOnTheScreen();
 });
@@ -51,8 +51,8 @@ test('a reminder reaches the member and cannot be repeated that day', async () =
   const { organiser, member, path } = await createDebtor();
   await renderApp({ user: organiser, path });
 
-  await press('Remind unpaid members');
-  await press('Send');
+  await pressControl('Remind unpaid members');
+  await pressControl('Send');
 
   await screen.findByText('Members who use the app can be reminded once a day.');
   expect((await member.get('/me/notifications')).items[0].type).toBe('paymentReminder');
@@ -63,7 +63,7 @@ test('without PRO, arrears stay readable and reminders are locked', async () => 
   await setProExpiry(organiser, -1);
   await renderApp({ user: organiser, path });
 
-  await press('Remind unpaid members');
+  await pressControl('Remind unpaid members');
 
   expect(await screen.findByRole('heading', { name: 'Payment reminders' })).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('an organiser saves payment instructions', async () => {
   await renderApp({ user: organiser, path: `/clubs/${club.id}/fee-settings` });
 
   await fillField('Instructions', 'Cash at the door');
-  await press('Save');
+  await pressControl('Save');
 
   await waitFor(async () =>
     expect(await organiser.get(`/clubs/${club.id}/payment-settings`)).toEqual({

@@ -7,17 +7,17 @@ import {
   signInTestUser,
 } from '../support/builders';
 import { network } from './support/network';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 async function requestCode(email: string) {
   await fillField('Email address', email);
-  await press('Sign in with email');
+  await pressControl('Sign in with email');
   await screen.findByText('Check your email');
 }
 
 async function submitCode(code: string) {
   await fillField('Sign-in code', code);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 function convertToFullWidth(text: string) {
@@ -50,7 +50,7 @@ test('an invalid address is explained beside its field', async () => {
   await renderApp();
 
   await fillField('Email address', 'misaki@example');
-  await press('Sign in with email');
+  await pressControl('Sign in with email');
 
   expect(await screen.findByText('Enter a valid email address')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('a new code can be requested after 30 seconds', async () => {
   await requestCode(createTestEmail());
 
   jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + 30_000);
-  await press('Send a new code');
+  await pressControl('Send a new code');
 
   await screen.findByText('We sent you a new code');
   expect(network.requests.filter((request) => request.endsWith('/request-code'))).toHaveLength(2);
@@ -83,7 +83,7 @@ test('going back from the code keeps the address', async () => {
   await renderApp();
   await requestCode(email);
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByLabelText('Email address')).toHaveDisplayValue(email);
 });
@@ -93,8 +93,8 @@ test('the profile step saves the name and gender', async () => {
   await renderApp({ user });
 
   await fillField('Display name', ' Misaki ');
-  await press('Female', 'radio');
-  await press('Get started');
+  await pressControl('Female', 'radio');
+  await pressControl('Get started');
 
   await screen.findByText('Create a club');
   expect(await user.get('/me')).toMatchObject({ displayName: 'Misaki', gender: 'female' });
@@ -104,7 +104,7 @@ test('the profile step names the limit of a long name', async () => {
   await renderApp({ user: await signInTestUser(createTestEmail()) });
 
   await fillField('Display name', 'あ'.repeat(41));
-  await press('Get started');
+  await pressControl('Get started');
 
   expect(await screen.findByText('Use 40 characters or fewer')).toBeOnTheScreen();
 });

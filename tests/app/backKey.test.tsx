@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { createTestClub, createTestUser } from '../support/builders';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 let backListeners: (() => boolean)[] = [];
 
@@ -29,7 +29,7 @@ beforeAll(() => {
 
 test('the back key closes a sheet and stays on its screen', async () => {
   await renderApp({ user: await createTestUser(), path: '/settings' });
-  await press(/^Sign out/);
+  await pressControl(/^Sign out/);
   await screen.findByText('Sign out?');
 
   pressBackKey();
@@ -48,7 +48,7 @@ test('the back key asks before it leaves a changed form', async () => {
 
 test('the back key returns from a later step to the typed text', async () => {
   await openRosterImport();
-  await press('Preview');
+  await pressControl('Preview');
   await screen.findByText(i18n.t('roster.import.previewTitle'));
 
   pressBackKey();

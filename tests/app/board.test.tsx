@@ -12,7 +12,7 @@ import {
   submitScore,
 } from '../support/builders';
 import { network } from './support/network';
-import { press, renderApp } from './support/renderApp';
+import { pressControl, renderApp } from './support/renderApp';
 
 async function createBoard(playerCount: number, courtCount = 2) {
   const names = createPlayerNames(playerCount);
@@ -43,11 +43,11 @@ test('acceptance check 4: a round places 8 of 9 attendees, without the break or 
   const [firstId, ...otherIds] = board.membershipIds;
   for (const otherId of otherIds.slice(0, 6)) await board.addAvoidRule(firstId, otherId);
   await board.renderScreen();
-  await press('Late, early, break');
-  await press('Player 9, Break', 'checkbox');
-  await press('Done');
+  await pressControl('Late, early, break');
+  await pressControl('Player 9, Break', 'checkbox');
+  await pressControl('Done');
 
-  await press('Generate round');
+  await pressControl('Generate round');
 
   await waitFor(() => expect(queryCourts()).toHaveLength(2));
   const courts = queryCourts()
@@ -63,8 +63,8 @@ test('acceptance check 5: two tapped names exchange places', async () => {
   const [first, second] = games.map((game) => board.getNames(game.membershipIds));
   await board.renderScreen();
 
-  await press(first[0]);
-  await press(second[3]);
+  await pressControl(first[0]);
+  await pressControl(second[3]);
 
   await findCourt(1, [second[3], ...first.slice(1)]);
   await findCourt(2, [...second.slice(0, 3), first[0]]);
@@ -88,7 +88,7 @@ test('the board names the avoid pairs that leave no game', async () => {
   for (const otherId of otherIds) await board.addAvoidRule(firstId, otherId);
   await board.renderScreen();
 
-  await press('Generate round');
+  await pressControl('Generate round');
 
   expect(await screen.findByText(/Player 1 & Player 4|Player 4 & Player 1/)).toBeOnTheScreen();
 });
@@ -100,8 +100,8 @@ test('a swap that joins an avoid pair warns and is allowed', async () => {
   const [a, b, c, d] = board.getNames(membershipIds);
   await board.renderScreen();
 
-  await press(b);
-  await press(c);
+  await pressControl(b);
+  await pressControl(c);
 
   await findCourt(1, [a, c, b, d]);
   expect(await screen.findAllByText(/^Forbidden pair:/)).not.toHaveLength(0);
@@ -118,9 +118,9 @@ test('a player who declines blocks the start until a resting player replaces the
   await board.renderScreen();
   expect(await screen.findByRole('button', { name: 'Start' })).toBeDisabled();
 
-  await press(`${decliningName}, Not attending`);
-  await press(restingName);
-  await press('Start');
+  await pressControl(`${decliningName}, Not attending`);
+  await pressControl(restingName);
+  await pressControl('Start');
 
   expect(await screen.findByRole('button', { name: 'Enter score, court 1' })).toBeOnTheScreen();
 });
@@ -136,7 +136,7 @@ test('a new attendee brings an offer to replan', async () => {
     board.session,
     await addNameOnlyMembers(board.organiser, board.club, ['Walk-in']),
   );
-  await press('Replan');
+  await pressControl('Replan');
 
   await waitFor(() => expect(queryCourts()).toHaveLength(2));
 });
@@ -144,9 +144,9 @@ test('a new attendee brings an offer to replan', async () => {
 test('planning ahead prepares the rounds that fit the session', async () => {
   await (await createBoard(8)).renderScreen();
 
-  await press('Pairing settings');
-  await press(/^Plan ahead/);
-  await press('Plan 8 rounds');
+  await pressControl('Pairing settings');
+  await pressControl(/^Plan ahead/);
+  await pressControl('Plan 8 rounds');
 
   expect(await screen.findByRole('tab', { name: 'Round 8' })).toBeOnTheScreen();
 });
@@ -159,10 +159,10 @@ test('a swap and a start made offline show as not sent, and reach the server lat
   await findCourt(1, [a, b, c, d]);
   network.setOnline(false);
 
-  await press(a);
-  await press(d);
+  await pressControl(a);
+  await pressControl(d);
   await findCourt(1, [d, b, c, a]);
-  await press('Start');
+  await pressControl('Start');
   await screen.findByRole('button', { name: 'Enter score, court 1' });
   await screen.findByRole('heading', { name: /against.*Not sent yet/ });
   network.setOnline(true);
@@ -183,8 +183,8 @@ test('a player back from a break can be swapped in offline', async () => {
   await findCourt(1, [a, b, c, d]);
   network.setOnline(false);
 
-  await press(a);
-  await press('Player 5, On a break');
+  await pressControl(a);
+  await pressControl('Player 5, On a break');
 
   expect(await findCourt(1, ['Player 5', b, c, d])).toBeOnTheScreen();
 });
@@ -192,7 +192,7 @@ test('a player back from a break can be swapped in offline', async () => {
 test('the availability sheet renders only the first rows of a long list', async () => {
   await (await createBoard(60)).renderScreen();
 
-  await press('Late, early, break');
+  await pressControl('Late, early, break');
 
   expect((await screen.findAllByLabelText(/, Break$/)).length).toBeLessThan(60);
 });
@@ -207,7 +207,7 @@ test('a finished court takes its next game from those waiting', async () => {
   );
   await board.renderScreen();
 
-  await press('Next game, court 1');
+  await pressControl('Next game, court 1');
 
   expect(
     await screen.findByRole('heading', { name: new RegExp(`^Court 1: .*${waitingName}\\b`) }),
@@ -223,11 +223,11 @@ test('an organiser substitutes a resting player in a live game', async () => {
   );
   await board.renderScreen();
 
-  await press('More actions, court 1');
-  await press(/^Substitute a player/);
-  await press(injuredName, 'checkbox');
-  await press(restingName, 'checkbox');
-  await press('Substitute');
+  await pressControl('More actions, court 1');
+  await pressControl(/^Substitute a player/);
+  await pressControl(injuredName, 'checkbox');
+  await pressControl(restingName, 'checkbox');
+  await pressControl('Substitute');
 
   await findCourt(1, [restingName, ...otherNames]);
   expect(await screen.findByText('On a break')).toBeOnTheScreen();
@@ -269,13 +269,13 @@ test('a member sees their own court first, read-only', async () => {
 
 test('an organiser adds a forbidden pair', async () => {
   await (await createBoard(4)).renderScreen();
-  await press('Pairing settings');
-  await press('Preferred and forbidden pairs');
-  await press('Forbidden', 'tab');
+  await pressControl('Pairing settings');
+  await pressControl('Preferred and forbidden pairs');
+  await pressControl('Forbidden', 'tab');
 
-  await press('Player 1', 'checkbox');
-  await press('Player 2', 'checkbox');
-  await press('Add forbidden pair');
+  await pressControl('Player 1', 'checkbox');
+  await pressControl('Player 2', 'checkbox');
+  await pressControl('Add forbidden pair');
 
   expect(
     await screen.findByRole('button', { name: /^Remove Player [12] & Player [12]/ }),
@@ -288,20 +288,20 @@ test('a PRO club chooses the pairing priority', async () => {
   await board.organiser.patch('/me', { proClubId: board.club.id });
   await board.renderScreen();
 
-  await press('Pairing settings');
-  await press(/^Pairing priority/);
-  await press(/^Partner variety/, 'radio');
+  await pressControl('Pairing settings');
+  await pressControl(/^Pairing priority/);
+  await pressControl(/^Partner variety/, 'radio');
 
   await waitFor(async () => expect((await board.fetchState()).priority).toBe('variety'));
 });
 
 test('a late player is shown with their arrival time', async () => {
   await (await createBoard(4)).renderScreen();
-  await press('Late, early, break');
+  await pressControl('Late, early, break');
 
-  await press('Player 1, Late', 'checkbox');
-  await press('Minute 30', 'radio');
-  await press('Done');
+  await pressControl('Player 1, Late', 'checkbox');
+  await pressControl('Minute 30', 'radio');
+  await pressControl('Done');
 
   expect(await screen.findByText('From 19:30')).toBeOnTheScreen();
 });
@@ -310,7 +310,7 @@ test('a board with too few players leads to the replies', async () => {
   const board = await createBoard(3);
   await board.renderScreen();
 
-  await press('See replies');
+  await pressControl('See replies');
 
   expect(await screen.findByRole('tab', { name: 'Replies', selected: true })).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import {
   createTestMember,
   createTestUser,
 } from '../support/builders';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -20,13 +20,13 @@ test('acceptance check 1: a new user creates a club, and sees its code and an em
   const user = await createTestUser();
   await renderApp({ user });
 
-  await press('Create a club');
+  await pressControl('Create a club');
   await fillField('Club name', 'Sunday Shuttle');
-  await press('Create club');
+  await pressControl('Create club');
 
   expect(await screen.findByText(/^[A-Z2-9]{8}$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Switch club (Sunday Shuttle)' })).toBeOnTheScreen();
-  await press('Home');
+  await pressControl('Home');
   expect(await screen.findByText('No sessions on this day')).toBeOnTheScreen();
 });
 
@@ -34,7 +34,7 @@ test('a club name over 40 characters is explained beside the field and kept', as
   await renderApp({ user: await createTestUser(), path: '/clubs/new' });
 
   await fillField('Club name', 'あ'.repeat(41));
-  await press('Create club');
+  await pressControl('Create club');
 
   expect(await screen.findByText('Use 40 characters or fewer')).toBeOnTheScreen();
   expect(screen.getByLabelText('Club name')).toHaveDisplayValue('あ'.repeat(41));
@@ -44,7 +44,7 @@ test('an unknown invite code shows "Code not found"', async () => {
   await renderApp({ user: await createTestUser(), path: '/join' });
 
   await fillField('Invite code', '00000000');
-  await press('Join');
+  await pressControl('Join');
 
   expect(await screen.findByText('Code not found')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ test('an invite link joins with one tap and shows the roster', async () => {
   const { club } = await createOwnedClub();
   await renderApp({ user: await createTestUser(), path: `/join/${club.inviteCode}` });
 
-  await press('Join');
+  await pressControl('Join');
 
   expect(await screen.findByText('Misaki')).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test('a pasted invite message is accepted as the code', async () => {
   await renderApp({ user: await createTestUser(), path: '/join' });
 
   await fillField('Invite code', `Join us! ${club.inviteUrl} See you.`);
-  await press('Join');
+  await pressControl('Join');
 
   expect(await screen.findByText('Joined Sunday Shuttle')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('sharing the invite passes its link to the share sheet', async () => {
   const { owner, club } = await createOwnedClub();
   const { sharing } = await renderApp({ user: owner, path: '/club' });
 
-  await press('Share invite');
+  await pressControl('Share invite');
 
   expect(sharing.sharedTexts).toEqual([expect.stringContaining(club.inviteUrl)]);
 });
@@ -81,7 +81,7 @@ test('copying the invite puts the code on the clipboard', async () => {
   const { owner, club } = await createOwnedClub();
   await renderApp({ user: owner, path: '/club' });
 
-  await press('Copy invite code');
+  await pressControl('Copy invite code');
 
   await screen.findByText('Copied');
   expect(setStringAsync).toHaveBeenCalledWith(club.inviteCode);
@@ -92,8 +92,8 @@ test('the switcher shows another club', async () => {
   const otherClub = await createTestClub(owner, { name: 'Tuesday Smash' });
   await renderApp({ user: owner, path: '/club' });
 
-  await press(/^Switch club/);
-  await press(/Tuesday Smash/, 'radio');
+  await pressControl(/^Switch club/);
+  await pressControl(/Tuesday Smash/, 'radio');
 
   expect(await screen.findByText(otherClub.inviteCode)).toBeOnTheScreen();
 });
@@ -114,7 +114,7 @@ test('a 400-row roster renders only its first rows, and search finds the last', 
   await renderApp({ user: owner, path: '/club' });
   expect((await screen.findAllByText(/^Player \d+$/)).length).toBeLessThan(50);
 
-  await press('Search members');
+  await pressControl('Search members');
   await fillField('Search by name', '高橋けん');
 
   expect(await screen.findByText('髙橋 ケン')).toBeOnTheScreen();
@@ -124,8 +124,8 @@ test('replacing the invite code shows the new code', async () => {
   const { owner, club } = await createOwnedClub();
   await renderApp({ user: owner, path: `/clubs/${club.id}/settings` });
 
-  await press(/Replace the invite code/);
-  await press('Replace code');
+  await pressControl(/Replace the invite code/);
+  await pressControl('Replace code');
 
   await screen.findByText(/^The new invite code is/);
   const { inviteCode } = await owner.get(`/clubs/${club.id}`);
@@ -137,13 +137,13 @@ test('the owner can leave after transferring ownership', async () => {
   await createTestMember(club, 'Ren');
   await renderApp({ user: owner, path: '/club' });
 
-  await press('Club settings');
-  await press(/Transfer ownership/);
-  await press(/Ren/, 'radio');
-  await press('Transfer ownership');
-  await press('Transfer');
-  await press('Leave club');
-  await press('Leave');
+  await pressControl('Club settings');
+  await pressControl(/Transfer ownership/);
+  await pressControl(/Ren/, 'radio');
+  await pressControl('Transfer ownership');
+  await pressControl('Transfer');
+  await pressControl('Leave club');
+  await pressControl('Leave');
 
   expect(await screen.findByText('Start with a club')).toBeOnTheScreen();
 });
@@ -151,12 +151,12 @@ test('the owner can leave after transferring ownership', async () => {
 test('a club is deleted only once its name is typed', async () => {
   const { owner, club } = await createOwnedClub();
   await renderApp({ user: owner, path: `/clubs/${club.id}/settings` });
-  await press('Delete club');
-  await press('Delete permanently');
+  await pressControl('Delete club');
+  await pressControl('Delete permanently');
   await screen.findByText('This is not the club’s name');
 
   await fillField('Type the club’s name to confirm', 'Sunday Shuttle');
-  await press('Delete permanently');
+  await pressControl('Delete permanently');
 
   await waitFor(async () => expect(await owner.get('/clubs')).toEqual([]));
   expect(await screen.findByText('Start with a club')).toBeOnTheScreen();
@@ -167,8 +167,8 @@ test("an organiser clears the club's area", async () => {
   const club = await createTestClub(owner, { prefecture: 'tokyo' });
   await renderApp({ user: owner, path: `/clubs/${club.id}/edit` });
 
-  await press('Clear the area');
-  await press('Save');
+  await pressControl('Clear the area');
+  await pressControl('Save');
 
   await screen.findByText('Saved');
   expect(await owner.get(`/clubs/${club.id}`)).toMatchObject({ prefecture: null });

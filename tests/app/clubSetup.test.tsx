@@ -8,7 +8,7 @@ import {
   getSignInCode,
   signInTestUser,
 } from '../support/builders';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
@@ -18,9 +18,9 @@ const MAX_TAP_COUNT = 40;
 function createTapCounter() {
   const counter = {
     tapCount: 0,
-    async press(name: string | RegExp) {
+    async pressControl(name: string | RegExp) {
       counter.tapCount += 1;
-      await press(name);
+      await pressControl(name);
     },
     async fillField(label: string, text: string) {
       counter.tapCount += 1;
@@ -41,29 +41,29 @@ test('from first launch, a 45-member club with six published sessions takes at m
   await renderApp();
 
   await organiser.fillField('Email address', email);
-  await organiser.press('Sign in with email');
+  await organiser.pressControl('Sign in with email');
   await screen.findByText('Check your email');
 
   await organiser.fillField('Sign-in code', await getSignInCode(email));
-  await organiser.press('Sign in');
+  await organiser.pressControl('Sign in');
   await organiser.fillField('Display name', 'Misaki');
-  await organiser.press('Get started');
+  await organiser.pressControl('Get started');
 
-  await organiser.press('Create a club');
+  await organiser.pressControl('Create a club');
   await organiser.fillField('Club name', 'Sunday Shuttle');
-  await organiser.press('Create club');
+  await organiser.pressControl('Create club');
 
-  await organiser.press('Paste a roster');
-  await organiser.press('Paste from clipboard');
-  await organiser.press('Add 44 members');
+  await organiser.pressControl('Paste a roster');
+  await organiser.pressControl('Paste from clipboard');
+  await organiser.pressControl('Add 44 members');
 
-  await organiser.press('Create a session');
+  await organiser.pressControl('Create a session');
   await screen.findByLabelText('Venue');
-  await organiser.press('Next month');
-  for (const label of dayLabels) await organiser.press(new RegExp(`^${label}\\b`));
+  await organiser.pressControl('Next month');
+  for (const label of dayLabels) await organiser.pressControl(new RegExp(`^${label}\\b`));
   await organiser.fillField('Venue', 'Central Gym');
   await organiser.fillField('Fee', '600');
-  await organiser.press('Publish and share 6 sessions');
+  await organiser.pressControl('Publish and share 6 sessions');
   await screen.findByText('6 sessions published');
 
   const client = await signInTestUser(email);

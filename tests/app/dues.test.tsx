@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { addNameOnlyMembers, setProExpiry } from '../support/builders';
 import { createProClub } from '../support/feeBuilders';
 import { network } from './support/network';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 async function createClubWithDues() {
   const { organiser, club } = await createProClub();
@@ -16,12 +16,12 @@ test('setting up dues lists everyone but the exempt members', async () => {
   const { organiser, club } = await createProClub();
   await addNameOnlyMembers(organiser, club, ['Aoi', 'Coach']);
   await renderApp({ user: organiser, path: `/clubs/${club.id}/dues` });
-  await press('Set up dues');
+  await pressControl('Set up dues');
 
   await fillField('Amount per month', '2,000');
-  await press('Exempt Coach', 'checkbox');
+  await pressControl('Exempt Coach', 'checkbox');
   await screen.findByRole('checkbox', { name: 'Exempt Coach', checked: true, disabled: false });
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Mark Aoi paid, ¥2,000' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Mark Coach/ })).toBeNull();
@@ -29,10 +29,10 @@ test('setting up dues lists everyone but the exempt members', async () => {
 
 test('marking all dues paid can be undone', async () => {
   await renderApp(await createClubWithDues());
-  await press('Mark all paid');
+  await pressControl('Mark all paid');
   await screen.findByText('Everyone has paid');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByRole('button', { name: 'Mark Aoi paid, ¥1,000' })).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test('dues marked offline stay unpaid, with the reason', async () => {
   await screen.findByText('Aoi');
   network.setOnline(false);
 
-  await press('Mark Aoi paid, ¥1,000');
+  await pressControl('Mark Aoi paid, ¥1,000');
 
   expect(await screen.findByText(/You are offline/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Mark Aoi paid, ¥1,000' })).toBeOnTheScreen();

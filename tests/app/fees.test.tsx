@@ -9,7 +9,7 @@ import {
   type TestUser,
 } from '../support/builders';
 import { network } from './support/network';
-import { fillField, press, renderApp, restartApp } from './support/renderApp';
+import { fillField, pressControl, renderApp, restartApp } from './support/renderApp';
 
 function getFeesPath(session: Json) {
   return `/sessions/${session.id}?tab=fees`;
@@ -42,7 +42,7 @@ test('acceptance check 9: "Mark all paid" turns 6 unpaid into 6 paid', async () 
   await renderApp({ user: organiser, path: getFeesPath(session) });
   await waitForCounts(0, 6);
 
-  await press('Mark all paid');
+  await pressControl('Mark all paid');
 
   await waitForCounts(6, 0);
   await waitForServer(organiser, session, { paidCount: 6, unpaidCount: 0 });
@@ -50,12 +50,12 @@ test('acceptance check 9: "Mark all paid" turns 6 unpaid into 6 paid', async () 
 
 test('undoing "Mark all paid" keeps an earlier payment', async () => {
   const { organiser, session } = await openFees(['Aoi', 'Ren', 'Yui']);
-  await press('Mark Aoi paid, ¥500');
+  await pressControl('Mark Aoi paid, ¥500');
   await screen.findByText('Received ¥500 from Aoi');
-  await press('Mark all paid');
+  await pressControl('Mark all paid');
   await screen.findByText('2 people marked paid');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   await waitForCounts(1, 2);
   await waitForServer(organiser, session, { paidCount: 1, unpaidCount: 2 });
@@ -63,22 +63,22 @@ test('undoing "Mark all paid" keeps an earlier payment', async () => {
 
 test('cash and PayPay are totalled separately', async () => {
   await openFees(['Aoi', 'Ren']);
-  await press('Mark Aoi paid, ¥500');
+  await pressControl('Mark Aoi paid, ¥500');
 
-  await press(/^Ren, Unpaid/);
-  await press('PayPay', 'radio');
+  await pressControl(/^Ren, Unpaid/);
+  await pressControl('PayPay', 'radio');
   await fillField('Amount', '１，２００円');
-  await press('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(screen.root).toHaveTextContent(/Cash¥500.*PayPay¥1,200/));
 });
 
 test('an amount over the limit is explained beside its field', async () => {
   await openFees(['Aoi']);
-  await press(/^Aoi, Unpaid/);
+  await pressControl(/^Aoi, Unpaid/);
 
   await fillField('Amount', '100001');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/0.*100,000/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('100001')).toBeOnTheScreen();
@@ -87,7 +87,7 @@ test('an amount over the limit is explained beside its field', async () => {
 test('a payment recorded offline survives a restart and is sent on reconnect', async () => {
   const { organiser, session } = await openFees(['Aoi', 'Ren']);
   network.setOnline(false);
-  await press('Mark Aoi paid, ¥500');
+  await pressControl('Mark Aoi paid, ¥500');
   await screen.findByText('Not sent yet');
 
   await restartApp({ path: getFeesPath(session) });
@@ -101,7 +101,7 @@ test('a payment recorded offline survives a restart and is sent on reconnect', a
 test('"Mark all paid" offline skips someone who arrives before it is sent', async () => {
   const { organiser, club, session } = await openFees(['Aoi']);
   network.setOnline(false);
-  await press('Mark all paid');
+  await pressControl('Mark all paid');
   await screen.findByText('Not sent yet');
   await setReplies(organiser, session, [club.membershipId]);
 
@@ -113,13 +113,13 @@ test('"Mark all paid" offline skips someone who arrives before it is sent', asyn
 test('"Mark all paid" offline skips someone who was just marked absent', async () => {
   const { organiser, session } = await openFees(['Aoi', 'Ren']);
   network.setOnline(false);
-  await press('Replies', 'tab');
-  await press('Ren, Attending');
-  await press('Mark as absent');
-  await press('Fees', 'tab');
+  await pressControl('Replies', 'tab');
+  await pressControl('Ren, Attending');
+  await pressControl('Mark as absent');
+  await pressControl('Fees', 'tab');
   await waitForCounts(0, 1);
 
-  await press('Mark all paid');
+  await pressControl('Mark all paid');
   await waitForCounts(1, 0);
   network.setOnline(true);
 
@@ -131,11 +131,11 @@ test('"Mark all paid" offline skips someone who was just marked absent', async (
 test('someone who is admitted offline can pay at once', async () => {
   const { organiser, session } = await openFees(['Aoi']);
   network.setOnline(false);
-  await press('Replies', 'tab');
-  await press('Mark Organiser as attending');
-  await press('Fees', 'tab');
+  await pressControl('Replies', 'tab');
+  await pressControl('Mark Organiser as attending');
+  await pressControl('Fees', 'tab');
 
-  await press('Mark Organiser paid, ¥500');
+  await pressControl('Mark Organiser paid, ¥500');
 
   await waitForCounts(1, 1);
   network.setOnline(true);
@@ -169,7 +169,7 @@ test('a fee panel without attendees leads to the replies', async () => {
   const { organiser, session } = await createAttendedSession([]);
   await renderApp({ user: organiser, path: getFeesPath(session) });
 
-  await press('See replies');
+  await pressControl('See replies');
 
   expect(await screen.findByRole('tab', { name: 'Replies', selected: true })).toBeOnTheScreen();
 });

@@ -18,27 +18,27 @@ function renderForm() {
   const scrollProps = renderHook(useFocusedInputScroll).result.current;
   scrollProps.ref.current = { scrollTo };
   scrollProps.innerViewRef.current = {};
-  const resize = (height: number) => scrollProps.onLayout({ nativeEvent: { layout: { height } } });
-  resize(700);
-  return { resize, scrollTo };
+  const resizeScrollView = (height: number) => scrollProps.onLayout({ nativeEvent: { layout: { height } } });
+  resizeScrollView(700);
+  return { resizeScrollView, scrollTo };
 }
 
 afterEach(() => emitKeyboardEvent('keyboardDidHide'));
 
 test('a form that shrinks before the keyboard event, as on iOS, reveals its focused input', () => {
-  const { resize, scrollTo } = renderForm();
+  const { resizeScrollView, scrollTo } = renderForm();
 
-  resize(400);
+  resizeScrollView(400);
   emitKeyboardEvent('keyboardDidShow');
 
   expect(scrollTo).toHaveBeenCalledWith({ y: 282 });
 });
 
 test('a form that shrinks after the keyboard event, as on Android, reveals its focused input', () => {
-  const { resize, scrollTo } = renderForm();
+  const { resizeScrollView, scrollTo } = renderForm();
 
   emitKeyboardEvent('keyboardDidShow');
-  resize(400);
+  resizeScrollView(400);
 
   expect(scrollTo).toHaveBeenCalledWith({ y: 282 });
 });

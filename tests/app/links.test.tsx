@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createOpenSession, createTestEmail, createTestUser } from '../support/builders';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 import { signInWithCode, signOutFromSettings } from './support/signIn';
 
 test('a session link opens its session on a cold start', async () => {
@@ -17,7 +17,7 @@ test('going back from a link leads to Home', async () => {
   await renderApp({ user: member, path: `/sessions/${session.id}` });
   await screen.findByText('Pairings');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByRole('button', { name: 'Next month' })).toBeOnTheScreen();
 });
@@ -37,7 +37,7 @@ test('an invite link resumes after the profile step of a new user', async () => 
 
   await signInWithCode(createTestEmail());
   await fillField('Display name', 'Hina');
-  await press('Get started');
+  await pressControl('Get started');
 
   expect(await screen.findByText('You are invited to a club')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('a session link offers a non-member the join screen', async () => {
   const { session } = await createOpenSession();
   await renderApp({ user: await createTestUser(), path: `/sessions/${session.id}` });
 
-  await press('Join with code');
+  await pressControl('Join with code');
 
   expect(await screen.findByText('Enter your invite code')).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ import {
   getClubDate,
 } from '../support/builders';
 import { network, waitForPendingRequests } from './support/network';
-import { press, renderApp } from './support/renderApp';
+import { pressControl, renderApp } from './support/renderApp';
 import { signInWithCode } from './support/signIn';
 
 function createAdaptersWithPermission(permission: 'granted' | 'denied') {
@@ -41,8 +41,8 @@ test('the permission is offered after joining a session', async () => {
   const { member, session } = await createOpenSession();
   const { push } = await renderApp({ user: member, path: `/sessions/${session.id}` });
 
-  await press('Attending');
-  await press('Turn on');
+  await pressControl('Attending');
+  await pressControl('Turn on');
 
   await waitForRequest('PUT /api/v1/me/push-token');
   expect(await push.getPermission()).toBe('granted');
@@ -81,7 +81,7 @@ test('a denied permission shows the reason and opens the system settings', async
   await renderApp({ user: await createTestUser(), path: '/settings', adapters });
   await screen.findByText('Notifications are blocked');
 
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(openSettings).toHaveBeenCalled();
 });
@@ -130,9 +130,9 @@ test('visiting the inbox clears the unread mark', async () => {
   const { member } = await createOpenSession();
   await renderApp({ user: member });
 
-  await press(/^Notifications, \d+ unread/);
+  await pressControl(/^Notifications, \d+ unread/);
   await screen.findAllByRole('button', { name: /^Unread, / });
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
 });
@@ -141,7 +141,7 @@ test('an inbox item opens its session', async () => {
   const { member } = await createOpenSession();
   await renderApp({ user: member, path: '/notifications' });
 
-  await press(/Central Gym/);
+  await pressControl(/Central Gym/);
 
   expect(await screen.findByText('Pairings')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import {
   submitScore,
 } from '../support/builders';
 import { failRequest, network } from './support/network';
-import { fillField, press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
+import { fillField, pressControl, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 import { signInWithCode, signOutFromSettings } from './support/signIn';
 
 const OFFLINE_BANNER = 'Offline · Showing saved data';
@@ -90,7 +90,7 @@ test('an action that needs the server says so', async () => {
   await fillField('Club name', 'Sunday Shuttle');
   network.setOnline(false);
 
-  await press('Create club');
+  await pressControl('Create club');
 
   expect(
     await screen.findByText('You are offline. Try again once you have a connection.'),

@@ -9,7 +9,7 @@ import {
   setReplies,
 } from '../support/builders';
 import { failRequest, network } from './support/network';
-import { press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
+import { pressControl, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 
 const ROUND_COUNT = 8;
 const PLAYER_NAMES = createPlayerNames(5);
@@ -26,17 +26,17 @@ async function findCourtPlayerNames() {
 }
 
 async function enterScore(scoreA: number, scoreB: number) {
-  await press(String(scoreA), 'radio');
-  await press(String(scoreB), 'radio');
-  await press('Submit score');
-  await press('Back to the courts');
+  await pressControl(String(scoreA), 'radio');
+  await pressControl(String(scoreB), 'radio');
+  await pressControl('Submit score');
+  await pressControl('Back to the courts');
 }
 
 async function playRound(roundIndex: number): Promise<PlayedGame> {
-  await press('Start');
+  await pressControl('Start');
   await screen.findByRole('button', { name: 'Enter score, court 1' });
   const playerNames = await findCourtPlayerNames();
-  await press('Enter score, court 1');
+  await pressControl('Enter score, court 1');
   await enterScore(21, 10 + roundIndex);
   return { playerNames, scoreA: 21, scoreB: 10 + roundIndex };
 }
@@ -44,8 +44,8 @@ async function playRound(roundIndex: number): Promise<PlayedGame> {
 async function swapWithRestingPlayer() {
   const playerNames = await findCourtPlayerNames();
   const restingName = PLAYER_NAMES.find((name) => !playerNames.includes(name));
-  await press(playerNames[0]);
-  await press(new RegExp(`^${restingName}`));
+  await pressControl(playerNames[0]);
+  await pressControl(new RegExp(`^${restingName}`));
   await waitFor(async () => expect((await findCourtPlayerNames())[0]).toBe(restingName));
 }
 
@@ -91,9 +91,9 @@ test('eight rounds played offline reach the server once, after a restart, a clos
   });
   const sessionPath = `/sessions/${session.id}`;
   await renderApp({ user: organiser, path: `${sessionPath}/board` });
-  await press('Pairing settings');
-  await press(/^Plan ahead/);
-  await press(`Plan ${ROUND_COUNT} rounds`);
+  await pressControl('Pairing settings');
+  await pressControl(/^Plan ahead/);
+  await pressControl(`Plan ${ROUND_COUNT} rounds`);
   await screen.findByRole('button', { name: 'Start' });
   await waitForIdleQueries();
 
@@ -104,8 +104,8 @@ test('eight rounds played offline reach the server once, after a restart, a clos
     playedGames.push(await playRound(roundIndex));
   }
   router.push(`${sessionPath}?tab=fees`);
-  await press('Mark all paid');
-  await press(/^Mark Player 2 unpaid/);
+  await pressControl('Mark all paid');
+  await pressControl(/^Mark Player 2 unpaid/);
   await screen.findByRole('button', { name: /^Mark Player 2 paid/ });
   await restartApp({ path: `${sessionPath}/board` });
   await screen.findByText(/19 changes not sent yet/);
@@ -138,7 +138,7 @@ test('a refused score stays readable for re-entry, also after a restart', async 
   const { organiser, session } = await createAttendedSession(createPlayerNames(4));
   const [game] = (await createStartedRound(organiser, session)).games;
   await renderApp({ user: organiser, path: `/sessions/${session.id}/board` });
-  await press('Enter score, court 1');
+  await pressControl('Enter score, court 1');
   network.setOnline(false);
   await enterScore(21, 15);
   await organiser.post(`/games/${game.id}/void`);

@@ -12,7 +12,7 @@ import {
   setReplies,
   submitScore,
 } from '../support/builders';
-import { press, renderApp, restartApp } from './support/renderApp';
+import { pressControl, renderApp, restartApp } from './support/renderApp';
 
 const YEARLY_BUTTON = 'Subscribe for ¥3,800 a year';
 
@@ -47,10 +47,10 @@ test('renewing from the lock brings the CSV export back', async () => {
   await setProExpiry(organiser, -1);
   await renderApp({ user: organiser, path: exportPath });
 
-  await press('See PRO');
-  await press(YEARLY_BUTTON);
+  await pressControl('See PRO');
+  await pressControl(YEARLY_BUTTON);
   await screen.findByText(/^Active until/);
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByRole('button', { name: 'Export roster' })).toBeOnTheScreen();
 });
@@ -59,8 +59,8 @@ test('buying the monthly plan makes the user PRO on the server', async () => {
   const user = await createTestUser();
   await renderApp({ user, path: '/pro' });
 
-  await press(/^Monthly/, 'radio');
-  await press('Subscribe for ¥480 a month');
+  await pressControl(/^Monthly/, 'radio');
+  await pressControl('Subscribe for ¥480 a month');
 
   expect(await screen.findByText(/^Active until/)).toBeOnTheScreen();
   expect((await user.get('/me')).isPro).toBe(true);
@@ -72,7 +72,7 @@ test('a cancelled purchase leaves the user without PRO', async () => {
   const purchase = jest.spyOn(billing, 'purchase');
   billing.setPurchaseOutcome('cancel');
 
-  await press(YEARLY_BUTTON);
+  await pressControl(YEARLY_BUTTON);
 
   await waitFor(() => expect(purchase).toHaveBeenCalledWith('yearly'));
   await screen.findByRole('button', { name: YEARLY_BUTTON, disabled: false });
@@ -83,7 +83,7 @@ test('a failed purchase is reported', async () => {
   const { billing } = await renderApp({ user: await createTestUser(), path: '/pro' });
   billing.setPurchaseOutcome('failure');
 
-  await press(YEARLY_BUTTON);
+  await pressControl(YEARLY_BUTTON);
 
   expect(await screen.findByText(/^The store could not complete this/)).toBeOnTheScreen();
 });
@@ -93,7 +93,7 @@ test('restoring brings back a purchase from another phone', async () => {
   await screen.findByText(YEARLY_BUTTON);
   billing.subscribe('yearly');
 
-  await press('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(await screen.findByText('Your purchase is restored')).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ test('restoring brings back a purchase from another phone', async () => {
 test('restoring says when there is no purchase', async () => {
   await renderApp({ user: await createTestUser(), path: '/pro' });
 
-  await press('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(await screen.findByText('No active purchase was found')).toBeOnTheScreen();
 });
@@ -131,9 +131,9 @@ test('choosing the PRO club shows when it can next change', async () => {
   await setProExpiry(user);
   await renderApp({ user, path: '/settings' });
 
-  await press(/^PRO club/);
-  await press('Sunday Shuttle', 'radio');
-  await press('Choose this club');
+  await pressControl(/^PRO club/);
+  await pressControl('Sunday Shuttle', 'radio');
+  await pressControl('Choose this club');
 
   expect(await screen.findByText(/^You can change it on/)).toBeOnTheScreen();
   expect(screen.getByText('PRO club: Sunday Shuttle')).toBeOnTheScreen();

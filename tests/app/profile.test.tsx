@@ -9,7 +9,7 @@ import {
   setProExpiry,
   submitScore,
 } from '../support/builders';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 async function createPlayedGame() {
   const { organiser, club, session, membershipIds } = await createAttendedSession(
@@ -41,9 +41,9 @@ test('the profile shows the rating and tier of each club', async () => {
 test('an edited name shows on the profile', async () => {
   await renderApp({ user: await createTestUser('Aoi'), path: '/profile' });
 
-  await press(/Edit profile/);
+  await pressControl(/Edit profile/);
   await fillField('Display name', '青井');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: '青井, Edit profile' })).toBeOnTheScreen();
 });
@@ -52,10 +52,10 @@ test('the avatar editor saves the chosen options', async () => {
   const user = await createTestUser();
   await renderApp({ user, path: '/profile/avatar' });
 
-  await press('Bob', 'radio');
-  await press('Extras', 'tab');
-  await press('Headband', 'checkbox');
-  await press('Save');
+  await pressControl('Bob', 'radio');
+  await pressControl('Extras', 'tab');
+  await pressControl('Headband', 'checkbox');
+  await pressControl('Save');
 
   await screen.findByText('Saved');
   expect((await user.get('/me')).avatar).toMatchObject({ hair: 'bob', parts: ['headband'] });
@@ -64,7 +64,7 @@ test('the avatar editor saves the chosen options', async () => {
 test('a PRO option is locked without the entitlement', async () => {
   await renderApp({ user: await createTestUser(), path: '/profile/avatar' });
 
-  await press('Braid (PRO only)', 'radio');
+  await pressControl('Braid (PRO only)', 'radio');
 
   expect(await screen.findByText('This part comes with PRO')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Braid (PRO only)' })).not.toBeChecked();
@@ -75,7 +75,7 @@ test('a PRO user can choose a PRO option', async () => {
   await setProExpiry(user);
   await renderApp({ user, path: '/profile/avatar' });
 
-  await press('Braid', 'radio');
+  await pressControl('Braid', 'radio');
 
   expect(screen.getByRole('radio', { name: 'Braid' })).toBeChecked();
 });
@@ -103,7 +103,7 @@ test('tapping someone in the roster opens their card', async () => {
   const { organiser } = await createAttendedSession(['Kenta']);
   await renderApp({ user: organiser, path: '/club' });
 
-  await press(/Kenta/);
+  await pressControl(/Kenta/);
 
   expect(await screen.findByText('No games yet')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { createTestClub, createTestMember } from '../support/builders';
 import { createPlayedClub } from '../support/games';
 import { failRequest, network } from './support/network';
-import { press, renderApp } from './support/renderApp';
+import { pressControl, renderApp } from './support/renderApp';
 
 function queryRankingTab() {
   return screen.queryByLabelText('Ranking', { includeHiddenElements: true });
@@ -30,7 +30,7 @@ test('the Women filter ranks women among themselves', async () => {
   const { organiser } = await createPlayedClub('W');
   await renderApp({ user: organiser, path: '/ranking' });
 
-  await press('Women', 'tab');
+  await pressControl('Women', 'tab');
 
   expect(await screen.findByLabelText(/^Rank 2: Mei/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/Ren/)).not.toBeOnTheScreen();

@@ -14,7 +14,7 @@ import {
   type TestUser,
 } from '../support/builders';
 import { network, waitForPendingRequests } from './support/network';
-import { fillField, press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
+import { fillField, pressControl, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 
 /** A session of capacity 4 with `attendeeCount` attendees, and a member who has not replied. */
 async function createSessionOfFour(attendeeCount: number) {
@@ -35,7 +35,7 @@ test('acceptance check 2: the fifth member to attend four places is waitlisted #
   const { member, path } = await createSessionOfFour(4);
   await renderApp({ user: member, path });
 
-  await press('Join waitlist');
+  await pressControl('Join waitlist');
 
   expect(await screen.findByText('Waitlisted #1')).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test('acceptance check 3: the waitlisted member is promoted and gets a push', as
   const { organiser, member, session, membershipIds, path } = await createSessionOfFour(4);
   await setReplies(member, session, [member.membershipId]);
   await renderApp({ user: member, path });
-  await press('Turn on');
+  await pressControl('Turn on');
   await waitFor(() => expect(network.requests).toContain('PUT /api/v1/me/push-token'));
   await waitForPendingRequests();
 
@@ -62,7 +62,7 @@ test('a member replies from Home with one tap', async () => {
   const { member, path } = await createSessionOfFour(0);
   await renderApp({ user: member });
 
-  await press('Attending');
+  await pressControl('Attending');
 
   await waitForStoredState(member, path, 'attending');
   expect(await screen.findByText('1/4')).toBeOnTheScreen();
@@ -85,10 +85,10 @@ test('giving up a place that others wait for asks first', async () => {
   await setReplies(organiser, session, [member.membershipId, myMembershipId]);
   await renderApp({ user: member, path });
 
-  await press('Absent');
+  await pressControl('Absent');
   await screen.findByText('Give up your place?');
   expect((await member.get(path)).myReply.state).toBe('attending');
-  await press('Give up the place');
+  await pressControl('Give up the place');
 
   await waitForStoredState(organiser, path, 'attending');
 });
@@ -99,7 +99,7 @@ test('a queued "attending" promises no place, and is waitlisted once sent', asyn
   await screen.findByText('3 / 4');
   network.setOnline(false);
 
-  await press('Attending');
+  await pressControl('Attending');
   await screen.findByText('Your place is decided when this is sent');
   expect(screen.getByText('3 / 4')).toBeOnTheScreen();
   await setReplies(organiser, session, await addNameOnlyMembers(organiser, club, ['Quick']));
@@ -160,7 +160,7 @@ test('an organiser marks a member who has not replied with one tap', async () =>
   const { organiser, path } = await createSessionOfFour(0);
   await renderApp({ user: organiser, path });
 
-  await press('Mark Misaki as attending');
+  await pressControl('Mark Misaki as attending');
 
   expect(await screen.findByRole('button', { name: 'Misaki, Attending' })).toBeOnTheScreen();
 });
@@ -169,8 +169,8 @@ test("an organiser changes an attendee's reply", async () => {
   const { organiser, path } = await createSessionOfFour(1);
   await renderApp({ user: organiser, path });
 
-  await press('Player 1, Attending');
-  await press('Mark as absent');
+  await pressControl('Player 1, Attending');
+  await pressControl('Mark as absent');
 
   await waitFor(async () => expect((await organiser.get(path)).replies[0].state).toBe('absent'));
 });
@@ -179,9 +179,9 @@ test('an organiser adds a walk-in guest by name', async () => {
   const { organiser, path } = await createSessionOfFour(0);
   await renderApp({ user: organiser, path });
 
-  await press('Add a guest');
+  await pressControl('Add a guest');
   await fillField('Guest name', 'Rin');
-  await press('Add');
+  await pressControl('Add');
 
   expect(await screen.findByRole('button', { name: 'Rin, Attending' })).toBeOnTheScreen();
 });

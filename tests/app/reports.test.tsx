@@ -6,7 +6,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addNameOnlyMembers } from '../support/builders';
 import { createClosedSession, createProClub } from '../support/feeBuilders';
 import { network } from './support/network';
-import { press, renderApp } from './support/renderApp';
+import { pressControl, renderApp } from './support/renderApp';
 
 const mockWriteFile = jest.fn();
 
@@ -23,14 +23,14 @@ async function openReport(route: string) {
   await createClosedSession(organiser, club, membershipIds);
   await createClosedSession(organiser, club, membershipIds.slice(0, 1), 1);
   const adapters = await renderApp({ user: organiser, path: `/clubs/${club.id}/${route}` });
-  await press('All', 'radio');
+  await pressControl('All', 'radio');
   return adapters.sharing.sharedFiles;
 }
 
 test('the byte order mark survives the download and the save', async () => {
   const sharedFiles = await openReport('export');
 
-  await press('Export roster');
+  await pressControl('Export roster');
   await waitFor(() => expect(sharedFiles).toHaveLength(1));
   await deviceSharing.shareFile(sharedFiles[0]);
 
@@ -47,7 +47,7 @@ test('an export whose download was cut short is not shared', async () => {
     return new Response((await response.arrayBuffer()).slice(0, 10), response);
   });
 
-  await press('Export fees');
+  await pressControl('Export fees');
 
   await screen.findByText('Cannot reach the server. Please try again in a moment.');
   expect(sharedFiles).toHaveLength(0);
@@ -56,7 +56,7 @@ test('an export whose download was cut short is not shared', async () => {
 test('an export is named for its club, kind and period', async () => {
   const sharedFiles = await openReport('export');
 
-  await press('Export fees');
+  await pressControl('Export fees');
 
   await waitFor(() => expect(sharedFiles[0]?.fileName).toBe('Sunday Shuttle_Fees_All time.csv'));
 });
@@ -70,7 +70,7 @@ test('attendance totals show how many sessions each member attended', async () =
 test('the activity summary is shared as an image', async () => {
   const sharedFiles = await openReport('activity');
 
-  await press('Share image');
+  await pressControl('Share image');
 
   await waitFor(() => expect(sharedFiles).toMatchObject([{ type: 'png' }]));
 });

@@ -7,7 +7,7 @@ import {
   createTestMember,
   createTestUser,
 } from '../support/builders';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 async function createRoster(nameOnlyNames: string[] = []) {
   const owner = await createTestUser('Misaki');
@@ -22,11 +22,11 @@ test('an added name-only member appears on the roster with their starting rating
   const { owner } = await createRoster();
   await renderApp({ user: owner, path: '/club' });
 
-  await press('Add name-only member');
+  await pressControl('Add name-only member');
   await fillField('Name', '佐藤 花子');
-  await press('More options');
+  await pressControl('More options');
   await fillField('Starting rating', '１６５０');
-  await press('Add');
+  await pressControl('Add');
 
   expect(await screen.findByRole('button', { name: /佐藤 花子/ })).toHaveTextContent(/1650/);
 });
@@ -36,10 +36,10 @@ test('the preview marks duplicates and unreadable rows, and imports the rest', a
   await renderApp({ user: owner, path: `/clubs/${club.id}/import` });
 
   await fillField('Roster', '名前\t性別\n山田 太郎\t男\n佐藤 花子\t女\n\t男');
-  await press('Preview');
+  await pressControl('Preview');
   await screen.findByText('Already a member');
   await screen.findByText('Row 4 · No name');
-  await press('Add 1 member');
+  await pressControl('Add 1 member');
 
   await screen.findByText('Added 1 member');
   expect(await listMemberNames()).toEqual(['Misaki', '山田太郎', '佐藤 花子']);
@@ -49,9 +49,9 @@ test('a duplicate can be checked, for two people with one name', async () => {
   const { owner, club } = await createRoster();
   await renderApp({ user: owner, path: `/clubs/${club.id}/import` });
   await fillField('Roster', '佐藤\n佐藤');
-  await press('Preview');
+  await pressControl('Preview');
 
-  await press(/Same as row 1/, 'checkbox');
+  await pressControl(/Same as row 1/, 'checkbox');
 
   expect(await screen.findByRole('button', { name: 'Add 2 members' })).toBeEnabled();
 });
@@ -62,7 +62,7 @@ test('a paste over 500 rows names the limit and keeps the text', async () => {
   await renderApp({ user: owner, path: `/clubs/${club.id}/import` });
 
   await fillField('Roster', text);
-  await press('Preview');
+  await pressControl('Preview');
 
   expect(await screen.findByText('Paste at most 500 rows at a time')).toBeOnTheScreen();
   expect(screen.getByLabelText('Roster').props.value).toBe(text);
@@ -72,9 +72,9 @@ test('someone who joins can pick themselves from the roster', async () => {
   const { club } = await createRoster(['山田 太郎']);
   await renderApp({ user: await createTestUser('Taro'), path: `/join/${club.inviteCode}` });
 
-  await press('Join');
-  await press(/山田 太郎/, 'radio');
-  await press('This is me');
+  await pressControl('Join');
+  await pressControl(/山田 太郎/, 'radio');
+  await pressControl('This is me');
 
   expect(
     await screen.findByText('An organiser will confirm that you are 山田 太郎'),
@@ -87,8 +87,8 @@ test('confirming a claim leaves one entry', async () => {
   await member.post(`/clubs/${club.id}/claims`, { claimedId: membershipIds[0] });
   await renderApp({ user: owner, path: '/club' });
 
-  await press('Confirm');
-  await press('Merge');
+  await pressControl('Confirm');
+  await pressControl('Merge');
 
   await waitFor(() => expect(screen.queryAllByText(/山田 太郎/)).toHaveLength(0));
   expect(await listMemberNames()).toEqual(['Misaki', 'Taro']);
@@ -99,11 +99,11 @@ test('an organiser merges a name-only entry into an account', async () => {
   await createTestMember(club, 'Taro');
   await renderApp({ user: owner, path: `/members/${membershipIds[0]}` });
 
-  await press('Merge with a duplicate');
-  await press(/Taro/, 'radio');
-  await press('Merge');
+  await pressControl('Merge with a duplicate');
+  await pressControl(/Taro/, 'radio');
+  await pressControl('Merge');
   await screen.findByText('Merge these two entries?');
-  await press('Merge');
+  await pressControl('Merge');
 
   await screen.findByText('Merged the records of Taro');
   expect(await listMemberNames()).toEqual(['Misaki', 'Taro']);
@@ -113,9 +113,9 @@ test('a shared personal link can be revoked', async () => {
   const { owner, membershipIds } = await createRoster(['山田 太郎']);
   const { sharing } = await renderApp({ user: owner, path: `/members/${membershipIds[0]}` });
 
-  await press(/Personal reply link/);
-  await press('Share link');
-  await press('Revoke link');
+  await pressControl(/Personal reply link/);
+  await pressControl('Share link');
+  await pressControl('Revoke link');
 
   await screen.findByText('The link no longer works');
   expect(sharing.sharedTexts).toEqual([expect.stringMatching(/\/reply\/[0-9a-f]{64}$/)]);
@@ -125,9 +125,9 @@ test('an organiser renames a name-only member', async () => {
   const { owner, membershipIds, listMemberNames } = await createRoster(['山田']);
   await renderApp({ user: owner, path: `/members/${membershipIds[0]}` });
 
-  await press(/Edit member/);
+  await pressControl(/Edit member/);
   await fillField('Name', '山田 太郎');
-  await press('Save');
+  await pressControl('Save');
 
   await screen.findByText('Saved');
   expect(await listMemberNames()).toEqual(['Misaki', '山田 太郎']);
@@ -138,8 +138,8 @@ test('the owner makes a member an admin', async () => {
   const member = await createTestMember(club, 'Ren');
   await renderApp({ user: owner, path: `/members/${member.membershipId}` });
 
-  await press('Make admin');
-  await press('Make admin');
+  await pressControl('Make admin');
+  await pressControl('Make admin');
 
   expect(await screen.findByRole('button', { name: 'Remove as admin' })).toBeOnTheScreen();
 });
@@ -148,9 +148,9 @@ test('a removed member is gone from the roster on return', async () => {
   const { owner } = await createRoster(['山田 太郎']);
   await renderApp({ user: owner, path: '/club' });
 
-  await press(/山田 太郎/);
-  await press('Remove from club');
-  await press('Remove');
+  await pressControl(/山田 太郎/);
+  await pressControl('Remove from club');
+  await pressControl('Remove');
 
   await screen.findByText('Add your members');
   await waitFor(() => expect(screen.queryByText('山田 太郎')).not.toBeOnTheScreen());

@@ -10,7 +10,7 @@ import {
 } from '../support/builders';
 import { playGames } from '../support/games';
 import { network } from './support/network';
-import { press, renderApp } from './support/renderApp';
+import { pressControl, renderApp } from './support/renderApp';
 
 const PLAYER_NAMES = ['Aoi', 'Ren', 'Mei', 'Sho'];
 
@@ -26,8 +26,8 @@ async function openGame({ organiser, session, game }: Json) {
 }
 
 async function enterScore(scoreA: number, scoreB: number) {
-  await press(String(scoreA), 'radio');
-  await press(String(scoreB), 'radio');
+  await pressControl(String(scoreA), 'radio');
+  await pressControl(String(scoreB), 'radio');
 }
 
 function getShownScore() {
@@ -49,7 +49,7 @@ test('acceptance check 6: 21-15 between four players at 1500 shows +16 and −16
   await openGame({ ...context, game });
   await enterScore(21, 15);
 
-  await press('Submit score');
+  await pressControl('Submit score');
 
   const sheet = await findResultSheet();
   expect(await sheet.findAllByText('+16')).toHaveLength(2);
@@ -61,7 +61,7 @@ test('acceptance check 7: 21-20 is rejected with "Invalid score"', async () => {
   await openGame(context);
   await enterScore(21, 20);
 
-  await press('Submit score');
+  await pressControl('Submit score');
 
   expect(await screen.findByText('Invalid score')).toBeOnTheScreen();
   expect((await context.organiser.get(`/games/${context.game.id}`)).status).toBe('live');
@@ -76,7 +76,7 @@ test('score entry starts at 0-0', async () => {
 test('a stepper changes its own team by one point', async () => {
   await openGame(await createLiveGame());
 
-  await press(/^Increase Points for/);
+  await pressControl(/^Increase Points for/);
 
   expect(getShownScore()).toEqual([0, 1]);
 });
@@ -85,9 +85,9 @@ test('a deuce game is submitted in four taps', async () => {
   const context = await createLiveGame();
   await openGame(context);
 
-  await press('Deuce');
+  await pressControl('Deuce');
   await enterScore(22, 24);
-  await press('Submit score');
+  await pressControl('Submit score');
 
   await findResultSheet();
   const game = await context.organiser.get(`/games/${context.game.id}`);
@@ -98,7 +98,7 @@ test('a session without deuce accepts a one-point lead at its target', async () 
   await openGame(await createLiveGame({ targetPoints: 15, hasDeuce: false }));
   await enterScore(15, 14);
 
-  await press('Submit score');
+  await pressControl('Submit score');
 
   expect(await screen.findByText('Good game!')).toBeOnTheScreen();
 });
@@ -107,7 +107,7 @@ test('the result sheet shows new titles and tier changes', async () => {
   await openGame(await createLiveGame());
   await enterScore(21, 15);
 
-  await press('Submit score');
+  await pressControl('Submit score');
 
   const sheet = await findResultSheet();
   expect(await sheet.findByText('First Win')).toBeOnTheScreen();
@@ -118,7 +118,7 @@ test('the result sheet counts each rating up to its new value', async () => {
   await openGame(await createLiveGame());
   await enterScore(21, 15);
 
-  await press('Submit score');
+  await pressControl('Submit score');
 
   const sheet = await findResultSheet();
   await waitFor(() => expect(sheet.getAllByText('1520')).toHaveLength(2));
@@ -149,7 +149,7 @@ test('a score entered offline is confirmed, and rated after the reconnect', asyn
   await enterScore(21, 15);
   await network.setOnline(false);
 
-  await press('Submit score');
+  await pressControl('Submit score');
   expect(await screen.findByText('The score is saved on this phone')).toBeOnTheScreen();
   await network.setOnline(true);
 
@@ -162,9 +162,9 @@ test('a game started offline does not claim to have an unsent score', async () =
   await renderApp({ user: organiser, path: `/sessions/${session.id}/board` });
   await screen.findByRole('button', { name: 'Start' });
   network.setOnline(false);
-  await press('Start');
+  await pressControl('Start');
 
-  await press('Enter score, court 1');
+  await pressControl('Enter score, court 1');
 
   await screen.findByRole('button', { name: 'Submit score' });
   expect(screen.queryByText(/^This score/)).not.toBeOnTheScreen();
@@ -176,7 +176,7 @@ test('a saved score can be corrected', async () => {
   await openGame(context);
 
   await enterScore(21, 12);
-  await press('Update score');
+  await pressControl('Update score');
 
   await findResultSheet();
   expect((await context.organiser.get(`/games/${context.game.id}`)).scoreB).toBe(12);
@@ -185,8 +185,8 @@ test('a saved score can be corrected', async () => {
 test('an organiser voids a game after confirming', async () => {
   await openGame(await createLiveGame());
 
-  await press('Void this game');
-  await press('Void game');
+  await pressControl('Void this game');
+  await pressControl('Void game');
 
   expect(await screen.findByText('This game was voided')).toBeOnTheScreen();
 });
@@ -197,7 +197,7 @@ test('acceptance check 10: hidden ratings remove the deltas from the result', as
   await openGame(context);
   await enterScore(21, 15);
 
-  await press('Submit score');
+  await pressControl('Submit score');
 
   expect(await (await findResultSheet()).findByText('First Win')).toBeOnTheScreen();
   expect(screen.queryByText(/^[+−]\d+$/)).not.toBeOnTheScreen();

@@ -10,7 +10,7 @@ import {
   setProExpiry,
   type TestUser,
 } from '../support/builders';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 /** A day of the month after next, which is in the future in every time zone. */
 function getFutureDate(day: number) {
@@ -18,7 +18,7 @@ function getFutureDate(day: number) {
 }
 
 function pressDay(date: string) {
-  return press(new RegExp(`^${formatDate(date, 'en')}\\b`));
+  return pressControl(new RegExp(`^${formatDate(date, 'en')}\\b`));
 }
 
 async function createEmptyClub() {
@@ -41,7 +41,7 @@ describe('editor', () => {
     await pressDay(getFutureDate(17));
     await fillField(/^Venue/, 'North Gym');
     await fillField(/^Fee/, '１，２００');
-    await press('Publish and share 2 sessions');
+    await pressControl('Publish and share 2 sessions');
 
     await screen.findByRole('tab', { name: 'Replies' });
     const sessions = await organiser.get('/me/upcoming-sessions');
@@ -58,7 +58,7 @@ describe('editor', () => {
 
     await fillField(/^Venue/, 'North Gym');
     await fillField(/^Capacity/, '3');
-    await press('Publish and share');
+    await pressControl('Publish and share');
 
     expect(await screen.findByText(/4 to 200/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('North Gym')).toBeOnTheScreen();
@@ -83,7 +83,7 @@ describe('editor', () => {
     });
 
     await fillField(/^Venue/, 'North Gym');
-    await press('Save as a record');
+    await pressControl('Save as a record');
 
     await screen.findByRole('tab', { name: 'Replies' });
     expect(sharing.sharedTexts).toEqual([]);
@@ -94,7 +94,7 @@ describe('editor', () => {
     await createTestSession(organiser, club, { venue: 'North Gym', targetPoints: 15 });
     await renderApp({ user: organiser, path: editorPath });
 
-    await press('More options');
+    await pressControl('More options');
 
     expect(screen.getByDisplayValue('North Gym')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '15 points' })).toBeChecked();
@@ -103,12 +103,12 @@ describe('editor', () => {
   test("an edit keeps another organiser's change to a different field", async () => {
     const { organiser, session } = await createAttendedSession([]);
     await renderApp({ user: organiser, path: `/sessions/${session.id}` });
-    await press('More actions');
-    await press('Edit session');
+    await pressControl('More actions');
+    await pressControl('Edit session');
     await fillField(/^Venue/, 'North Gym');
     await organiser.patch(`/sessions/${session.id}`, { fee: 900 });
 
-    await press('Save');
+    await pressControl('Save');
 
     await screen.findByText('North Gym');
     expect(await organiser.get(`/sessions/${session.id}`)).toMatchObject({ fee: 900 });
@@ -119,8 +119,8 @@ describe('editor', () => {
     await createTestSession(organiser, club, { venue: 'North Gym' });
     await renderApp({ user: organiser, path: `/sessions/${session.id}` });
 
-    await press('More actions');
-    await press('Duplicate');
+    await pressControl('More actions');
+    await pressControl('Duplicate');
 
     expect(await screen.findByDisplayValue('Central Gym')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Bring shoes')).toBeOnTheScreen();
@@ -132,9 +132,9 @@ describe('status', () => {
     const { organiser, session } = await createAttendedSession([]);
     await renderApp({ user: organiser, path: `/sessions/${session.id}` });
 
-    await press('More actions');
-    await press('Cancel session');
-    await press('Cancel session');
+    await pressControl('More actions');
+    await pressControl('Cancel session');
+    await pressControl('Cancel session');
 
     await screen.findByText('This session was cancelled.');
     expect(screen.queryByRole('button', { name: 'Undecided' })).toBeNull();
@@ -145,9 +145,9 @@ describe('status', () => {
     await organiser.post(`/sessions/${session.id}/close`);
     await renderApp({ user: organiser, path: `/sessions/${session.id}` });
 
-    await press('More actions');
-    await press('Reopen session');
-    await press('Reopen session');
+    await pressControl('More actions');
+    await pressControl('Reopen session');
+    await pressControl('Reopen session');
 
     expect(await screen.findByRole('button', { name: 'Undecided' })).toBeOnTheScreen();
   });
@@ -158,10 +158,10 @@ describe('templates', () => {
     const { organiser, club } = await createEmptyClub();
     await renderApp({ user: organiser, path: `/clubs/${club.id}/templates` });
 
-    await press('Create a template');
+    await pressControl('Create a template');
     await fillField(/^Template name/, 'Sunday night');
     await fillField(/^Venue/, 'North Gym');
-    await press('Save');
+    await pressControl('Save');
 
     await screen.findByText('More templates and weekly sessions');
     expect(screen.getByText('Sunday night')).toBeOnTheScreen();
@@ -177,7 +177,7 @@ describe('templates', () => {
     });
     await renderApp({ user: organiser, path: editorPath });
 
-    await press('Morning');
+    await pressControl('Morning');
 
     expect(await screen.findByDisplayValue('North Gym')).toBeOnTheScreen();
   });
@@ -191,9 +191,9 @@ describe('templates', () => {
     });
 
     await fillField(/^Venue/, 'North Gym');
-    await press('More options');
+    await pressControl('More options');
     fireEvent(screen.getByRole('switch', { name: /Repeat weekly/ }), 'valueChange', true);
-    await press('Publish and share');
+    await pressControl('Publish and share');
 
     await screen.findByRole('tab', { name: 'Replies' });
     expect(await organiser.get('/me/upcoming-sessions')).toHaveLength(4);
@@ -204,8 +204,8 @@ describe('calendar subscription', () => {
   test('shows a new address', async () => {
     await renderApp({ user: await createTestUser(), path: '/settings' });
 
-    await press(/Calendar subscription/);
-    await press('Create an address');
+    await pressControl(/Calendar subscription/);
+    await pressControl('Create an address');
 
     expect(await screen.findByText(/\/calendar\/\w+\/hanewa\.ics$/)).toBeOnTheScreen();
   });
@@ -215,8 +215,8 @@ describe('calendar subscription', () => {
     await user.post('/me/calendar-feed');
     await renderApp({ user, path: '/settings' });
 
-    await press(/Calendar subscription/);
-    await press('Revoke the address');
+    await pressControl(/Calendar subscription/);
+    await pressControl('Revoke the address');
 
     await screen.findByRole('button', { name: 'Create an address' });
     expect(await user.get('/me/calendar-feed')).toEqual({ createdAt: null });

@@ -3,11 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAttendedSession, createTestClub, createTestUser } from '../support/builders';
 import { network } from './support/network';
-import { press, renderApp } from './support/renderApp';
+import { pressControl, renderApp } from './support/renderApp';
 
 async function chooseJapanese() {
-  await press(/^Language/);
-  await press('日本語', 'radio');
+  await pressControl(/^Language/);
+  await pressControl('日本語', 'radio');
 }
 
 test('choosing a language translates the screen', async () => {
@@ -30,9 +30,9 @@ test('the chosen language is saved on the account', async () => {
 test('signing out returns to the sign-in screen', async () => {
   await renderApp({ user: await createTestUser(), path: '/settings' });
 
-  await press(/^Sign out/);
+  await pressControl(/^Sign out/);
   await screen.findByText('Sign out?');
-  await press('Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('signing out warns about unsent writes', async () => {
     body: { state: 'attending' },
   });
 
-  await press(/^Sign out/);
+  await pressControl(/^Sign out/);
 
   expect(await screen.findByText('1 change has not been sent yet')).toBeOnTheScreen();
 });
@@ -59,8 +59,8 @@ test('deleting the account signs out and removes it from the server', async () =
   const user = await createTestUser();
   await renderApp({ user, path: '/delete-account' });
 
-  await press('Delete account');
-  await press('Delete for good');
+  await pressControl('Delete account');
+  await pressControl('Delete for good');
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   await expect(user.get('/me')).rejects.toThrow('401');

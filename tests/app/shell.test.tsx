@@ -6,7 +6,7 @@ import { RefreshControl } from 'react-native';
 import { createOpenSession, createTestUser } from '../support/builders';
 import { setAppState } from './support/appProcess';
 import { network } from './support/network';
-import { press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
+import { pressControl, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 
 const CRASH_TITLE = 'This screen ran into a problem';
 
@@ -41,7 +41,7 @@ test('reloading after a rendering error discards the cached data that caused it'
   await openHome();
   await crashApp();
 
-  await press('Reload');
+  await pressControl('Reload');
 
   expect(await screen.findAllByText(/Central Gym/)).not.toHaveLength(0);
 });
@@ -51,7 +51,7 @@ test('reloading after a rendering error keeps the cached data while offline', as
   network.setOnline(false);
   queryClient.setQueryData(['me', 'clubs'], await crashApp());
 
-  await press('Reload');
+  await pressControl('Reload');
 
   expect(await screen.findAllByText(/Central Gym/)).not.toHaveLength(0);
 });
@@ -62,7 +62,7 @@ test('reloading leaves a screen that fails on every render', async () => {
   act(() => router.push('/notifications'));
   await screen.findByText(CRASH_TITLE);
 
-  await press('Reload');
+  await pressControl('Reload');
 
   expect(await screen.findAllByText(/Central Gym/)).not.toHaveLength(0);
 });
@@ -73,7 +73,7 @@ test('reloading leaves a failing screen that a link opened', async () => {
   await renderApp({ user: member, path: '/notifications' });
   await screen.findByText(CRASH_TITLE);
 
-  await press('Reload');
+  await pressControl('Reload');
 
   expect(await screen.findAllByText(/Central Gym/)).not.toHaveLength(0);
 });
@@ -113,7 +113,7 @@ test('a response too large for storage leaves the rest of the cache saved', asyn
 test('a sheet does not cover the screen that a tapped push opens', async () => {
   const { member, session } = await createOpenSession();
   const { push } = await renderApp({ user: member, path: '/settings' });
-  await press(/^Sign out/);
+  await pressControl(/^Sign out/);
   await screen.findByText('Sign out?');
 
   act(() => push.open({ title: 'You have a place', body: 'Central Gym', sessionId: session.id }));

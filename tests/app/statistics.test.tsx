@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { setProExpiry } from '../support/builders';
 import { createPlayedClub } from '../support/games';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 async function createProPlayer(outcomes: string) {
   const context = await createPlayedClub(outcomes);
@@ -40,7 +40,7 @@ test('the Opponents tab lists head-to-head records', async () => {
   const { organiser } = await createProPlayer('WWL');
   await renderApp({ user: organiser, path: '/statistics' });
 
-  await press('Opponents', 'tab');
+  await pressControl('Opponents', 'tab');
 
   expect(await screen.findByRole('button', { name: /Mei.*2W 1L/ })).toBeOnTheScreen();
 });
@@ -58,11 +58,11 @@ test('statistics keep the win rates but no rating while ratings are hidden', asy
 test('a monthly goal typed in full-width digits shows its progress', async () => {
   const { organiser } = await createProPlayer('WWL');
   await renderApp({ user: organiser, path: '/statistics' });
-  await press('Set a goal');
-  await press('Wins', 'radio');
+  await pressControl('Set a goal');
+  await pressControl('Wins', 'radio');
   await fillField('Target', '１２');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('10 to go')).toBeOnTheScreen();
 });
@@ -70,10 +70,10 @@ test('a monthly goal typed in full-width digits shows its progress', async () =>
 test('a goal of zero is explained beside its field', async () => {
   const { organiser } = await createProPlayer('');
   await renderApp({ user: organiser, path: '/statistics' });
-  await press('Set a goal');
+  await pressControl('Set a goal');
   await fillField('Target', '0');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Enter a whole number from 1 to 9,999')).toBeOnTheScreen();
 });
@@ -82,7 +82,7 @@ test('the yearly summary goes to the share sheet as an image', async () => {
   const { organiser } = await createProPlayer('W');
   const { sharing } = await renderApp({ user: organiser, path: '/statistics/year' });
 
-  await press('Share image');
+  await pressControl('Share image');
 
   await waitFor(() =>
     expect(sharing.sharedFiles).toEqual([expect.objectContaining({ type: 'png' })]),

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { setProExpiry } from '../support/builders';
 import { createPlayedClub } from '../support/games';
-import { press, renderApp } from './support/renderApp';
+import { pressControl, renderApp } from './support/renderApp';
 
 test('every title has a medal with its own emblem', () => {
   expect(Object.keys(medals)).toEqual(catalogue.map(({ key }) => key));
@@ -33,8 +33,8 @@ test('a PRO user shows an earned title beside their name', async () => {
   await setProExpiry(organiser);
   await renderApp({ user: organiser, path: '/titles' });
 
-  await press('First Win');
-  await press('Show beside my name');
+  await pressControl('First Win');
+  await pressControl('Show beside my name');
 
   await screen.findByText('On display');
   expect(await organiser.get(`/clubs/${club.id}/members`)).toContainEqual(
@@ -46,7 +46,7 @@ test('displaying a title is locked without PRO', async () => {
   const { organiser } = await createPlayedClub('W');
   await renderApp({ user: organiser, path: '/titles' });
 
-  await press('First Win');
+  await pressControl('First Win');
 
   expect(await screen.findByText('Show it beside your name')).toBeOnTheScreen();
   expect(screen.queryByText('Show beside my name')).toBeNull();

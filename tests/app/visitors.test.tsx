@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTestUser, type TestUser } from '../support/builders';
 import { createApplicant, createPublicSession } from '../support/visitorBuilders';
 import { stopApp } from './support/appProcess';
-import { fillField, press, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp } from './support/renderApp';
 
 let areaCount = 0;
 
@@ -19,7 +19,7 @@ async function searchNearby(user: TestUser, coordinates: { latitude: number; lon
   const adapters = createFakeAdapters();
   adapters.location.setResult({ status: 'located', coordinates });
   await renderApp({ user, path: '/find', adapters });
-  await press('Search near me');
+  await pressControl('Search near me');
 }
 
 async function openListing(attendeeCount = 0) {
@@ -27,7 +27,7 @@ async function openListing(attendeeCount = 0) {
   const listing = await createPublicSession(area, attendeeCount);
   const visitor = await createTestUser('Rin');
   await searchNearby(visitor, area);
-  await press(/Central Gym/);
+  await pressControl(/Central Gym/);
   return { ...listing, visitor };
 }
 
@@ -40,12 +40,12 @@ async function switchUser(user: TestUser, path: string) {
 async function applyAndApprove(attendeeCount: number) {
   const { organiser, session, visitor } = await openListing(attendeeCount);
   await fillField(/^Message to the organisers/, 'Two years of play');
-  await press('Apply');
+  await pressControl('Apply');
   await screen.findByText('Pending');
 
   await switchUser(organiser, `/sessions/${session.id}`);
   await screen.findByText('Two years of play');
-  await press('Approve Rin');
+  await pressControl('Approve Rin');
   await waitFor(() => expect(screen.queryByText('Visitor applications')).not.toBeOnTheScreen());
   return { session, visitor };
 }
@@ -84,12 +84,12 @@ test('with location denied, a prefecture typed in kana finds its sessions', asyn
   const adapters = createFakeAdapters();
   adapters.location.setResult({ status: 'denied' });
   await renderApp({ user: await createTestUser(), path: '/find', adapters });
-  await press('Search near me');
+  await pressControl('Search near me');
   await screen.findByText('Location access is off');
 
-  await press('Search by prefecture');
+  await pressControl('Search by prefecture');
   await fillField('Prefecture name', 'トットリ');
-  await press('Tottori', 'checkbox');
+  await pressControl('Tottori', 'checkbox');
 
   expect(await screen.findByText('Dune Shuttle')).toBeOnTheScreen();
 });
@@ -102,8 +102,8 @@ test('the list works on a device without a map', async () => {
     adapters: { ...createFakeAdapters(), MapView: null },
   });
 
-  await press('Search by prefecture');
-  await press('Saga', 'checkbox');
+  await pressControl('Search by prefecture');
+  await pressControl('Saga', 'checkbox');
 
   expect(await screen.findByText('Saga Smash')).toBeOnTheScreen();
 });
@@ -114,7 +114,7 @@ test('a map pin narrows the list to the clubs at its location', async () => {
   await createPublicSession({ ...area, name: 'East Club', longitude: area.longitude + 0.1 });
   await searchNearby(await createTestUser(), area);
 
-  await press('Show sessions of East Club');
+  await pressControl('Show sessions of East Club');
 
   expect(screen.queryByText('North Club')).not.toBeOnTheScreen();
 });
@@ -133,7 +133,7 @@ test('an overlong message is refused beside its field and kept', async () => {
   await openListing();
 
   await fillField(/^Message to the organisers/, 'a'.repeat(1001));
-  await press('Apply');
+  await pressControl('Apply');
 
   expect(await screen.findByText(/1,000 characters/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('a'.repeat(1001))).toBeOnTheScreen();
@@ -143,8 +143,8 @@ test('a visitor withdraws a pending application', async () => {
   const { organiser, session } = await createPublicSession({});
   await renderApp({ user: await createApplicant(session, 'Rin'), path: `/sessions/${session.id}` });
 
-  await press('Withdraw application');
-  await press('Withdraw');
+  await pressControl('Withdraw application');
+  await pressControl('Withdraw');
 
   await screen.findByText('Application withdrawn');
   expect(await organiser.get(`/sessions/${session.id}/applications`)).toEqual([]);
@@ -155,8 +155,8 @@ test('an organiser rejects an application after confirming', async () => {
   await createApplicant(session, 'Rin');
   await renderApp({ user: organiser, path: `/sessions/${session.id}` });
 
-  await press('Reject Rin');
-  await press('Reject');
+  await pressControl('Reject Rin');
+  await pressControl('Reject');
 
   expect(await screen.findByText('Declined')).toBeOnTheScreen();
 });
@@ -166,8 +166,8 @@ test('blocking an applicant removes their application from the list', async () =
   await createApplicant(session, 'Rin');
   await renderApp({ user: organiser, path: `/sessions/${session.id}` });
 
-  await press('Block Rin');
-  await press('Block');
+  await pressControl('Block Rin');
+  await pressControl('Block');
 
   await waitFor(() => expect(screen.queryByText('Visitor applications')).not.toBeOnTheScreen());
 });
@@ -175,9 +175,9 @@ test('blocking an applicant removes their application from the list', async () =
 test('a listing can be reported', async () => {
   await openListing();
 
-  await press('Report listing');
-  await press('Misleading details', 'radio');
-  await press('Send report');
+  await pressControl('Report listing');
+  await pressControl('Misleading details', 'radio');
+  await pressControl('Send report');
 
   expect(await screen.findByText('Thanks, your report was sent')).toBeOnTheScreen();
 });
@@ -185,8 +185,8 @@ test('a listing can be reported', async () => {
 test('blocking a club removes its listings', async () => {
   await openListing();
 
-  await press('Block club');
-  await press('Block');
+  await pressControl('Block club');
+  await pressControl('Block');
 
   expect(await screen.findByText('No open sessions here')).toBeOnTheScreen();
 });
@@ -197,8 +197,8 @@ test('Settings lifts the block of a club', async () => {
   await user.put(`/me/blocked-clubs/${club.id}`);
   await renderApp({ user, path: '/settings' });
 
-  await press(/Blocked clubs/);
-  await press('Unblock Sunday Shuttle');
+  await pressControl(/Blocked clubs/);
+  await pressControl('Unblock Sunday Shuttle');
 
   expect(await screen.findByText('No blocked clubs')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ import {
   setReplies,
 } from '../support/builders';
 import { failRequest, network } from './support/network';
-import { press, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
+import { pressControl, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 import { signInWithCode } from './support/signIn';
 
 const QUEUED_TOAST = 'Saved. It will be sent once online.';
@@ -28,7 +28,7 @@ async function openSession(overrides: object = {}) {
 
 async function replyOffline(label: string) {
   network.setOnline(false);
-  await press(label);
+  await pressControl(label);
   await screen.findByText(/1 change not sent yet/);
 }
 
@@ -97,9 +97,9 @@ test('a queued reply survives a restart', async () => {
 test('queued writes are sent in the order in which they were made', async () => {
   await openSession();
   await replyOffline('Undecided');
-  await press('Attending');
+  await pressControl('Attending');
   await screen.findByText(/2 changes not sent yet/);
-  await press('Absent');
+  await pressControl('Absent');
   await screen.findByText(/3 changes not sent yet/);
   const sentStates: string[] = [];
   network.intercept(async (request, send) => {
@@ -117,7 +117,7 @@ test('a request that times out is queued', async () => {
   await openSession();
   const createTimeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
 
-  await press('Absent');
+  await pressControl('Absent');
 
   expect(await screen.findByText(QUEUED_TOAST)).toBeOnTheScreen();
   expect(createTimeout).toHaveBeenCalledWith(10_000);
@@ -130,7 +130,7 @@ test.each([
 ])('a write that gets status %i is kept and sent again', async (status, code) => {
   const context = await openSession();
   answerRepliesWith(status, code);
-  await press('Absent');
+  await pressControl('Absent');
   await screen.findByText('1 change not sent yet');
 
   network.intercept(null);
@@ -159,7 +159,7 @@ test('a write is never sent under another account', async () => {
   network.requests = [];
 
   await signInWithCode(otherMember.email);
-  await press('Undecided');
+  await pressControl('Undecided');
 
   await waitFor(() => expect(countReplyWrites()).toBeGreaterThan(0));
   expect(network.requests.filter((request) => request.includes(member.membershipId))).toEqual([]);
@@ -186,7 +186,7 @@ test('a write that gets a 422 is dropped with the reason', async () => {
   await openSession();
   answerRepliesWith(422, 'validation_failed');
 
-  await press('Absent');
+  await pressControl('Absent');
 
   expect(await screen.findByText('Please check what you entered.')).toBeOnTheScreen();
   await waitFor(() => expect(querySelectedButton('Absent')).not.toBeOnTheScreen());
@@ -212,9 +212,9 @@ test('a reply made while an earlier one is in transit wins', async () => {
   let releaseRequest = () => undefined;
   const release = new Promise<void>((resolve) => (releaseRequest = resolve));
   network.intercept((request, send) => (isReplyWrite(request) ? release.then(send) : send()));
-  await press('Undecided');
+  await pressControl('Undecided');
   await waitFor(() => expect(countReplyWrites()).toBe(1));
-  await press('Absent');
+  await pressControl('Absent');
   await screen.findByRole('button', { name: 'Absent', selected: true });
 
   releaseRequest();
@@ -226,7 +226,7 @@ test('an acknowledged reply stays on screen while the refetch fails', async () =
   const context = await openSession();
   network.intercept((request, send) => (isReplyWrite(request) ? send() : failRequest()));
 
-  await press('Absent');
+  await pressControl('Absent');
 
   await waitForServerReply(context, 'absent');
   await screen.findByText('Server unreachable · Showing saved data');
@@ -237,7 +237,7 @@ test('an acknowledged reply whose refetch failed survives a restart', async () =
   const { session } = await openSession();
   await waitForIdleQueries();
   network.intercept((request, send) => (isReplyWrite(request) ? send() : failRequest()));
-  await press('Absent');
+  await pressControl('Absent');
   await waitFor(() => expect(useWriteQueueStore.getState().acknowledged).toHaveLength(1));
   network.setOnline(false);
 
@@ -255,7 +255,7 @@ test('an acknowledged reply gives way to a later edit while the push token is pe
   adapters.push.getToken = () => new Promise(() => undefined);
   await renderApp({ user: member, path: `/sessions/${session.id}`, adapters });
   await screen.findByText('Pairings');
-  await press('Absent');
+  await pressControl('Absent');
   await waitForServerReply(context, 'absent');
 
   await setReplies(organiser, session, [member.membershipId], 'undecided');
@@ -281,7 +281,7 @@ test('a queue that could not be read at launch is not overwritten by the next wr
     warn.mockRestore();
   });
 
-  await press('Absent');
+  await pressControl('Absent');
 
   expect(await screen.findByText(/2 changes not sent yet/)).toBeOnTheScreen();
 });
@@ -292,7 +292,7 @@ test('a write that cannot be stored is reported and not shown', async () => {
   const storeItem = setItem.getMockImplementation();
   setItem.mockRejectedValue(new Error('Disk full'));
 
-  await press('Absent');
+  await pressControl('Absent');
 
   const toast = await screen
     .findByText(/^Could not save on this phone/)
@@ -304,11 +304,11 @@ test('a write that cannot be stored is reported and not shown', async () => {
 test('a discarded write leaves the queue', async () => {
   await openSession();
   await replyOffline('Absent');
-  await press(/1 change not sent yet/);
+  await pressControl(/1 change not sent yet/);
 
-  await press('Discard');
+  await pressControl('Discard');
   await screen.findByText('Discard this entry?');
-  await press('Discard');
+  await pressControl('Discard');
 
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
 });
@@ -317,7 +317,7 @@ test('the list of unsent writes says whose reply waits, and what it is', async (
   await openSession();
   await replyOffline('Absent');
 
-  await press(/1 change not sent yet/);
+  await pressControl(/1 change not sent yet/);
 
   expect(await screen.findByText('Aoi: Absent')).toBeOnTheScreen();
 });

@@ -90,7 +90,7 @@ export const lightColors = {
   medalLocked: '#CBD5E1',
   onMedal: '#FFFFFF',
 
-  // Scanners need dark modules on a light ground in both themes.
+  // Scanners need dark modules on a light background in both themes.
   qrForeground: '#0F172A',
   qrBackground: '#FFFFFF',
 };

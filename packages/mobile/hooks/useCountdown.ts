@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 interface Countdown {
   remainingSeconds: number;
-  restart: () => void;
+  restartCountdown: () => void;
 }
 
 /** Counts against a deadline, because timers pause while the app is in the background. */
@@ -20,10 +20,10 @@ export function useCountdown(durationSeconds: number): Countdown {
     return () => clearInterval(intervalId);
   }, [durationSeconds, isRunning, startedAt]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     setStartedAt(Date.now());
     setRemainingSeconds(durationSeconds);
   }
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }

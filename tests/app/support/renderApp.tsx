@@ -70,7 +70,7 @@ export async function restartApp(options: Omit<RenderOptions, 'user'> = {}) {
 }
 
 /** Waits for an enabled control and presses it. Of several, the last is the one in the top sheet. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
   fireEvent.press(controls.at(-1));
 }

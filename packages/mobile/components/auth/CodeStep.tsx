@@ -27,7 +27,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const form = useForm({ defaultValues: { code: '' } });
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode();
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   const submitCode = form.handleSubmit(({ code }) => {
     verifyCode.mutate(
@@ -40,7 +40,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
     requestCode.mutate(email, {
       onSuccess: () => {
         form.reset();
-        restart();
+        restartCountdown();
         showToast(t('auth.code.resent'));
       },
       onError: showErrorToast,

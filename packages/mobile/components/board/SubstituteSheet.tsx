@@ -33,7 +33,7 @@ export function SubstituteSheet({
   const outgoing = game.players.find((player) => player.membershipId === outgoingId);
   const incoming = resting.find((player) => player.membershipId === incomingId);
 
-  function submit(): void {
+  function submitSubstitution(): void {
     if (!outgoing || !incoming) return;
     const { membershipId, arrivalTime, departureTime } = outgoing;
     substitute.mutate(
@@ -65,7 +65,7 @@ export function SubstituteSheet({
           icon="swap"
           disabled={!outgoing || !incoming}
           loading={substitute.isPending}
-          onPress={submit}
+          onPress={submitSubstitution}
         />
       }
     >

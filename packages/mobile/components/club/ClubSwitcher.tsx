@@ -15,7 +15,7 @@ interface ClubSwitcherProps {
   clubs: readonly Club[];
   club: Club;
   onSelect: (clubId: string) => void;
-  /** `title` stands in for a tab's title; `onPrimary` is the pill on the teal ground. */
+  /** `title` stands in for a tab's title; `onPrimary` is the pill on the teal background. */
   variant?: 'title' | 'pill' | 'onPrimary';
   /** Actions under the list of clubs. They keep the switcher active with a single club. */
   renderFooter?: (closeSheet: () => void) => SheetProps['footer'];

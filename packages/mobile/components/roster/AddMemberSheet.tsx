@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAddMember, useMembers } from '../../hooks/useMembers';
 import { showFormError } from '../../utils/form';
+import type { MemberFormValues } from '../../utils/memberForm';
 import { getSearchKey } from '../../utils/memberSearch';
 import { parseInteger } from '../../utils/text';
 import { showToast } from '../../utils/toast';
@@ -11,7 +12,7 @@ import { Button } from '../ui/Button';
 import { Disclosure } from '../ui/Disclosure';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { IdentityFields } from './IdentityFields';
-import { StartingRatingField, type MemberFormValues } from './StartingRatingField';
+import { StartingRatingField } from './StartingRatingField';
 
 interface AddMemberSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
   clubId: string;

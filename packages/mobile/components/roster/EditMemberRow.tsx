@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateMember, type Member } from '../../hooks/useMembers';
 import { showFormError } from '../../utils/form';
+import type { MemberFormValues } from '../../utils/memberForm';
 import { parseInteger } from '../../utils/text';
 import { showToast } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { IdentityFields } from './IdentityFields';
-import { StartingRatingField, type MemberFormValues } from './StartingRatingField';
+import { StartingRatingField } from './StartingRatingField';
 
 interface EditMemberRowProps {
   clubId: string;

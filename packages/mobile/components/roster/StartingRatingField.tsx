@@ -2,18 +2,12 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../services/api/types';
 import { createIntegerRules } from '../../utils/form';
+import type { MemberFormValues } from '../../utils/memberForm';
 import { parseInteger } from '../../utils/text';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
-
-export interface MemberFormValues {
-  displayName: string;
-  gender: Schemas['Gender'];
-  startingRating: string;
-}
 
 interface StartingRatingFieldProps {
   control: Control<MemberFormValues>;

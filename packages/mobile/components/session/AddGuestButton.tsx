@@ -19,7 +19,7 @@ export function AddGuestButton({ sessionId }: AddGuestButtonProps): ReactElement
   const form = useForm<IdentityValues>({ defaultValues: { displayName: '', gender: null } });
   const addGuest = useAddGuest(sessionId);
 
-  const submit = form.handleSubmit((values) =>
+  const submitGuest = form.handleSubmit((values) =>
     addGuest.mutate(values, {
       onSuccess({ state }) {
         const name = values.displayName.trim();
@@ -51,7 +51,7 @@ export function AddGuestButton({ sessionId }: AddGuestButtonProps): ReactElement
           <Button
             label={t('session.guest.submit')}
             loading={addGuest.isPending}
-            onPress={() => void submit()}
+            onPress={() => void submitGuest()}
           />
         }
       >

@@ -49,7 +49,7 @@ export function EditSessionForm({ session }: EditSessionFormProps): ReactElement
     });
   }
 
-  const submit = form.handleSubmit(saveChanges, () =>
+  const submitForm = form.handleSubmit(saveChanges, () =>
     showToast(t('errors.validation_failed'), 'error'),
   );
 
@@ -63,7 +63,7 @@ export function EditSessionForm({ session }: EditSessionFormProps): ReactElement
           <Button
             label={t('common.save')}
             loading={update.isPending}
-            onPress={() => void submit()}
+            onPress={() => void submitForm()}
           />
         </>
       }

@@ -114,7 +114,7 @@ export function NewSessionForm({
     return t('session.editor.publish');
   }
 
-  const submit = form.handleSubmit(publishSessions, () =>
+  const submitForm = form.handleSubmit(publishSessions, () =>
     showToast(t('errors.validation_failed'), 'error'),
   );
 
@@ -127,7 +127,7 @@ export function NewSessionForm({
           label={getSubmitLabel()}
           icon={isRecordOnly ? 'check' : 'send'}
           loading={publish.isPending}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
       }
     >

@@ -19,7 +19,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
 
   // Cached data may have caused the error, but offline it is the only copy of the planned rounds.
   // Unsent writes are stored separately and survive.
-  const restart = (): void => void (isOnline ? clearCache().finally(retry) : retry());
+  const reloadApp = (): void => void (isOnline ? clearCache().finally(retry) : retry());
 
   return (
     <ScrollView style={{ backgroundColor: colors.page }} contentContainerStyle={styles.content}>
@@ -27,7 +27,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
         illustration={<Illustration name="error" />}
         title={t('shell.crash.title')}
         message={t('shell.crash.message')}
-        action={{ label: t('shell.crash.restart'), icon: 'refresh', onPress: restart }}
+        action={{ label: t('shell.crash.restart'), icon: 'refresh', onPress: reloadApp }}
       />
     </ScrollView>
   );

@@ -76,14 +76,14 @@ export function TemplateForm({ club, template, initialSettings }: TemplateFormPr
       },
     );
   }, showInvalidToast);
-  const submit = form.handleSubmit(() => submitSettings(), showInvalidToast);
+  const submitTemplate = form.handleSubmit(() => submitSettings(), showInvalidToast);
 
   return (
     <Screen
       title={t(template ? 'template.edit' : 'template.create')}
       subtitle={club.name}
       footer={
-        <Button label={t('common.save')} loading={save.isPending} onPress={() => void submit()} />
+        <Button label={t('common.save')} loading={save.isPending} onPress={() => void submitTemplate()} />
       }
     >
       {template?.repeatWeekly && template.scheduledThrough !== null && (

@@ -16,7 +16,7 @@ function traceModules({ data, size }: BitMatrix): string {
   ).join('');
 }
 
-/** Draws the dark modules only. The caller supplies the `qrBackground` ground and its margin. */
+/** Draws the dark modules only. The caller supplies the background (`qrBackground`) and margin. */
 export function QrCode({ value, size }: QrCodeProps): ReactElement {
   const { colors } = useTheme();
   const { modules } = createQrCode(value);

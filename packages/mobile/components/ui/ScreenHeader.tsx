@@ -11,7 +11,7 @@ import { Text } from './Text';
 export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
-  /** `tab` has a large title and no back button; `hero` is `tab` on the teal ground. */
+  /** `tab` has a large title and no back button; `hero` is `tab` on the teal background. */
   variant?: 'stack' | 'tab' | 'hero';
   actions?: ReactNode;
   /** Replaces the navigation of the back button and of Android's back key, to return to an earlier step. */
