@@ -33,6 +33,19 @@ async function enableOrganiserTools(organiser: TestUser, clubId: string) {
   await organiser.patch('/me', { proClubId: clubId });
 }
 
+async function publishWeeklySeries() {
+  await fillField(/^Venue/, 'North Gym');
+  await pressControl('More options');
+  fireEvent(screen.getByRole('switch', { name: /Repeat weekly/ }), 'valueChange', true);
+  await pressControl('Publish and share');
+  await screen.findByRole('tab', { name: 'Replies' });
+}
+
+/** Each date of a share text starts a line, and a time range follows it. */
+function listSharedDates(shareText: string) {
+  return shareText.match(/^.+?(?= \d+:\d\d)/gm);
+}
+
 describe('editor', () => {
   test('publishes several dates and shares the link', async () => {
     const { organiser, editorPath } = await createEmptyClub();
@@ -50,6 +63,9 @@ describe('editor', () => {
       { date: getFutureDate(17), venue: 'North Gym', fee: 1200 },
     ]);
     expect(sharing.sharedTexts).toEqual([expect.stringContaining(`/sessions/${sessions[0].id}`)]);
+    expect(listSharedDates(sharing.sharedTexts[0])).toEqual(
+      sessions.map(({ date }) => formatDate(date, 'en')),
+    );
   });
 
   test('explains a refused value and keeps what was typed', async () => {
@@ -190,13 +206,22 @@ describe('templates', () => {
       path: `/sessions/new?clubId=${club.id}&date=${getClubDate(3)}`,
     });
 
-    await fillField(/^Venue/, 'North Gym');
-    await pressControl('More options');
-    fireEvent(screen.getByRole('switch', { name: /Repeat weekly/ }), 'valueChange', true);
-    await pressControl('Publish and share');
+    await publishWeeklySeries();
 
-    await screen.findByRole('tab', { name: 'Replies' });
     expect(await organiser.get('/me/upcoming-sessions')).toHaveLength(4);
+  });
+
+  test('a weekly repeat from a past date shares only its first created date', async () => {
+    const { organiser, club } = await createEmptyClub();
+    await enableOrganiserTools(organiser, club.id);
+    const { sharing } = await renderApp({
+      user: organiser,
+      path: `/sessions/new?clubId=${club.id}&date=${getClubDate(-2)}`,
+    });
+
+    await publishWeeklySeries();
+
+    expect(listSharedDates(sharing.sharedTexts[0])).toEqual([formatDate(getClubDate(5), 'en')]);
   });
 });
 

@@ -61,8 +61,7 @@ export function NewSessionForm({
   const endTime = useWatch({ control: form.control, name: 'endTime' });
   // A weekly series skips the dates that have passed.
   const pastDates = isWeekly ? [] : dates.filter((date) => hasPassed({ date, time: endTime }, now));
-  const upcomingDates = dates.filter((date) => !pastDates.includes(date));
-  const isRecordOnly = pastDates.length > 0 && upcomingDates.length === 0;
+  const isRecordOnly = pastDates.length > 0 && pastDates.length === dates.length;
   const hasChanges = isDirty || dates.join() !== initialDates.join();
 
   function toggleDate(date: string): void {
@@ -96,12 +95,14 @@ export function NewSessionForm({
             return;
           }
           router.replace(`/sessions/${created.id}`);
-          if (isRecordOnly) {
+          const { ids, url, upcomingDates } = created;
+          if (upcomingDates.length === 0) {
             showToast(t('common.saved'));
             return;
           }
-          showToast(t('session.editor.published', { count: created.ids.length }));
-          shareSession({ ...settings, clubName: club.name, url: created.url }, upcomingDates);
+          showToast(t('session.editor.published', { count: ids.length }));
+          const sharedDates = isWeekly ? upcomingDates.slice(0, 1) : upcomingDates;
+          shareSession({ ...settings, clubName: club.name, url }, sharedDates);
         },
         onError: (error) => showFormError(form, error),
       },

@@ -177,6 +177,21 @@ async fn series_begins_at_a_start_date_beyond_the_horizon(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn series_omits_a_started_date_from_its_upcoming_dates(pool: PgPool) {
+    let (app, club) = create_pro_club(pool).await;
+    app.set_time("2027-01-10 19:30");
+    let mut request = build_template(true);
+    request["startDate"] = json!("2027-01-10");
+
+    let saved = post_template(&club, request).await.expect_json();
+
+    assert_eq!(
+        saved["createdSessions"]["upcomingDates"],
+        json!(["2027-01-17", "2027-01-24", "2027-01-31", "2027-02-07"])
+    );
+}
+
+#[sqlx::test]
 async fn simultaneous_jobs_create_the_next_week_once(pool: PgPool) {
     let (app, club) = create_pro_club(pool).await;
     post_template(&club, build_template(true))

@@ -1,7 +1,9 @@
+use chrono::NaiveDate;
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::service::CreatedBatch;
 use super::settings::SessionSettings;
 use crate::club_time::Schedule;
 use crate::config::Config;
@@ -85,14 +87,21 @@ pub struct CreatedSessions {
     pub url: String,
     /// All of them, by date.
     pub ids: Vec<Uuid>,
+    /// The dates of those that have not ended, in ascending order.
+    pub upcoming_dates: Vec<NaiveDate>,
 }
 
 impl CreatedSessions {
-    /// The first `ended_count` of `ids` are in the past.
-    pub fn from_ids(config: &Config, ids: Vec<Uuid>, ended_count: usize) -> Option<Self> {
-        let id = *ids.get(ended_count).or(ids.first())?;
-        let url = build_session_url(config, id);
-        Some(Self { id, url, ids })
+    /// Returns `None` for an empty `batch`.
+    pub fn from_batch(config: &Config, batch: CreatedBatch) -> Option<Self> {
+        let ended_count = batch.ids.len() - batch.upcoming_dates.len();
+        let id = *batch.ids.get(ended_count).or(batch.ids.first())?;
+        Some(Self {
+            id,
+            url: build_session_url(config, id),
+            ids: batch.ids,
+            upcoming_dates: batch.upcoming_dates,
+        })
     }
 }
 

@@ -1,7 +1,7 @@
 //! Publishing and editing sessions.
 
 use anyhow::Context;
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -36,6 +36,14 @@ pub struct SessionBatch<'a> {
     pub organiser_id: Option<Uuid>,
 }
 
+#[derive(Default)]
+pub struct CreatedBatch {
+    /// In the order of the batch's `schedules`.
+    pub ids: Vec<Uuid>,
+    /// The dates of the sessions that have not ended, which are the last ones of `ids`.
+    pub upcoming_dates: Vec<NaiveDate>,
+}
+
 pub(super) async fn publish_sessions(
     state: &AppState,
     organiser: &ClubOrganiser,
@@ -56,19 +64,17 @@ pub(super) async fn publish_sessions(
     };
 
     let mut transaction = state.pool.begin().await?;
-    let ids = create_sessions(&mut transaction, batch, state.now()).await?;
+    let created = create_sessions(&mut transaction, batch, state.now()).await?;
     transaction.commit().await?;
-    let ended_count = schedules.partition_point(|schedule| schedule.ends_at <= state.now());
-    Ok(CreatedSessions::from_ids(&state.config, ids, ended_count)
-        .context("no session was created")?)
+    Ok(CreatedSessions::from_batch(&state.config, created).context("no session was created")?)
 }
 
-/// Returns the ids in the order of `batch.schedules`. Members get one notification for them all.
+/// Members get one notification for the whole batch.
 pub async fn create_sessions(
     connection: &mut PgConnection,
     batch: SessionBatch<'_>,
     now: DateTime<Utc>,
-) -> AppResult<Vec<Uuid>> {
+) -> AppResult<CreatedBatch> {
     let (settings, schedules) = (batch.settings, batch.schedules);
     let ids: Vec<_> = schedules.iter().map(|_| Uuid::new_v4()).collect();
     let starts: Vec<_> = schedules.iter().map(|item| item.starts_at).collect();
@@ -102,7 +108,11 @@ pub async fn create_sessions(
         let content = NotificationContent::SessionCreated { count };
         announce_session(connection, first_id, batch.organiser_id, content, now).await?;
     }
-    Ok(ids)
+    let upcoming_schedules = &schedules[ended_count..];
+    Ok(CreatedBatch {
+        ids,
+        upcoming_dates: upcoming_schedules.iter().map(|item| item.date).collect(),
+    })
 }
 
 /// A closed session stays editable, so that a wrong fee can be corrected afterwards.

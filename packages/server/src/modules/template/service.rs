@@ -10,6 +10,7 @@ use crate::error::{AppError, AppResult};
 use crate::extractors::{ClubOrganiser, require_organiser_tools};
 use crate::modules::membership::queries::lock_club;
 use crate::modules::session::schema::CreatedSessions;
+use crate::modules::session::service::CreatedBatch;
 use crate::modules::session::settings::{SessionSettings, validate_date};
 use crate::state::AppState;
 
@@ -76,16 +77,16 @@ pub(super) async fn save_template(
 
     let id = existing_id.unwrap_or_else(Uuid::new_v4);
     store_template(&mut transaction, id, club_id, &request, now).await?;
-    let session_ids = if request.repeat_weekly {
+    let created = if request.repeat_weekly {
         let organiser_id = Some(organiser.membership_id);
         extend_series(&mut transaction, id, request.start_date, organiser_id, now).await?
     } else {
-        Vec::new()
+        CreatedBatch::default()
     };
     transaction.commit().await?;
     Ok(SavedTemplate {
         id,
-        created_sessions: CreatedSessions::from_ids(&state.config, session_ids, 0),
+        created_sessions: CreatedSessions::from_batch(&state.config, created),
     })
 }
 

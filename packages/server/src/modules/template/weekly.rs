@@ -5,20 +5,20 @@ use uuid::Uuid;
 
 use crate::club_time::parse_time_zone;
 use crate::error::AppResult;
-use crate::modules::session::service::{SessionBatch, create_sessions};
+use crate::modules::session::service::{CreatedBatch, SessionBatch, create_sessions};
 use crate::modules::session::settings::SessionSettings;
 
 pub(super) const HORIZON_DAYS: u16 = 28;
 
 /// Creates the sessions of a locked, repeating template that lie after its `scheduled_through` and
-/// within the horizon, which extends to a later `start_date`. Returns their ids.
+/// within the horizon, which extends to a later `start_date`.
 pub(super) async fn extend_series(
     connection: &mut PgConnection,
     template_id: Uuid,
     start_date: Option<NaiveDate>,
     organiser_id: Option<Uuid>,
     now: DateTime<Utc>,
-) -> AppResult<Vec<Uuid>> {
+) -> AppResult<CreatedBatch> {
     let template = sqlx::query!(
         r#"SELECT t.club_id, t.settings AS "settings: Json<SessionSettings>", t.weekday,
                   t.scheduled_through, c.time_zone,
