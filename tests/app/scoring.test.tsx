@@ -67,6 +67,37 @@ test('acceptance check 7: 21-20 is rejected with "Invalid score"', async () => {
   expect((await context.organiser.get(`/games/${context.game.id}`)).status).toBe('live');
 });
 
+describe.each([
+  { sessionStatus: 'open', rowStatus: 'Playing', liveMarkCount: 1 },
+  { sessionStatus: 'closed', rowStatus: 'No score', liveMarkCount: 0 },
+])(
+  'an unscored game, while its session is $sessionStatus,',
+  ({ sessionStatus, rowStatus, liveMarkCount }) => {
+    async function createUnscoredGame() {
+      const context = await createLiveGame();
+      if (sessionStatus === 'closed')
+        await context.organiser.post(`/sessions/${context.session.id}/close`);
+      return context;
+    }
+
+    test(`has "${rowStatus}" in the accessible name of its row`, async () => {
+      const { organiser, session } = await createUnscoredGame();
+
+      await renderApp({ user: organiser, path: `/sessions/${session.id}?tab=board` });
+
+      expect(await screen.findByLabelText(/court 1/i)).toHaveAccessibleName(
+        new RegExp(`, ${rowStatus}$`),
+      );
+    });
+
+    test(`${liveMarkCount ? 'is' : 'is not'} marked LIVE on its score screen`, async () => {
+      await openGame(await createUnscoredGame());
+
+      expect(screen.queryAllByText('LIVE')).toHaveLength(liveMarkCount);
+    });
+  },
+);
+
 test('score entry starts at 0-0', async () => {
   await openGame(await createLiveGame());
 

@@ -27,6 +27,11 @@ export function listRunningGames(board: Board): BoardGame[] {
   return listCurrentGames(board).filter((game) => game.status === 'live');
 }
 
+/** An unscored game keeps the status `live` after its court has moved on or its session has closed. */
+export function isGameInProgress(board: Board, game: BoardGame): boolean {
+  return board.status === 'open' && game.isCurrent && game.status === 'live';
+}
+
 /** The planned round to show by default: the next one, once no game is being played. */
 export function findDefaultRound(board: Board): BoardRound | undefined {
   return listRunningGames(board).length === 0 ? listPlannedRounds(board)[0] : undefined;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { isGameInProgress } from '../../utils/board';
 import type { Board, BoardGame } from '../../utils/boardView';
 import { ListCard } from '../ui/ListCard';
 import { GameRow } from './GameRow';
@@ -20,7 +21,7 @@ export function GameList({ sessionId, board, games }: GameListProps): ReactEleme
           key={game.id}
           game={game}
           isOwn={game.membershipIds.includes(board.membershipId)}
-          isInProgress={board.status === 'open' && game.isCurrent && game.status === 'live'}
+          isInProgress={isGameInProgress(board, game)}
           onPress={() =>
             game.status === 'planned' ? openBoard(sessionId) : openGame(sessionId, game.id)
           }

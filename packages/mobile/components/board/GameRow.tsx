@@ -32,6 +32,11 @@ interface GameRowProps {
 export function GameRow({ game, isOwn, isInProgress, onPress }: GameRowProps): ReactElement {
   const { t } = useTranslation();
   const score = game.status === 'final' ? readScore(game) : null;
+  const unscoredLabel =
+    game.status === 'live' && t(isInProgress ? 'board.inProgress' : 'board.noScore');
+  const accessibleName = [describeGame(t, game, isOwn), unscoredLabel]
+    .filter(Boolean)
+    .join(t('board.listSeparator'));
 
   function renderTeam(team: Team): ReactElement {
     const hasLost = score !== null && score[team] < score[getOpposingTeam(team)];
@@ -65,7 +70,7 @@ export function GameRow({ game, isOwn, isInProgress, onPress }: GameRowProps): R
   }
 
   return (
-    <Touchable aria-label={describeGame(t, game, isOwn)} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={accessibleName} onPress={onPress} style={styles.row}>
       <View style={styles.court}>
         <Text variant="caption" color={isOwn ? 'primary' : 'textSecondary'}>
           {t('board.courtCaption')}
@@ -79,8 +84,13 @@ export function GameRow({ game, isOwn, isInProgress, onPress }: GameRowProps): R
       </Column>
       <Column gap="xs" align="flex-end">
         {game.status === 'void' && <Pill label={t('board.void')} />}
-        {isInProgress && <Pill label={t('board.inProgress')} tone="success" hasDot />}
-        {game.status === 'live' && !isInProgress && <Pill label={t('board.noScore')} />}
+        {unscoredLabel && (
+          <Pill
+            label={unscoredLabel}
+            tone={isInProgress ? 'success' : 'neutral'}
+            hasDot={isInProgress}
+          />
+        )}
         {game.isUnsent && <Pill label={t('offline.notSent')} tone="warning" />}
       </Column>
       <Icon name="forward" color="textSecondary" />

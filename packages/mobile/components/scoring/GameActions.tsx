@@ -10,11 +10,12 @@ import { IconButton } from '../ui/IconButton';
 
 interface GameActionsProps {
   game: BoardGame;
+  isInProgress: boolean;
   canVoid: boolean;
 }
 
 /** The header's actions: the live mark, and voiding for organisers. */
-export function GameActions({ game, canVoid }: GameActionsProps): ReactElement {
+export function GameActions({ game, isInProgress, canVoid }: GameActionsProps): ReactElement {
   const { t } = useTranslation();
   const voidGame = useVoidGame(game.id);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -31,7 +32,7 @@ export function GameActions({ game, canVoid }: GameActionsProps): ReactElement {
 
   return (
     <>
-      {game.status === 'live' && <HeaderStatus status="live" />}
+      {isInProgress && <HeaderStatus status="live" />}
       {canVoid && (
         <IconButton
           icon="delete"

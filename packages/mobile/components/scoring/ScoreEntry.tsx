@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGame, useSubmitScore } from '../../hooks/useGame';
 import { useScoreDraft } from '../../hooks/useScoreDraft';
+import { isGameInProgress } from '../../utils/board';
 import type { Board, BoardGame } from '../../utils/boardView';
 import {
   getTeamSlots,
@@ -94,7 +95,13 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
     <Screen
       title={title}
       subtitle={subtitle}
-      actions={<GameActions game={game} canVoid={board.isOrganiser && isStarted} />}
+      actions={
+        <GameActions
+          game={game}
+          isInProgress={isGameInProgress(board, game)}
+          canVoid={board.isOrganiser && isStarted}
+        />
+      }
       footer={renderFooter()}
     >
       {game.winProbabilityA !== null && (
