@@ -1,3 +1,4 @@
+import { i18n } from '@hanewa/mobile/locales/i18n';
 import { calculateTicks, sampleEvenly } from '@hanewa/mobile/utils/chart';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -87,6 +88,18 @@ test('the yearly summary goes to the share sheet as an image', async () => {
   await waitFor(() =>
     expect(sharing.sharedFiles).toEqual([expect.objectContaining({ type: 'png' })]),
   );
+});
+
+test("the yearly summary's card ignores the system's text size", async () => {
+  const { organiser } = await createProPlayer('W');
+
+  await renderApp({ user: organiser, path: '/statistics/year' });
+
+  expect(await screen.findByText(i18n.t('statistics.year.dayCount'))).toHaveProp(
+    'allowFontScaling',
+    false,
+  );
+  expect(screen.getByText('Share image')).toHaveProp('allowFontScaling', true);
 });
 
 test('chart ticks enclose the values in round steps', () => {

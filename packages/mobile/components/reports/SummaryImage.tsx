@@ -7,6 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Logo } from '../ui/Logo';
 import { ShuttleMark } from '../ui/ShuttleMark';
 import { Column, Row } from '../ui/Stack';
+import { FontScalingContext } from '../ui/Text';
 import { ImageText } from './ImageText';
 
 interface SummaryImageProps {
@@ -20,7 +21,7 @@ interface SummaryImageProps {
   children: ReactNode;
 }
 
-/** The branded layout of the images that users share. */
+/** The branded layout of the images that users share. It ignores the sender's text size. */
 export function SummaryImage({
   ref,
   caption,
@@ -33,37 +34,43 @@ export function SummaryImage({
   const { colors } = useTheme();
 
   return (
-    <View style={styles.frame}>
-      <View ref={ref} collapsable={false} style={[styles.image, { backgroundColor: colors.hero }]}>
-        <View style={styles.watermark}>
-          <ShuttleMark size={180} color={colors.heroInset} />
+    <FontScalingContext value={false}>
+      <View style={styles.frame}>
+        <View
+          ref={ref}
+          collapsable={false}
+          style={[styles.image, { backgroundColor: colors.hero }]}
+        >
+          <View style={styles.watermark}>
+            <ShuttleMark size={180} color={colors.heroInset} />
+          </View>
+          <Column gap="xxs">
+            <ImageText variant="labelBold" color="onHeroSecondary">
+              {caption}
+            </ImageText>
+            {heading}
+          </Column>
+          <Row>
+            {figures.map(({ label, value }) => (
+              <View key={label} accessible style={styles.fill}>
+                <ImageText variant="figureHero">{value}</ImageText>
+                <ImageText variant="captionBold" color="onHeroSecondary">
+                  {label}
+                </ImageText>
+              </View>
+            ))}
+          </Row>
+          <Column style={[styles.card, { backgroundColor: colors.card }]}>{children}</Column>
+          <Row>
+            <ImageText variant="captionBold" color="onHeroSecondary" style={styles.fill}>
+              {footnote}
+            </ImageText>
+            <Logo size={22} />
+            <ImageText variant="labelBold">{t('common.appName')}</ImageText>
+          </Row>
         </View>
-        <Column gap="xxs">
-          <ImageText variant="labelBold" color="onHeroSecondary">
-            {caption}
-          </ImageText>
-          {heading}
-        </Column>
-        <Row>
-          {figures.map(({ label, value }) => (
-            <View key={label} accessible style={styles.fill}>
-              <ImageText variant="figureHero">{value}</ImageText>
-              <ImageText variant="captionBold" color="onHeroSecondary">
-                {label}
-              </ImageText>
-            </View>
-          ))}
-        </Row>
-        <Column style={[styles.card, { backgroundColor: colors.card }]}>{children}</Column>
-        <Row>
-          <ImageText variant="captionBold" color="onHeroSecondary" style={styles.fill}>
-            {footnote}
-          </ImageText>
-          <Logo size={22} />
-          <ImageText variant="labelBold">{t('common.appName')}</ImageText>
-        </Row>
       </View>
-    </View>
+    </FontScalingContext>
   );
 }
 

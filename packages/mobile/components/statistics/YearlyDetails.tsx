@@ -113,12 +113,7 @@ function MonthlyBars({ gameCounts }: MonthlyBarsProps): ReactElement {
                 },
               ]}
             />
-            <Text
-              variant="figureSmall"
-              color="textSecondary"
-              align="center"
-              allowFontScaling={false}
-            >
+            <Text variant="figureSmall" color="textSecondary" align="center">
               {monthIndex + 1}
             </Text>
           </Column>

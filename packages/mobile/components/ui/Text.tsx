@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
@@ -15,6 +15,9 @@ interface TextProps extends NativeTextProps {
 
 const LARGE_FONT_SIZE = 24;
 
+/** False for a subtree whose text ignores the system's text size. */
+export const FontScalingContext = createContext(true);
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -24,11 +27,13 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const allowFontScaling = useContext(FontScalingContext);
   const font = typography[variant];
   const maxScale = compact ? maxFontScales.compact : maxFontScales.regular;
 
   return (
     <NativeText
+      allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? maxFontScales.large : maxScale}
       style={[font, { color: colors[color], textAlign: align }, style]}
       {...props}
