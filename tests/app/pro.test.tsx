@@ -12,6 +12,7 @@ import {
   setReplies,
   submitScore,
 } from '../support/builders';
+import { failRequest, network } from './support/network';
 import { pressControl, renderApp, restartApp } from './support/renderApp';
 
 const YEARLY_BUTTON = 'Subscribe for ¥3,800 a year';
@@ -123,6 +124,16 @@ test('the paywall of the production adapter says that purchases are not availabl
   await renderApp({ user: await createTestUser(), path: '/pro', adapters });
 
   expect(await screen.findByText('Purchases are not available yet')).toBeOnTheScreen();
+});
+
+test('the PRO club row claims no choice while the clubs are unknown', async () => {
+  const { organiser } = await createProOrganiser();
+  network.intercept((request, send) => (request.url.endsWith('/clubs') ? failRequest() : send()));
+
+  await renderApp({ user: organiser, path: '/pro' });
+
+  expect(await screen.findByText(/^PRO club/)).toHaveTextContent('PRO club');
+  expect(screen.queryByText(/once you organise a club/)).not.toBeOnTheScreen();
 });
 
 test('choosing the PRO club shows when it can next change', async () => {

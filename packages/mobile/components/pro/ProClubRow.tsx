@@ -18,7 +18,8 @@ interface ProClubRowProps {
 export function ProClubRow({ me }: ProClubRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const clubs = useClubs().data?.filter((club) => isOrganiser(club.role)) ?? [];
+  const { data: allClubs } = useClubs();
+  const clubs = allClubs?.filter((club) => isOrganiser(club.role)) ?? [];
   const updateMe = useUpdateMe();
   const [isSelecting, setIsSelecting] = useState(false);
   const [candidateId, setCandidateId] = useState<string | null>(null);
@@ -44,6 +45,17 @@ export function ProClubRow({ me }: ProClubRowProps): ReactElement {
         onError: showErrorToast,
         onSettled: () => setCandidateId(null),
       },
+    );
+  }
+
+  if (!allClubs) {
+    return (
+      <ListRow
+        icon="club"
+        tone="violet"
+        title={t('pro.club.title')}
+        subtitle={t('pro.club.description')}
+      />
     );
   }
 
