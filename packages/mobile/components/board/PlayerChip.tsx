@@ -104,9 +104,9 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
   },
   onCourt: {
-    borderRadius: radius.sheet,
     minHeight: layout.controlHeight,
     boxShadow: shadows.raised,
+    paddingVertical: spacing.xs,
     paddingRight: spacing.xs,
   },
   // The padding makes up for the thinner border, so that selecting a chip moves nothing.

@@ -1,5 +1,5 @@
 export const errors = {
-  unknown: 'Something went wrong. Please try again in a moment.',
+  unknown: 'Something went wrong. Please try again.',
   internal_error: 'The server ran into a problem. Please try again in a moment.',
   invalid_request: 'The server could not read this request. Update the app and try again.',
   method_not_allowed: 'This version of the app cannot do that. Update the app and try again.',

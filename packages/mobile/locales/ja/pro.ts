@@ -1,7 +1,7 @@
 export const pro = {
   badge: 'PRO',
   title: 'はねわ PRO',
-  tagline: '上達が見える。運営が楽になる。',
+  tagline: '上達が見える。\n運営が楽になる。',
   freeForever: '出欠・キャンセル待ち・組み合わせ・スコア・参加費は、これからもずっと無料です。',
   activeUntil: '{{date}}まで有効',
   lapsed: 'PROは{{date}}に終了しました',
@@ -14,12 +14,12 @@ export const pro = {
   },
   groups: { personal: 'あなたのプレーに', organiser: 'クラブの運営に（1クラブ）' },
   benefits: {
-    statistics: { title: 'くわしい成績', detail: 'レート推移、種目別の勝率、相手・ペア別の戦績' },
+    statistics: { title: 'くわしい成績', detail: 'レート推移、種目・相手・ペア別の戦績' },
     goals: { title: '目標とふりかえり', detail: '次の試合の増減、月間目標、1年のまとめ画像' },
     avatar: { title: '限定パーツと称号', detail: 'PRO限定のアバターと、名前の横に出る称号' },
     schedule: { title: '毎週の練習を自動作成', detail: 'テンプレートを増やして、4週間先まで作成' },
     reminders: { title: '催促はおまかせ', detail: '未回答の人と未払いの人にお知らせ' },
-    accounts: { title: '月会費と集計', detail: '月会費、出席集計、活動まとめ画像、CSV出力' },
+    accounts: { title: '月会費と集計', detail: '月会費、出席集計、活動まとめ、CSV出力' },
     pairing: { title: '組み合わせの詳細設定', detail: 'いろいろなペア、近いレベルなどを優先' },
   },
   plans: {
@@ -44,7 +44,7 @@ export const pro = {
     title: 'PROクラブ',
     current: 'PROクラブ：{{name}}',
     none: '未選択',
-    description: '幹事全員がPROの幹事ツールを使えます。',
+    description: '幹事全員が幹事ツールを使えます。',
     noClubs: '運営しているクラブがあると選べます',
     changeableOn: '次に変更できるのは{{date}}です',
     confirmTitle: '「{{name}}」をPROクラブにしますか？',
