@@ -302,6 +302,8 @@ test('a late player is shown with their arrival time', async () => {
   await pressControl('Player 1, Late', 'checkbox');
   await pressControl('Minute 30', 'radio');
   await pressControl('Done');
+  await waitFor(() => expect(screen.getAllByTestId('sheet')).toHaveLength(1));
+  await pressControl('Done');
 
   expect(await screen.findByText('From 19:30')).toBeOnTheScreen();
 });

@@ -18,7 +18,8 @@ function renderForm() {
   const scrollProps = renderHook(useFocusedInputScroll).result.current;
   scrollProps.ref.current = { scrollTo };
   scrollProps.innerViewRef.current = {};
-  const resizeScrollView = (height: number) => scrollProps.onLayout({ nativeEvent: { layout: { height } } });
+  const resizeScrollView = (height: number) =>
+    scrollProps.onLayout({ nativeEvent: { layout: { height } } });
   resizeScrollView(700);
   return { resizeScrollView, scrollTo };
 }

@@ -11,7 +11,13 @@ import {
   submitScore,
 } from '../support/builders';
 import { failRequest, network } from './support/network';
-import { fillField, pressControl, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  waitForIdleQueries,
+} from './support/renderApp';
 import { signInWithCode, signOutFromSettings } from './support/signIn';
 
 const OFFLINE_BANNER = 'Offline · Showing saved data';

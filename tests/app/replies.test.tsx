@@ -14,7 +14,13 @@ import {
   type TestUser,
 } from '../support/builders';
 import { network, waitForPendingRequests } from './support/network';
-import { fillField, pressControl, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  waitForIdleQueries,
+} from './support/renderApp';
 
 /** A session of capacity 4 with `attendeeCount` attendees, and a member who has not replied. */
 async function createSessionOfFour(attendeeCount: number) {

@@ -124,6 +124,19 @@ test('a sheet does not cover the screen that a tapped push opens', async () => {
   );
 });
 
+test('the screen behind a sheet is hidden from screen readers until the sheet closes', async () => {
+  await renderApp({ user: await createTestUser(), path: '/settings' });
+
+  await pressControl(/^Sign out/);
+
+  await screen.findByText('Sign out?');
+  expect(screen.queryByRole('heading', { name: 'Settings' })).not.toBeOnTheScreen();
+
+  await pressControl('Cancel');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
 test('an expired token leads to the sign-in screen with the reason', async () => {
   const user = await createTestUser();
   await user.post('/auth/sign-out');

@@ -1,3 +1,4 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 
@@ -19,10 +20,14 @@ export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalP
     },
   }));
 
-  return isPresented ? <View testID="sheet">{children}</View> : null;
+  return isPresented ? (
+    <Portal>
+      <View testID="sheet">{children}</View>
+    </Portal>
+  ) : null;
 }
 
-export const BottomSheetModalProvider = ({ children }: { children: ReactNode }) => children;
+export const BottomSheetModalProvider = PortalProvider;
 export const BottomSheetBackdrop = View;
 export const BottomSheetFlatList = FlatList;
 export const BottomSheetScrollView = ScrollView;

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { queryClient } from '../../services/queryClient';
 import { ConnectionBanner } from '../offline/ConnectionBanner';
 import { ScreenBannerContext } from '../ui/ScreenFrame';
+import { SheetHost } from '../ui/SheetHost';
 import { ToastHost } from '../ui/ToastHost';
 
 interface AppProvidersProps {
@@ -23,7 +23,7 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <QueryClientProvider client={queryClient}>
         <ScreenBannerContext value={<ConnectionBanner />}>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetHost>{children}</SheetHost>
         </ScreenBannerContext>
       </QueryClientProvider>
       <ToastHost />

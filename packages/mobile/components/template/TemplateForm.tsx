@@ -83,7 +83,11 @@ export function TemplateForm({ club, template, initialSettings }: TemplateFormPr
       title={t(template ? 'template.edit' : 'template.create')}
       subtitle={club.name}
       footer={
-        <Button label={t('common.save')} loading={save.isPending} onPress={() => void submitTemplate()} />
+        <Button
+          label={t('common.save')}
+          loading={save.isPending}
+          onPress={() => void submitTemplate()}
+        />
       }
     >
       {template?.repeatWeekly && template.scheduledThrough !== null && (

@@ -1,12 +1,20 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '../../constants/theme';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { useTheme } from '../../hooks/useTheme';
+import { useOverlayStore } from '../../store/overlayStore';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** App-wide status, such as the offline bar, that every screen shows under its header. */
@@ -38,6 +46,11 @@ export function ScreenFrame({
   const banner = useContext(ScreenBannerContext);
   const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardVisible();
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  useEffect(() => {
+    if (isFocused && headerHeight > 0) useOverlayStore.setState({ headerHeight });
+  }, [isFocused, headerHeight]);
 
   const { variant = 'stack' } = headerProps;
   const isHero = variant === 'hero';
@@ -57,7 +70,10 @@ export function ScreenFrame({
       ]}
     >
       {isHero && isFocused && <StatusBar style="light" />}
-      <View style={{ paddingTop: insets.top, backgroundColor: colors[isHero ? 'hero' : 'page'] }}>
+      <View
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        style={{ paddingTop: insets.top, backgroundColor: colors[isHero ? 'hero' : 'page'] }}
+      >
         <View style={column}>
           {header === undefined ? <ScreenHeader {...headerProps} /> : header}
           {banner}

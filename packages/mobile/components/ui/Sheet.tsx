@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, spacing } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTheme } from '../../hooks/useTheme';
+import { registerOpenSheet } from '../../store/overlayStore';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
 import { Text } from './Text';
 
@@ -59,6 +60,8 @@ export function Sheet<Item>({
     if (isPresented) modalRef.current?.present();
     else modalRef.current?.dismiss();
   }, [isPresented]);
+
+  useEffect(() => (isPresented ? registerOpenSheet() : undefined), [isPresented]);
 
   useBackHandler(isPresented, onClose);
 

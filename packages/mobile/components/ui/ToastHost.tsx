@@ -5,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { layout, radius, shadows, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { useOverlayStore } from '../../store/overlayStore';
 import type { ToastAction, ToastType } from '../../utils/toast';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -59,12 +60,28 @@ const toastConfig: ToastConfig = {
   info: (params: ToastParams) => <ToastCard type="info" params={params} />,
 };
 
+/** Shows toasts under the screen's header, clear of its title, its offline bar and its footer. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  const headerHeight = useOverlayStore((state) => state.headerHeight);
+
+  // `topOffset` is fixed when a toast appears, so the container follows a later change of screen.
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.container,
+        { top: Math.max(headerHeight, insets.top) },
+      ]}
+    >
+      <Toast config={toastConfig} topOffset={spacing.sm} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast rests above the container, where it would otherwise take the header's presses.
+  container: { overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
