@@ -108,10 +108,10 @@ pub async fn create_sessions(
         let content = NotificationContent::SessionCreated { count };
         announce_session(connection, first_id, batch.organiser_id, content, now).await?;
     }
-    let upcoming_schedules = &schedules[ended_count..];
+    let upcoming_schedules = schedules.iter().skip(ended_count);
     Ok(CreatedBatch {
         ids,
-        upcoming_dates: upcoming_schedules.iter().map(|item| item.date).collect(),
+        upcoming_dates: upcoming_schedules.map(|item| item.date).collect(),
     })
 }
 
