@@ -4,6 +4,7 @@ import type { Browser, Page, Request } from '@playwright/test';
 
 import { openAppPage } from '../../support/browser';
 import type { Scene, SceneContext } from './scene';
+import { isRequestHeld, simulateState, waitForState, type State } from './states';
 
 const DEFAULT_HEIGHT = 844;
 const ACTION_TIMEOUT_MS = 20_000;
@@ -18,14 +19,9 @@ interface Appearance {
 
 export interface Variant {
   language: string;
-  state: 'full' | 'loading' | 'error' | 'offline';
+  state: State;
   /** At least one. */
   appearances: Appearance[];
-}
-
-/** Every API request except `GET /me`, which the app needs to choose a route. */
-function isScreenRequest({ pathname }: URL) {
-  return pathname.startsWith('/api/') && pathname !== '/api/v1/me';
 }
 
 function trackRequests(page: Page, isIgnored: (request: Request) => boolean) {
@@ -44,16 +40,6 @@ function trackRequests(page: Page, isIgnored: (request: Request) => boolean) {
       await page.waitForTimeout(100);
     }
   };
-}
-
-async function simulateServerState(page: Page, state: Variant['state']) {
-  // A handler that never answers leaves the request pending.
-  if (state === 'loading') await page.route(isScreenRequest, () => undefined);
-  if (state === 'error') {
-    const json = { code: 'internal', message: 'Simulated for a screenshot' };
-    await page.route(isScreenRequest, (route) => route.fulfill({ status: 500, json }));
-    await page.routeWebSocket(/\/live$/, (socket) => socket.close());
-  }
 }
 
 /** Writes `<language>-<theme>-<width>-<state>/<scene>.png` for each appearance of the variant. */
@@ -75,24 +61,18 @@ export async function captureScene(
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.stack}`));
-  const waitUntilIdle = trackRequests(
-    page,
-    (request) => state === 'loading' && isScreenRequest(new URL(request.url())),
+  const waitUntilIdle = trackRequests(page, (request) =>
+    isRequestHeld(state, new URL(request.url())),
   );
 
   try {
-    await simulateServerState(page, state);
+    await simulateState(page, state);
     await page.goto(path);
     await page.waitForFunction(() => document.body.innerText.trim() !== '');
     await waitUntilIdle();
-    if (state === 'error')
-      await page
-        .getByRole('progressbar', { name: context.t('common.loading') })
-        .first()
-        .waitFor({ state: 'hidden' });
-    if (state === 'offline') await page.context().setOffline(true);
+    await waitForState(page, state, context.t);
     await scene.interact?.(page, context);
-    if (state === 'offline' || scene.interact) await waitUntilIdle();
+    if (state !== 'full' || scene.interact) await waitUntilIdle();
   } finally {
     // A failed scene is captured too, to show where it stopped.
     for (const [index, { theme, width }] of appearances.entries()) {

@@ -13,6 +13,7 @@ import { createTranslator } from '../../support/translator';
 import { exportWebPreview, serveWebPreview } from '../../support/webPreview';
 import { captureScene, type Variant } from './captureScene';
 import type { Scene } from './scene';
+import { STATES } from './states';
 
 const SCENE_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -20,7 +21,7 @@ const EVERY_VALUE = {
   language: 'ja,en',
   theme: 'light,dark',
   width: '390,360,834',
-  state: 'full,loading,error,offline',
+  state: STATES.join(','),
 };
 
 // Usage: screenshots [filter...] [--all] [--language ja,en] [--theme dark] [--width 360]
