@@ -54,18 +54,6 @@ function createSubmission(scoreA: number, scoreB: number) {
   };
 }
 
-/** The previous year exists only when the seeded months span a new year. */
-async function selectFirstYear(page: Page, { t }: SceneContext) {
-  const button = page.getByRole('button', { name: t('reports.period.previous'), disabled: false });
-  if (await button.isVisible()) await button.click();
-}
-
-async function startWithoutGames(path: string, isPro: boolean) {
-  const { organiser } = await createPlayedClub('');
-  if (isPro) await setProExpiry(organiser);
-  return { path, user: organiser };
-}
-
 export const scenes: Scene[] = [
   { name: 'entry', start: createLiveGame, interact: (page) => enterScore(page, 21, 17) },
   {
@@ -96,26 +84,8 @@ export const scenes: Scene[] = [
     interact: createSubmission(17, 21),
   },
   { name: 'ranking', start: '/ranking' },
-  { name: 'ranking-empty', start: () => startWithoutGames('/ranking', false) },
-  { name: 'titles', start: '/titles', height: 1700 },
   {
-    name: 'title-sheet',
-    start: '/titles',
-    interact: (page, { t }) => pressButton(page, t('titles.catalogue.first_win.name')),
+    name: 'ranking-empty',
+    start: async () => ({ path: '/ranking', user: (await createPlayedClub('')).organiser }),
   },
-  {
-    name: 'title-locked',
-    start: async () => ({ path: '/titles', user: (await createPlayedClub('W')).organiser }),
-    interact: (page, { t }) => pressButton(page, t('titles.catalogue.first_win.name')),
-  },
-  { name: 'titles-empty', start: () => startWithoutGames('/titles', false) },
-  { name: 'statistics', start: '/statistics', height: 1700 },
-  {
-    name: 'statistics-goal',
-    start: () => startWithoutGames('/statistics', true),
-    interact: (page, { t }) => pressButton(page, t('statistics.goal.set')),
-  },
-  { name: 'statistics-empty', start: () => startWithoutGames('/statistics', true) },
-  { name: 'statistics-locked', start: () => startWithoutGames('/statistics', false) },
-  { name: 'yearly-summary', start: '/statistics/year', interact: selectFirstYear },
 ];
