@@ -2,6 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { translateError } from '../../utils/translateError';
+import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { SkeletonList } from './Skeleton';
@@ -10,14 +12,19 @@ import { Column } from './Stack';
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => Promise<unknown> };
   skeleton?: ReactNode;
+  /** Reports a failure in a banner, for a section that shares its screen with others. */
+  inline?: boolean;
 }
 
 /** What stands in for a query without data: the offline state, the error or `skeleton`. */
-export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactElement {
+export function QueryFallback({ query, skeleton, inline }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
+  const retry = (): void => void query.refetch();
 
   if (query.fetchStatus === 'paused') {
-    return (
+    return inline ? (
+      <Banner icon="offline" tone="neutral" message={t('common.offlineSection')} />
+    ) : (
       <EmptyState
         icon="offline"
         tone="neutral"
@@ -26,7 +33,19 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactEle
       />
     );
   }
-  if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (query.error) {
+    return inline ? (
+      <Banner
+        icon="error"
+        tone="danger"
+        message={t('common.loadFailed')}
+        detail={translateError(query.error)}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
+    ) : (
+      <ErrorState error={query.error} onRetry={retry} />
+    );
+  }
   return (
     <Column accessible role="progressbar" aria-label={t('common.loading')}>
       {skeleton ?? <SkeletonList />}
@@ -40,7 +59,11 @@ interface QueryStateProps<Data> extends QueryFallbackProps {
 }
 
 /** Cached data is rendered even when its refetch fails. */
-export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
-  if (query.data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
+export function QueryState<Data>({
+  query,
+  children,
+  ...fallbackProps
+}: QueryStateProps<Data>): ReactNode {
+  if (query.data === undefined) return <QueryFallback query={query} {...fallbackProps} />;
   return children(query.data);
 }

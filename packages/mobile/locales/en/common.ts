@@ -39,6 +39,7 @@ export const common = {
   loadFailed: 'Could not load this',
   offlineTitle: 'You are offline',
   offlineMessage: 'This is not saved on your phone yet. It will load once you are back online.',
+  offlineSection: 'This loads when you are back online',
   validation: {
     maxLength: 'Use {{max}} characters or fewer',
     integerRange: 'Enter a whole number from {{min}} to {{max}}',

@@ -40,6 +40,7 @@ export const common = {
   loadFailed: '読み込めませんでした',
   offlineTitle: 'オフラインです',
   offlineMessage: 'この画面はまだ端末に保存されていません。電波が戻ると自動で読み込みます。',
+  offlineSection: '電波が戻ると読み込みます',
   validation: {
     maxLength: '{{max}}文字以内で入力してください',
     integerRange: '{{min}}〜{{max}}の整数で入力してください',
