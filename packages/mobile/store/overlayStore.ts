@@ -3,15 +3,17 @@ import { create } from 'zustand';
 interface OverlayState {
   /** The height of everything that the focused screen pins at its top, with the status bar. */
   headerHeight: number;
-  openSheetCount: number;
+  /** In stacking order: the last sheet is on top. */
+  openSheetIds: string[];
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ headerHeight: 0, openSheetCount: 0 }));
+export const useOverlayStore = create<OverlayState>(() => ({ headerHeight: 0, openSheetIds: [] }));
 
-/** Counts a sheet as open until the returned function is called. */
-export function registerOpenSheet(): () => void {
-  const addToCount = (delta: number): void =>
-    useOverlayStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + delta }));
-  addToCount(1);
-  return () => addToCount(-1);
+/** Lists `sheetId` as open until the returned function is called. */
+export function registerOpenSheet(sheetId: string): () => void {
+  useOverlayStore.setState(({ openSheetIds }) => ({ openSheetIds: [...openSheetIds, sheetId] }));
+  return () =>
+    useOverlayStore.setState(({ openSheetIds }) => ({
+      openSheetIds: openSheetIds.filter((id) => id !== sheetId),
+    }));
 }

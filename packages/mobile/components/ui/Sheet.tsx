@@ -1,13 +1,13 @@
 import { BottomSheetFlatList, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTheme } from '../../hooks/useTheme';
-import { registerOpenSheet } from '../../store/overlayStore';
+import { registerOpenSheet, useOverlayStore } from '../../store/overlayStore';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
 import { Text } from './Text';
 
@@ -46,6 +46,8 @@ export function Sheet<Item>({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const sheetId = useId();
+  const isCovered = useOverlayStore((state) => state.openSheetIds.slice(0, -1).includes(sheetId));
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -61,7 +63,7 @@ export function Sheet<Item>({
     else modalRef.current?.dismiss();
   }, [isPresented]);
 
-  useEffect(() => (isPresented ? registerOpenSheet() : undefined), [isPresented]);
+  useEffect(() => (isPresented ? registerOpenSheet(sheetId) : undefined), [isPresented, sheetId]);
 
   useBackHandler(isPresented, onClose);
 
@@ -71,6 +73,8 @@ export function Sheet<Item>({
     if (wasDismissedByUser) onClose();
   }
 
+  // TalkBack has no modal views, so it would reach a sheet under another one.
+  const importantForAccessibility = isCovered ? 'no-hide-descendants' : 'auto';
   const contentPadding = { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding };
   const content = (
     <>
@@ -109,6 +113,7 @@ export function Sheet<Item>({
       {list ? (
         <BottomSheetFlatList
           {...list}
+          importantForAccessibility={importantForAccessibility}
           initialNumToRender={INITIAL_ROW_COUNT}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={<View style={styles.listHeader}>{content}</View>}
@@ -116,7 +121,10 @@ export function Sheet<Item>({
           onAccessibilityEscape={onClose}
         />
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          importantForAccessibility={importantForAccessibility}
+        >
           <View onAccessibilityEscape={onClose} style={[styles.content, contentPadding]}>
             {content}
           </View>
@@ -125,6 +133,7 @@ export function Sheet<Item>({
       {/* The sheet takes its height from the scroll content, which reserves the footer's space. */}
       {footer ? (
         <View
+          importantForAccessibility={importantForAccessibility}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[
             styles.footer,

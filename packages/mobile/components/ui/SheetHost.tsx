@@ -6,7 +6,7 @@ import { useOverlayStore } from '../../store/overlayStore';
 
 /** Renders sheets above `children`, and hides `children` from TalkBack while one is open. */
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
-  const hasOpenSheet = useOverlayStore((state) => state.openSheetCount > 0);
+  const hasOpenSheet = useOverlayStore((state) => state.openSheetIds.length > 0);
 
   return (
     <BottomSheetModalProvider>
