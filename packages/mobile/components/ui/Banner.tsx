@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import type { IconName } from '../../constants/icons';
 import { radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,6 +26,18 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const actionLink = action && (
+    <Touchable
+      hitSlop={spacing.md}
+      onPress={action.onPress}
+      style={isLargeText ? styles.actionBelow : styles.actionBeside}
+    >
+      <Text variant="labelBold" color={tone} style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -38,14 +51,9 @@ export function Banner({
             {detail}
           </Text>
         )}
+        {isLargeText && actionLink}
       </View>
-      {action && (
-        <Touchable hitSlop={spacing.md} onPress={action.onPress} style={styles.action}>
-          <Text variant="labelBold" color={tone} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && actionLink}
     </View>
   );
 }
@@ -60,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   texts: { flex: 1 },
-  action: { maxWidth: '40%' },
+  actionBeside: { maxWidth: '40%' },
+  actionBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import type { IconName } from '../../constants/icons';
 import { layout, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -44,6 +45,17 @@ export function ListRow({
   disabled,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text
+      variant="label"
+      color="textSecondary"
+      numberOfLines={isLargeText ? 2 : 1}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </Text>
+  );
   const style = [styles.row, padded && styles.padded];
   const content = (
     <>
@@ -51,7 +63,11 @@ export function ListRow({
       {leading}
       <View style={styles.texts}>
         {typeof title === 'string' ? (
-          <Text variant="bodyBold" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={2}>
+          <Text
+            variant="bodyBold"
+            color={tone === 'danger' ? 'danger' : 'text'}
+            numberOfLines={isLargeText ? 4 : 2}
+          >
             {title}
           </Text>
         ) : (
@@ -64,12 +80,9 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {trailing}
       {checked !== undefined && (
         <Icon

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -32,6 +33,7 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isStack = variant === 'stack';
   const isHero = variant === 'hero';
   const handleBack = onBack ?? navigateBack;
@@ -47,7 +49,7 @@ export function ScreenHeader({
             role="heading"
             variant={isStack ? 'subheading' : 'title'}
             color={isHero ? 'onHero' : 'text'}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             compact
           >
             {title}
@@ -78,6 +80,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   stackHeader: { paddingLeft: spacing.xxs },
-  titles: { flex: 1, marginRight: spacing.sm },
+  titles: { flex: 1, marginRight: spacing.sm, paddingVertical: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, maxWidth: '58%' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, radius, shadows, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,6 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   onHero = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { track, thumb, active, idle } = onHero ? heroColors : pageColors;
 
   return (
@@ -50,6 +52,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              isLargeText ? styles.contentWidth : styles.equalWidth,
               isSelected && { backgroundColor: colors[thumb], boxShadow: shadows.card },
             ]}
           >
@@ -65,8 +68,9 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radius.button },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     justifyContent: 'center',
     minHeight: layout.touchTarget - 2 * TRACK_PADDING,
     padding: spacing.xs,
