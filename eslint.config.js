@@ -45,8 +45,10 @@ module.exports = defineConfig([
   },
   {
     files: ['{packages/mobile,dev,scripts}/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-empty': 'error',
       'no-restricted-syntax': ['error', ...swallowedErrors],
