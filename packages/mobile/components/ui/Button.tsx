@@ -18,6 +18,8 @@ interface ButtonProps {
   tone?: Tone;
   size?: 'large' | 'small';
   icon?: IconName;
+  /** Sets `label` in the figure font. */
+  figure?: boolean;
   loading?: boolean;
   disabled?: boolean;
   /** Set on toggle buttons, such as a reply. */
@@ -52,6 +54,7 @@ export function Button({
   tone = 'primary',
   size = 'large',
   icon,
+  figure = false,
   loading = false,
   disabled = false,
   selected,
@@ -60,6 +63,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { content, background, border } = getButtonColors(variant, tone);
+  const wordVariant = size === 'large' ? 'bodyBold' : 'labelBold';
 
   return (
     <Touchable
@@ -79,7 +83,7 @@ export function Button({
       {loading && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!loading && icon && <Icon name={icon} color={content} />}
       <Text
-        variant={size === 'large' ? 'bodyBold' : 'labelBold'}
+        variant={figure ? 'figure' : wordVariant}
         color={content}
         align="center"
         style={styles.label}
