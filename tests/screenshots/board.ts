@@ -156,6 +156,27 @@ export const scenes: Scene[] = [
     height: 1100,
   },
   {
+    name: 'panel-empty',
+    async start() {
+      const { organiser, session } = await createAttendedSession(WOMEN);
+      return { user: organiser, path: `/sessions/${session.id}?tab=board` };
+    },
+  },
+  {
+    name: 'conflict',
+    async start() {
+      const { organiser, club, session, membershipIds } = await createAttendedSession(WOMEN);
+      const [firstId, ...otherIds] = membershipIds;
+      for (const otherId of otherIds) {
+        await organiser.put(`/clubs/${club.id}/pair-rules/${firstId}/${otherId}`, {
+          kind: 'avoid',
+        });
+      }
+      return { user: organiser, path: `/sessions/${session.id}/board` };
+    },
+    interact: (page, { t }) => pressButton(page, t('board.generate')),
+  },
+  {
     name: 'closed',
     async start(context) {
       const fixture = await createScoredSession(context);
@@ -169,7 +190,19 @@ export const scenes: Scene[] = [
     interact: (page, { t }) => pressButton(page, t('board.settings')),
   },
   createSheetScene('availability'),
+  {
+    name: 'arrival-time',
+    start: () => createPlainBoard(WOMEN, 1, 0),
+    async interact(page, { t }) {
+      await pressButton(page, t('board.availability.title'));
+      await page
+        .getByRole('checkbox', { name: t('board.availability.late') })
+        .first()
+        .click();
+    },
+  },
   createSheetScene('rules'),
+  { ...createSheetScene('rules'), name: 'rules-empty', start: () => createPlainBoard([], 1, 0) },
   createSheetScene('plan'),
   { ...createSheetScene('priority'), name: 'priority-locked' },
   {
@@ -179,6 +212,11 @@ export const scenes: Scene[] = [
       const session = await createTestSession(organiser, club);
       return { user: organiser, path: `/sessions/${session.id}/board` };
     },
+  },
+  {
+    name: 'court-menu',
+    start: createLiveSession,
+    interact: (page, { t }) => pressButton(page, t('board.courtMenu', { number: 1 })),
   },
   {
     name: 'substitute',

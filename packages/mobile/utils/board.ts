@@ -3,6 +3,8 @@ import type { Board, BoardGame, BoardPlayer, BoardRound } from './boardView';
 import { getTeamSlots, TEAMS } from './score';
 
 export const PLAYERS_PER_COURT = 4;
+const ROUND_DURATION_MINUTES = 15;
+const DEFAULT_ABSENCE_MINUTES = 30;
 
 export type PairRule = Schemas['PairRule'];
 export type UnavailablePlayer = Schemas['UnavailablePlayer'];
@@ -25,6 +27,15 @@ export function listCurrentGames(board: Board): BoardGame[] {
 
 export function listRunningGames(board: Board): BoardGame[] {
   return listCurrentGames(board).filter((game) => game.status === 'live');
+}
+
+export function hasScoredGame(board: Board): boolean {
+  return board.rounds.some((round) => round.games.some((game) => game.status === 'final'));
+}
+
+/** The server sends no rating for a club that hides them. */
+export function hasRatings(players: Pick<BoardPlayer, 'rating'>[]): boolean {
+  return players.some((player) => player.rating !== null);
 }
 
 /** An unscored game keeps the status `live` after its court has moved on or its session has closed. */
@@ -72,6 +83,33 @@ export function listAttendees(board: Board): BoardPlayer[] {
 
 export function listAvailablePlayers(board: Board): BoardPlayer[] {
   return listOffCourtPlayers(board, []).resting;
+}
+
+function convertToMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+function convertToTime(minutes: number): string {
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+export function estimateRemainingRoundCount(board: Board): number {
+  const durationMinutes = convertToMinutes(board.endTime) - convertToMinutes(board.startTime);
+  const startedCount = findLastStartedRound(board)?.number ?? 0;
+  return Math.floor(durationMinutes / ROUND_DURATION_MINUTES) - startedCount;
+}
+
+/** The default `HH:MM` of a late arrival or an early departure, always within the session. */
+export function getDefaultAvailabilityTime(board: Board, kind: 'late' | 'early'): string {
+  const start = convertToMinutes(board.startTime);
+  const end = convertToMinutes(board.endTime);
+  return convertToTime(
+    kind === 'late'
+      ? Math.min(start + DEFAULT_ABSENCE_MINUTES, end)
+      : Math.max(end - DEFAULT_ABSENCE_MINUTES, start),
+  );
 }
 
 export function listLineups(games: BoardGame[]): Schemas['GameLineup'][] {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { layout, radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import type { BoardPlayer } from '../../utils/boardView';
 import { formatTime } from '../../utils/formatDate';
@@ -24,6 +25,7 @@ interface AvailabilityRowProps {
 
 export function AvailabilityRow({ player, onToggle }: AvailabilityRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { arrivalTime, departureTime, displayName } = player;
   const toggles = [
@@ -33,13 +35,13 @@ export function AvailabilityRow({ player, onToggle }: AvailabilityRowProps): Rea
   ] as const;
 
   return (
-    <Row gap="xs">
-      <Avatar avatar={player.avatar} displayName={displayName} size={AVATAR_SIZE} />
-      <View style={styles.name}>
-        <Text variant="labelBold" numberOfLines={2}>
+    <Row gap="xs" wrap={isLargeText}>
+      <Row style={isLargeText ? styles.fullWidth : styles.fill}>
+        <Avatar avatar={player.avatar} displayName={displayName} size={AVATAR_SIZE} />
+        <Text variant="labelBold" numberOfLines={2} style={styles.fill}>
           {displayName}
         </Text>
-      </View>
+      </Row>
       {toggles.map(({ kind, isOn, time }) => {
         const kindLabel = t(`board.availability.${kind}`);
         const color = isOn ? 'onFill' : 'textSecondary';
@@ -52,7 +54,11 @@ export function AvailabilityRow({ player, onToggle }: AvailabilityRowProps): Rea
               .filter(Boolean)
               .join(t('board.listSeparator'))}
             onPress={() => onToggle(kind)}
-            style={[styles.toggle, { backgroundColor: colors[isOn ? 'primary' : 'inset'] }]}
+            style={[
+              styles.toggle,
+              isLargeText && styles.fill,
+              { backgroundColor: colors[isOn ? 'primary' : 'inset'] },
+            ]}
           >
             <Icon name={kind} size="sm" color={color} />
             <Text variant={time ? 'figureSmall' : 'captionBold'} color={color}>
@@ -66,7 +72,8 @@ export function AvailabilityRow({ player, onToggle }: AvailabilityRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1, marginHorizontal: spacing.xs },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
   toggle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSetAvailability, type Availability } from '../../hooks/useBoardMutations';
 import { useLastDefined } from '../../hooks/useLastDefined';
-import { listAttendees } from '../../utils/board';
+import { getDefaultAvailabilityTime, listAttendees } from '../../utils/board';
 import type { BoardPlayer } from '../../utils/boardView';
 import { showToast } from '../../utils/toast';
 import { Button } from '../ui/Button';
@@ -18,8 +18,8 @@ const TIME_FIELDS = { late: 'arrivalTime', early: 'departureTime' } as const;
 interface TimePrompt {
   player: BoardPlayer;
   kind: keyof typeof TIME_FIELDS;
-  /** Unset until the organiser picks one. */
-  time?: string;
+  /** Saved when the prompt closes. */
+  time: string;
 }
 
 export function AvailabilitySheet({
@@ -44,13 +44,17 @@ export function AvailabilitySheet({
   }
 
   function toggleAvailability(player: BoardPlayer, kind: AvailabilityKind): void {
-    if (kind === 'break') saveAvailability(player, { isOnBreak: !player.isOnBreak });
-    else if (player[TIME_FIELDS[kind]] === null) setPrompt({ player, kind });
-    else saveAvailability(player, { [TIME_FIELDS[kind]]: null });
+    if (kind === 'break') {
+      saveAvailability(player, { isOnBreak: !player.isOnBreak });
+    } else if (player[TIME_FIELDS[kind]] === null) {
+      setPrompt({ player, kind, time: getDefaultAvailabilityTime(board, kind) });
+    } else {
+      saveAvailability(player, { [TIME_FIELDS[kind]]: null });
+    }
   }
 
   function closePrompt(): void {
-    if (prompt?.time) saveAvailability(prompt.player, { [TIME_FIELDS[prompt.kind]]: prompt.time });
+    if (prompt) saveAvailability(prompt.player, { [TIME_FIELDS[prompt.kind]]: prompt.time });
     setPrompt(null);
   }
 
@@ -79,9 +83,7 @@ export function AvailabilitySheet({
           title={t(`board.availability.${shownPrompt.kind}Prompt`, {
             name: shownPrompt.player.displayName,
           })}
-          value={
-            shownPrompt.time ?? (shownPrompt.kind === 'late' ? board.startTime : board.endTime)
-          }
+          value={shownPrompt.time}
           onChange={(time) => setPrompt({ ...shownPrompt, time })}
         />
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { enqueueSwap } from '../../hooks/useBoard';
 import { usePairing } from '../../hooks/useBoardMutations';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePairRules } from '../../hooks/usePairRules';
 import { usePlayerSwap } from '../../hooks/usePlayerSwap';
 import {
@@ -14,8 +15,10 @@ import {
 } from '../../utils/board';
 import type { Board } from '../../utils/boardView';
 import { showToast } from '../../utils/toast';
+import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
+import { BoardFooter } from './BoardFooter';
 import { BoardNotices } from './BoardNotices';
 import { BoardSheets, type BoardSheetName } from './BoardSheets';
 import { formatBoardSummary, formatRules } from './boardText';
@@ -23,9 +26,7 @@ import { CurrentCourts } from './CurrentCourts';
 import { EarlierRounds } from './EarlierRounds';
 import { EmptyBoard } from './EmptyBoard';
 import { HeaderStatus } from './HeaderStatus';
-import { NextRoundAction } from './NextRoundAction';
 import { PlannedCourts } from './PlannedCourts';
-import { PlannedRoundActions } from './PlannedRoundActions';
 import { RestingPlayers } from './RestingPlayers';
 import { RoundTabs, type RoundTab } from './RoundTabs';
 import { SwapHint } from './SwapHint';
@@ -38,8 +39,10 @@ interface BoardContentProps {
 
 export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const pairing = usePairing(sessionId);
-  const rules = usePairRules(board.clubId, board.isOrganiser).data ?? [];
+  const rulesQuery = usePairRules(board.clubId, board.isOrganiser);
+  const rules = rulesQuery.data ?? [];
   const [chosenTab, setChosenTab] = useState<RoundTab | null>(null);
   const [openSheet, setOpenSheet] = useState<BoardSheetName | null>(null);
 
@@ -81,20 +84,18 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
     );
   }
 
-  const footer = plannedRound ? (
-    <PlannedRoundActions
-      sessionId={sessionId}
-      board={board}
-      round={plannedRound}
-      pairing={pairing}
-    />
-  ) : (
-    <NextRoundAction
-      sessionId={sessionId}
-      board={board}
-      pairing={pairing}
-      onShowRound={setChosenTab}
-    />
+  // Pinned under the header, unless large text would leave the courts no room.
+  const notices = (
+    <>
+      {swap.isEnabled && <SwapHint selectedPlayer={swap.selectedPlayer} />}
+      <BoardNotices
+        board={board}
+        rules={rules}
+        pairing={pairing}
+        isShowingPlan={plannedRound !== undefined}
+        onEditRules={() => setOpenSheet('rules')}
+      />
+    </>
   );
 
   return (
@@ -123,19 +124,31 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
             value={plannedRound?.number ?? 'current'}
             onChange={setChosenTab}
           />
-          {swap.isEnabled && <SwapHint selectedPlayer={swap.selectedPlayer} />}
-          <BoardNotices
-            board={board}
-            rules={rules}
-            pairing={pairing}
-            isShowingPlan={plannedRound !== undefined}
-            onEditRules={() => setOpenSheet('rules')}
-          />
+          {!isLargeText && notices}
         </>
       }
-      footer={canManage && footer}
+      footer={
+        canManage && (
+          <BoardFooter
+            sessionId={sessionId}
+            board={board}
+            pairing={pairing}
+            plannedRound={plannedRound}
+            onShowRound={setChosenTab}
+          />
+        )
+      }
       onRefresh={onRefresh}
     >
+      {isLargeText && notices}
+      {plannedRound && rulesQuery.isLoadingError && (
+        <Banner
+          tone="danger"
+          icon="error"
+          message={t('board.rules.loadFailed')}
+          action={{ label: t('common.retry'), onPress: () => void rulesQuery.refetch() }}
+        />
+      )}
       {renderCourts()}
       <EarlierRounds
         sessionId={sessionId}

@@ -5,9 +5,12 @@ import { useBoard } from '../../hooks/useBoard';
 import {
   findDefaultRound,
   findLastStartedRound,
+  hasRatings,
+  hasScoredGame,
   listCurrentGames,
   orderGamesForViewer,
 } from '../../utils/board';
+import { SessionStandings } from '../ranking/SessionStandings';
 import { Pill } from '../ui/Pill';
 import { QueryFallback } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -20,7 +23,7 @@ interface BoardPanelProps {
   sessionId: string;
 }
 
-/** The session screen's summary of the courts. */
+/** The session screen's summary of the courts, and the standings. */
 export function BoardPanel({ sessionId }: BoardPanelProps): ReactElement {
   const { t } = useTranslation();
   const query = useBoard(sessionId);
@@ -40,6 +43,9 @@ export function BoardPanel({ sessionId }: BoardPanelProps): ReactElement {
         trailing={plannedRound && <Pill label={t('board.planned')} />}
       />
       <GameList sessionId={sessionId} board={board} games={games} />
+      {hasScoredGame(board) && hasRatings(board.players) && (
+        <SessionStandings sessionId={sessionId} />
+      )}
     </Column>
   );
 }

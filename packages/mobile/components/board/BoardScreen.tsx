@@ -6,11 +6,8 @@ import { useBoard } from '../../hooks/useBoard';
 import { useLiveSession } from '../../hooks/useLiveSession';
 import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { BoardContent } from './BoardContent';
-import { CourtGrid } from './CourtGrid';
-
-const COURT_SKELETON_HEIGHT = 240;
+import { BoardSkeleton } from './BoardSkeleton';
 
 interface BoardScreenProps {
   sessionId: string;
@@ -25,12 +22,9 @@ export function BoardScreen({ sessionId }: BoardScreenProps): ReactElement {
   if (query.data)
     return <BoardContent sessionId={sessionId} board={query.data} onRefresh={query.refetch} />;
 
-  const courts = [1, 2].map((number) => (
-    <Skeleton key={number} shape="card" height={COURT_SKELETON_HEIGHT} />
-  ));
   return (
     <Screen wide title={t('board.title')}>
-      <QueryFallback query={query} skeleton={<CourtGrid courts={courts} />} />
+      <QueryFallback query={query} skeleton={<BoardSkeleton />} />
     </Screen>
   );
 }

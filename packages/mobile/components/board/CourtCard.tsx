@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { PairingMutation } from '../../hooks/useBoardMutations';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { findUnavailabilityReason, type UnavailablePlayer } from '../../utils/board';
 import type { BoardGame } from '../../utils/boardView';
 import { Banner } from '../ui/Banner';
@@ -47,9 +48,11 @@ export const CourtCard = memo(function CourtCard({
   onOpenMenu,
 }: CourtCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isEditable = useContext(SwapContext) !== null;
   const { courtNumber: number, status } = game;
   const isOver = status === 'final' || status === 'void';
+  const pairedActionStyle = isLargeText ? styles.labelWidthAction : styles.action;
 
   const slots = game.players.map((player) => (
     <PlayerSlot
@@ -94,14 +97,14 @@ export const CourtCard = memo(function CourtCard({
         </Row>
       )}
       {isOver && (
-        <Row>
+        <Row wrap={isLargeText}>
           <Button
             label={t('board.details')}
             accessibilityLabel={t('board.detailsLabel', { number })}
             variant="secondary"
             size="small"
             onPress={() => openGame(sessionId, game.id)}
-            style={styles.action}
+            style={pairedActionStyle}
           />
           {onRefill && (
             <RefillButton
@@ -109,7 +112,7 @@ export const CourtCard = memo(function CourtCard({
               finishedGameId={game.id}
               isLoading={isRefilling}
               onRefill={onRefill}
-              style={styles.action}
+              style={pairedActionStyle}
             />
           )}
         </Row>
@@ -127,4 +130,5 @@ const styles = StyleSheet.create({
   },
   surface: { flexGrow: 1 },
   action: { flex: 1 },
+  labelWidthAction: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, typography } from '../../constants/theme';
+import { hasRatings } from '../../utils/board';
 import type { BoardGame } from '../../utils/boardView';
 import { readScore } from '../../utils/score';
 import { WinProbabilityBar } from '../scoring/WinProbabilityBar';
@@ -40,7 +41,7 @@ export function CourtOutcome({ game }: CourtOutcomeProps): ReactElement | null {
       </Row>
     );
   }
-  if (game.players.every((player) => player.rating === null)) return null;
+  if (!hasRatings(game.players)) return null;
 
   // The row keeps its height while a swap waits for the server's new probability.
   return (

@@ -7,8 +7,8 @@ import type { Board } from '../../utils/boardView';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { BoardGrid } from './BoardGrid';
 import { CourtCard } from './CourtCard';
-import { CourtGrid } from './CourtGrid';
 import { CourtMenu } from './CourtMenu';
 import { RefillButton } from './RefillButton';
 import { RestingPlayers } from './RestingPlayers';
@@ -69,7 +69,7 @@ export function CurrentCourts({
 
   return (
     <>
-      <CourtGrid courts={[...courts, ...emptyCourts]} />
+      <BoardGrid cells={[...courts, ...emptyCourts]} />
       {isOpen && (
         <RestingPlayers
           board={board}

@@ -6,6 +6,7 @@ import { Button } from '../ui/Button';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { BoardGrid } from './BoardGrid';
 import { GameList } from './GameList';
 
 const ROUNDS_PER_PAGE = 3;
@@ -41,14 +42,16 @@ export function EarlierRounds({
   return (
     <Column gap="sm">
       <SectionHeader title={t('board.results')} />
-      {rounds.slice(0, shownCount).map(([number, games]) => (
-        <Column key={number} gap="xs">
-          <Text variant="captionBold" color="textSecondary">
-            {t('board.round', { number })}
-          </Text>
-          <GameList sessionId={sessionId} board={board} games={games} />
-        </Column>
-      ))}
+      <BoardGrid
+        cells={rounds.slice(0, shownCount).map(([number, games]) => (
+          <Column key={number} gap="xs">
+            <Text variant="captionBold" color="textSecondary">
+              {t('board.round', { number })}
+            </Text>
+            <GameList sessionId={sessionId} board={board} games={games} />
+          </Column>
+        ))}
+      />
       {rounds.length > shownCount && (
         <Button
           label={t('board.showEarlier')}

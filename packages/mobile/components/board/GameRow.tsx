@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { BoardGame } from '../../utils/boardView';
 import {
   getOpposingTeam,
@@ -31,6 +32,7 @@ interface GameRowProps {
 
 export function GameRow({ game, isOwn, isInProgress, onPress }: GameRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const score = game.status === 'final' ? readScore(game) : null;
   const unscoredLabel =
     game.status === 'live' && t(isInProgress ? 'board.inProgress' : 'board.noScore');
@@ -42,20 +44,22 @@ export function GameRow({ game, isOwn, isInProgress, onPress }: GameRowProps): R
     const hasLost = score !== null && score[team] < score[getOpposingTeam(team)];
     return (
       <Row key={team}>
-        <Row gap="xxs">
-          {getTeamSlots(game.players, team).map(({ membershipId, avatar, displayName }) => (
-            <Avatar
-              key={membershipId}
-              avatar={avatar}
-              displayName={displayName}
-              size={AVATAR_SIZE}
-            />
-          ))}
-        </Row>
+        {!isLargeText && (
+          <Row gap="xxs">
+            {getTeamSlots(game.players, team).map(({ membershipId, avatar, displayName }) => (
+              <Avatar
+                key={membershipId}
+                avatar={avatar}
+                displayName={displayName}
+                size={AVATAR_SIZE}
+              />
+            ))}
+          </Row>
+        )}
         <Text
           variant={hasLost ? 'label' : 'labelBold'}
           color={hasLost ? 'textSecondary' : 'text'}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           style={styles.fill}
         >
           {formatTeam(t, game.players, team)}
@@ -69,10 +73,24 @@ export function GameRow({ game, isOwn, isInProgress, onPress }: GameRowProps): R
     );
   }
 
+  const statusPills = (
+    <Column gap="xs" align={isLargeText ? 'flex-start' : 'flex-end'}>
+      {game.status === 'void' && <Pill label={t('board.void')} />}
+      {unscoredLabel && (
+        <Pill
+          label={unscoredLabel}
+          tone={isInProgress ? 'success' : 'neutral'}
+          hasDot={isInProgress}
+        />
+      )}
+      {game.isUnsent && <Pill label={t('offline.notSent')} tone="warning" />}
+    </Column>
+  );
+
   return (
     <Touchable aria-label={accessibleName} onPress={onPress} style={styles.row}>
       <View style={styles.court}>
-        <Text variant="caption" color={isOwn ? 'primary' : 'textSecondary'}>
+        <Text variant="caption" color={isOwn ? 'primary' : 'textSecondary'} compact>
           {t('board.courtCaption')}
         </Text>
         <Text variant="figureLarge" color={isOwn ? 'primary' : 'text'}>
@@ -81,18 +99,9 @@ export function GameRow({ game, isOwn, isInProgress, onPress }: GameRowProps): R
       </View>
       <Column gap="xs" style={styles.fill}>
         {TEAMS.map(renderTeam)}
+        {isLargeText && statusPills}
       </Column>
-      <Column gap="xs" align="flex-end">
-        {game.status === 'void' && <Pill label={t('board.void')} />}
-        {unscoredLabel && (
-          <Pill
-            label={unscoredLabel}
-            tone={isInProgress ? 'success' : 'neutral'}
-            hasDot={isInProgress}
-          />
-        )}
-        {game.isUnsent && <Pill label={t('offline.notSent')} tone="warning" />}
-      </Column>
+      {!isLargeText && statusPills}
       <Icon name="forward" color="textSecondary" />
     </Touchable>
   );

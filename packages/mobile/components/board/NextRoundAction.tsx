@@ -18,6 +18,7 @@ interface NextRoundActionProps {
   sessionId: string;
   board: Board;
   pairing: PairingMutation;
+  isDisabled: boolean;
   onShowRound: (number: number) => void;
 }
 
@@ -26,6 +27,7 @@ export function NextRoundAction({
   sessionId,
   board,
   pairing,
+  isDisabled,
   onShowRound,
 }: NextRoundActionProps): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ export function NextRoundAction({
         label={t('board.nextRound')}
         icon="arrowRight"
         variant={variant}
+        disabled={isDisabled}
         onPress={() => onShowRound(nextRound.number)}
       />
     );
@@ -61,7 +64,7 @@ export function NextRoundAction({
         label={t('board.generate')}
         icon="shuffle"
         variant={variant}
-        disabled={!hasEnoughPlayers}
+        disabled={isDisabled || !hasEnoughPlayers}
         loading={pairing.isPending && pairing.variables.type === 'plan'}
         onPress={() =>
           pairing.mutate(

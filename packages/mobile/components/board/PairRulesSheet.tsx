@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { usePairRules, useSetPairRule } from '../../hooks/usePairRules';
 import { listAttendees, type PairRule } from '../../utils/board';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -25,6 +26,7 @@ export function PairRulesSheet({ visible, onClose, board }: BoardSheetProps): Re
   const [kind, setKind] = useState<PairRule['kind']>('prefer');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [firstMembershipId, secondMembershipId] = selectedIds;
+  const attendees = listAttendees(board);
 
   function togglePlayer(membershipId: string): void {
     setSelectedIds((ids) =>
@@ -67,6 +69,18 @@ export function PairRulesSheet({ visible, onClose, board }: BoardSheetProps): Re
     );
   }
 
+  function renderRules(rules: PairRule[]): ReactElement {
+    if (rules.length > 0) return <View>{rules.map(renderRule)}</View>;
+    return (
+      <ListRow
+        title={t(`board.rules.${kind}.empty`)}
+        icon={`${kind}Pair`}
+        tone="neutral"
+        padded={false}
+      />
+    );
+  }
+
   return (
     <Sheet
       visible={visible}
@@ -93,15 +107,19 @@ export function PairRulesSheet({ visible, onClose, board }: BoardSheetProps): Re
       <Text variant="label" color="textSecondary">
         {t(`board.rules.${kind}.description`)}
       </Text>
-      <QueryState query={rulesQuery} skeleton={<SkeletonList rowCount={1} />}>
-        {(rules) => <View>{rules.filter((rule) => rule.kind === kind).map(renderRule)}</View>}
+      <QueryState inline query={rulesQuery} skeleton={<SkeletonList rowCount={1} />}>
+        {(rules) => renderRules(rules.filter((rule) => rule.kind === kind))}
       </QueryState>
-      <PlayerPicker
-        label={t('board.rules.choose')}
-        players={listAttendees(board)}
-        selectedIds={selectedIds}
-        onToggle={togglePlayer}
-      />
+      {attendees.length < 2 ? (
+        <Banner tone="neutral" icon="people" message={t('board.rules.tooFewAttendees')} />
+      ) : (
+        <PlayerPicker
+          label={t('board.rules.choose')}
+          players={attendees}
+          selectedIds={selectedIds}
+          onToggle={togglePlayer}
+        />
+      )}
     </Sheet>
   );
 }

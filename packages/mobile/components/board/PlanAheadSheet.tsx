@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PairingMutation } from '../../hooks/useBoardMutations';
-import { findLastStartedRound, listPlannedRounds } from '../../utils/board';
-import type { Board } from '../../utils/boardView';
+import { estimateRemainingRoundCount, listPlannedRounds } from '../../utils/board';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -11,22 +10,9 @@ import { Stepper } from '../ui/Stepper';
 import type { BoardSheetProps } from './BoardSheetProps';
 
 const MAX_PLANNED_ROUND_COUNT = 20;
-const ROUND_DURATION_MINUTES = 15;
 
 interface PlanAheadSheetProps extends BoardSheetProps {
   pairing: PairingMutation;
-}
-
-function convertToMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
-function estimateRemainingRoundCount(board: Board): number {
-  const durationMinutes = convertToMinutes(board.endTime) - convertToMinutes(board.startTime);
-  return (
-    Math.floor(durationMinutes / ROUND_DURATION_MINUTES) -
-    (findLastStartedRound(board)?.number ?? 0)
-  );
 }
 
 export function PlanAheadSheet({

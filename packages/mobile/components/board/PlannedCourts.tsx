@@ -5,8 +5,8 @@ import type { PlayerSwap } from '../../hooks/usePlayerSwap';
 import { findBrokenRules, orderGamesForViewer, type PairRule } from '../../utils/board';
 import type { Board, BoardRound } from '../../utils/boardView';
 import { formatRules } from './boardText';
+import { BoardGrid } from './BoardGrid';
 import { CourtCard } from './CourtCard';
-import { CourtGrid } from './CourtGrid';
 import { RestingPlayers } from './RestingPlayers';
 import { SwapArea } from './SwapArea';
 
@@ -47,7 +47,7 @@ export function PlannedCourts({
 
   return (
     <SwapArea swap={swap} players={board.players}>
-      <CourtGrid courts={courts} />
+      <BoardGrid cells={courts} />
       <RestingPlayers
         board={board}
         title={t('board.resting')}

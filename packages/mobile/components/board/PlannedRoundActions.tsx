@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { enqueueStart } from '../../hooks/useBoard';
 import { useDiscardRound, type PairingMutation } from '../../hooks/useBoardMutations';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { findUnavailabilityReason, listLineups, listPlannedRounds } from '../../utils/board';
 import type { Board, BoardRound } from '../../utils/boardView';
@@ -16,6 +17,7 @@ interface PlannedRoundActionsProps {
   board: Board;
   round: BoardRound;
   pairing: PairingMutation;
+  isDisabled: boolean;
 }
 
 export function PlannedRoundActions({
@@ -23,8 +25,10 @@ export function PlannedRoundActions({
   board,
   round,
   pairing,
+  isDisabled,
 }: PlannedRoundActionsProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const discardRound = useDiscardRound(sessionId);
   const isNext = listPlannedRounds(board)[0]?.id === round.id;
@@ -34,6 +38,7 @@ export function PlannedRoundActions({
     .map((player) => player.displayName);
   // Offline, availability is as old as the cache and cannot be corrected, so it only flags.
   const isBlocked = isNext && isOnline && unavailableNames.length > 0;
+  const buttonStyle = isLargeText ? styles.labelWidth : styles.equalWidth;
 
   return (
     <>
@@ -42,22 +47,23 @@ export function PlannedRoundActions({
           {t('board.startBlocked', { names: unavailableNames.join(t('board.listSeparator')) })}
         </Text>
       )}
-      <Row>
+      <Row wrap={isLargeText}>
         <Button
           label={t('board.regenerate')}
-          icon="refresh"
+          icon={isLargeText ? undefined : 'refresh'}
           variant="secondary"
+          disabled={isDisabled}
           loading={pairing.isPending}
           onPress={() => pairing.mutate({ type: 'regenerate', roundId: round.id })}
-          style={styles.button}
+          style={buttonStyle}
         />
         {isNext ? (
           <Button
             label={t('board.start')}
-            icon="start"
-            disabled={isBlocked || pairing.isPending}
+            icon={isLargeText ? undefined : 'start'}
+            disabled={isDisabled || isBlocked || pairing.isPending}
             onPress={() => enqueueStart(sessionId, round.id, listLineups(round.games))}
-            style={styles.button}
+            style={buttonStyle}
           />
         ) : (
           <Button
@@ -66,7 +72,7 @@ export function PlannedRoundActions({
             tone="neutral"
             loading={discardRound.isPending}
             onPress={() => discardRound.mutate(round.id)}
-            style={styles.button}
+            style={buttonStyle}
           />
         )}
       </Row>
@@ -75,5 +81,6 @@ export function PlannedRoundActions({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1 },
 });

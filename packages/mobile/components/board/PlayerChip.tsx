@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
 import { layout, radius, shadows, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { useTitleText } from '../../hooks/useTitleText';
 import type { UnavailablePlayer } from '../../utils/board';
@@ -32,17 +33,30 @@ export function PlayerChip({
   unavailabilityReason,
 }: PlayerChipProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { getTitleName } = useTitleText();
   const isOnCourt = variant === 'court';
   const isFlagged = isOnCourt && unavailabilityReason !== undefined;
   const isAway = !isOnCourt && unavailabilityReason !== undefined;
+  // Half a court is too narrow for an avatar beside large text.
+  const hasAvatar = !isOnCourt || !isLargeText;
   const titleName = isOnCourt && player.titleKey !== null ? getTitleName(player.titleKey) : null;
+
+  function getBackgroundColor(): ColorName {
+    if (isSelected) return 'warningTint';
+    return isAway ? 'page' : 'card';
+  }
 
   function getBorderColor(): ColorName {
     if (isSelected) return 'selection';
     if (isFlagged) return 'dangerGraphic';
     return isOnCourt ? 'card' : 'borderStrong';
+  }
+
+  function getDetailColor(): ColorName {
+    if (isFlagged) return 'danger';
+    return isSelected ? 'warning' : 'textSecondary';
   }
 
   function formatDetail(): string {
@@ -57,17 +71,20 @@ export function PlayerChip({
         styles.chip,
         isOnCourt ? styles.onCourt : !isSelected && styles.resting,
         isAway && styles.away,
+        !hasAvatar && styles.withoutAvatar,
         {
-          backgroundColor: colors[isAway ? 'page' : 'card'],
+          backgroundColor: colors[getBackgroundColor()],
           borderColor: colors[getBorderColor()],
         },
       ]}
     >
-      <Avatar
-        avatar={player.avatar}
-        displayName={player.displayName}
-        size={AVATAR_SIZES[variant]}
-      />
+      {hasAvatar && (
+        <Avatar
+          avatar={player.avatar}
+          displayName={player.displayName}
+          size={AVATAR_SIZES[variant]}
+        />
+      )}
       <View style={styles.texts}>
         <Text
           variant="labelBold"
@@ -78,9 +95,10 @@ export function PlayerChip({
         </Text>
         <Text
           variant={isFlagged ? 'captionBold' : 'caption'}
-          color={isFlagged ? 'danger' : 'textSecondary'}
-          numberOfLines={1}
+          color={getDetailColor()}
+          numberOfLines={isLargeText ? 2 : 1}
           adjustsFontSizeToFit
+          compact
         >
           {formatDetail()}
         </Text>
@@ -116,6 +134,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs + BORDER_WIDTH - 1,
     paddingRight: spacing.sm + BORDER_WIDTH - 1,
   },
+  withoutAvatar: { paddingLeft: spacing.sm },
   away: { borderStyle: 'dashed' },
   texts: { flexShrink: 1 },
   title: {

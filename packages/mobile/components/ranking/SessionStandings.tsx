@@ -17,14 +17,20 @@ interface SessionStandingsProps {
 
 const COLLAPSED_ROW_COUNT = 8;
 
-/** Renders nothing before the first score, and in a club that hides its ratings. */
 export function SessionStandings({ sessionId }: SessionStandingsProps): ReactElement | null {
   const { t } = useTranslation();
   const userId = useMe().data?.id;
   const query = useStandings(sessionId);
   const [isExpanded, setIsExpanded] = useState(false);
 
-  if (!query.data) return <QueryFallback query={query} skeleton={<SkeletonList rowCount={3} />} />;
+  if (!query.data) {
+    return (
+      <>
+        <SectionHeader title={t('ranking.standings.title')} />
+        <QueryFallback inline query={query} skeleton={<SkeletonList rowCount={4} />} />
+      </>
+    );
+  }
   if (query.data.length === 0) return null;
 
   const standings = isExpanded ? query.data : query.data.slice(0, COLLAPSED_ROW_COUNT);

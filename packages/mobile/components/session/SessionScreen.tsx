@@ -13,7 +13,6 @@ import { OpenBoardButton } from '../board/OpenBoardButton';
 import { ClubQueryFallback } from '../club/ClubQueryFallback';
 import { FeePanel } from '../fees/FeePanel';
 import { MarkAllPaidButton } from '../fees/MarkAllPaidButton';
-import { SessionStandings } from '../ranking/SessionStandings';
 import { Screen } from '../ui/Screen';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -91,7 +90,6 @@ export function SessionScreen({ sessionId, tab }: SessionScreenProps): ReactElem
           onRefresh={refresh}
         >
           <BoardPanel sessionId={sessionId} />
-          <SessionStandings sessionId={sessionId} />
         </Screen>
       );
     case 'fees':

@@ -5,25 +5,26 @@ import { layout, spacing } from '../../constants/theme';
 
 const THREE_COLUMN_WIDTH = 1080;
 
-interface CourtGridProps {
+interface BoardGridProps {
   /** Each with a `key`. */
-  courts: ReactElement[];
+  cells: ReactElement[];
 }
 
-function getColumnCount(width: number, courtCount: number): number {
-  if (width >= THREE_COLUMN_WIDTH && courtCount > 2) return 3;
+function getColumnCount(width: number, cellCount: number): number {
+  if (width >= THREE_COLUMN_WIDTH && cellCount > 2) return 3;
   return width >= layout.tabletBreakpoint ? 2 : 1;
 }
 
-export function CourtGrid({ courts }: CourtGridProps): ReactElement {
+/** One column on a phone, and two or three on a tablet. */
+export function BoardGrid({ cells }: BoardGridProps): ReactElement {
   const { width } = useWindowDimensions();
-  const cellWidth = `${100 / getColumnCount(width, courts.length)}%` as const;
+  const cellWidth = `${100 / getColumnCount(width, cells.length)}%` as const;
 
   return (
     <View style={styles.grid}>
-      {courts.map((court) => (
-        <View key={court.key} style={[styles.cell, { width: cellWidth }]}>
-          {court}
+      {cells.map((cell) => (
+        <View key={cell.key} style={[styles.cell, { width: cellWidth }]}>
+          {cell}
         </View>
       ))}
     </View>
