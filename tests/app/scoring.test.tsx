@@ -9,7 +9,7 @@ import {
   submitScore,
 } from '../support/builders';
 import { playGames } from '../support/games';
-import { network } from './support/network';
+import { failRequest, network } from './support/network';
 import { pressControl, renderApp } from './support/renderApp';
 
 const PLAYER_NAMES = ['Aoi', 'Ren', 'Mei', 'Sho'];
@@ -220,6 +220,50 @@ test('an organiser voids a game after confirming', async () => {
   await pressControl('Void game');
 
   expect(await screen.findByText('This game was voided')).toBeOnTheScreen();
+});
+
+test('the stake has its line before it loads, so the number grid does not move', async () => {
+  const context = await createLiveGame();
+  await setProExpiry(context.organiser);
+  network.intercept((request, send) => (request.url.includes('/games/') ? failRequest() : send()));
+
+  await openGame(context);
+
+  expect(await screen.findAllByText('Win')).toHaveLength(2);
+});
+
+test('a voided game shows no win probability', async () => {
+  const context = await createLiveGame();
+  await context.organiser.post(`/games/${context.game.id}/void`);
+
+  await openGame(context);
+
+  expect(screen.queryByText('Win probability')).not.toBeOnTheScreen();
+});
+
+test('the result sheet offers a retry when the rating changes fail to load', async () => {
+  const context = await createLiveGame();
+  await submitScore(context.organiser, context.game, 21, 17);
+  network.intercept((request, send) => (request.url.includes('/games/') ? failRequest() : send()));
+  await openGame(context);
+  await pressControl('See result');
+  const sheet = await findResultSheet();
+  await sheet.findByText('Could not load this');
+  network.intercept(null);
+
+  await pressControl('Try again');
+
+  expect(await sheet.findAllByText('+20')).toHaveLength(2);
+});
+
+test('"Back to the courts" opens the board when the game was opened without it', async () => {
+  await openGame(await createLiveGame());
+  await enterScore(21, 15);
+  await pressControl('Submit score');
+
+  await pressControl('Back to the courts');
+
+  expect(await screen.findByRole('button', { name: 'Next game, court 1' })).toBeOnTheScreen();
 });
 
 test('acceptance check 10: hidden ratings remove the deltas from the result', async () => {

@@ -51,6 +51,23 @@ export function GameNotice({
   );
 }
 
+interface DetailErrorBannerProps {
+  onRetry: () => Promise<unknown>;
+}
+
+export function DetailErrorBanner({ onRetry }: DetailErrorBannerProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Banner
+      message={t('scoring.detailFailed')}
+      tone="danger"
+      icon="error"
+      action={{ label: t('common.retry'), onPress: () => void onRetry() }}
+    />
+  );
+}
+
 interface InvalidScoreBannerProps {
   format: Schemas['GameFormat'];
 }

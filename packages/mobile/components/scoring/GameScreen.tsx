@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useBoard } from '../../hooks/useBoard';
 import { useLiveSession } from '../../hooks/useLiveSession';
+import { returnToBoard } from '../board/navigation';
 import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
-import { navigateBack } from '../ui/ScreenHeader';
-import { Skeleton } from '../ui/Skeleton';
+import { GameSkeleton } from './GameSkeleton';
 import { ScoreEntry } from './ScoreEntry';
 
 interface GameScreenProps {
@@ -33,18 +33,16 @@ export function GameScreen({ sessionId, gameId }: GameScreenProps): ReactElement
 
   return (
     <Screen title={t('scoring.title')}>
-      <QueryState
-        query={query}
-        skeleton={[68, 280, 200].map((height) => (
-          <Skeleton key={height} height={height} shape="card" />
-        ))}
-      >
+      <QueryState query={query} skeleton={<GameSkeleton />}>
         {() => (
           <EmptyState
             illustration={<Illustration name="court" />}
             title={t('scoring.missingTitle')}
             message={t('scoring.missingMessage')}
-            action={{ label: t('scoring.result.backToBoard'), onPress: navigateBack }}
+            action={{
+              label: t('scoring.result.backToBoard'),
+              onPress: () => returnToBoard(sessionId),
+            }}
           />
         )}
       </QueryState>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import type { Schemas } from '../../services/api/types';
 import { TEAM_COLORS, type Team } from '../../utils/score';
@@ -30,6 +31,7 @@ export function NumberGrid({
   onPick,
 }: NumberGridProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { targetPoints, pointCap } = format;
   const [isDeucePage, setIsDeucePage] = useState(points > targetPoints);
@@ -57,16 +59,18 @@ export function NumberGrid({
                 number === points && { backgroundColor: teamColor, borderColor: teamColor },
               ]}
             >
-              <Text variant="figureLarge" color={number === points ? 'onFill' : 'text'}>
+              <Text variant="figureLarge" color={number === points ? 'onFill' : 'text'} compact>
                 {number}
               </Text>
             </Touchable>
           </View>
         ))}
         {pointCap > targetPoints && (
-          <View style={[styles.cell, styles.pageCell, !isDeucePage && styles.wideCell]}>
+          <View
+            style={[styles.cell, styles.pageCell, (!isDeucePage || isLargeText) && styles.wideCell]}
+          >
             <Touchable onPress={() => setIsDeucePage(!isDeucePage)} style={keyStyle}>
-              <Text variant="labelBold">
+              <Text variant="labelBold" compact>
                 {isDeucePage
                   ? t('scoring.leaveDeuce', { points: targetPoints })
                   : t('scoring.deuce')}
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
   pageCell: { flexGrow: 1 },
   wideCell: { minWidth: '33%' },
   key: {
+    flexGrow: 1,
     minHeight: layout.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../constants/colors';
 import { radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import type { Schemas } from '../../services/api/types';
 import { isTitleKey } from '../../utils/titles';
@@ -86,9 +87,17 @@ interface HighlightProps {
 function Highlight({ emblem, caption, label, names, tone }: HighlightProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Row accessible style={[styles.tile, { backgroundColor: colors[`${tone}Wash`] }]}>
+    <Row
+      accessible
+      style={[
+        styles.tile,
+        isLargeText && styles.fullWidth,
+        { backgroundColor: colors[`${tone}Wash`] },
+      ]}
+    >
       {emblem}
       <View style={styles.fill}>
         <Text variant="caption" color="textSecondary">
@@ -105,5 +114,6 @@ function Highlight({ emblem, caption, label, names, tone }: HighlightProps): Rea
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '45%', padding: spacing.sm, borderRadius: radius.card },
+  fullWidth: { flexBasis: '100%' },
   fill: { flex: 1 },
 });

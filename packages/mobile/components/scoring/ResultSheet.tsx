@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,10 +10,10 @@ import { getTeamSlots, TEAM_COLORS, type Score } from '../../utils/score';
 import { Avatar } from '../avatar/Avatar';
 import { PlayerName } from '../avatar/PlayerName';
 import { formatTeam } from '../board/boardText';
+import { returnToBoard } from '../board/navigation';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/ListCard';
-import { navigateBack } from '../ui/ScreenHeader';
 import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -22,6 +22,7 @@ import { DeltaPill } from './DeltaPill';
 import { ResultHighlights } from './ResultHighlights';
 
 interface ResultSheetProps {
+  sessionId: string;
   visible: boolean;
   onClose: () => void;
   /** In slot order. */
@@ -29,15 +30,19 @@ interface ResultSheetProps {
   score: Score;
   /** Null until the server has answered for `score`. */
   results: Schemas['GameDetailPlayer'][] | null;
+  /** Shown in place of `results` while they are null and the score has been sent. */
+  fallback: ReactNode;
   isUnsent: boolean;
 }
 
 export function ResultSheet({
+  sessionId,
   visible,
   onClose,
   players,
   score,
   results,
+  fallback,
   isUnsent,
 }: ResultSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +52,7 @@ export function ResultSheet({
 
   function handleBack(): void {
     onClose();
-    navigateBack();
+    returnToBoard(sessionId);
   }
 
   return (
@@ -91,6 +96,7 @@ export function ResultSheet({
           icon="queued"
         />
       )}
+      {!results && !isUnsent && fallback}
       {results && hasRatingChanges && (
         <ListCard>
           {results.map(

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGame, useSubmitScore } from '../../hooks/useGame';
+import { useMe } from '../../hooks/useMe';
 import { useScoreDraft } from '../../hooks/useScoreDraft';
-import { isGameInProgress } from '../../utils/board';
+import { hasRatings, isGameInProgress } from '../../utils/board';
 import type { Board, BoardGame } from '../../utils/boardView';
 import {
   getTeamSlots,
@@ -14,13 +15,21 @@ import {
   type Score,
 } from '../../utils/score';
 import { formatTeam } from '../board/boardText';
+import { returnToBoard } from '../board/navigation';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
+import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
+import { SkeletonList } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 import { GameActions } from './GameActions';
-import { GameNotice, InvalidScoreBanner, ScoreConflictBanner } from './GameNotices';
+import {
+  DetailErrorBanner,
+  GameNotice,
+  InvalidScoreBanner,
+  ScoreConflictBanner,
+} from './GameNotices';
 import { NumberGrid } from './NumberGrid';
 import { ResultSheet } from './ResultSheet';
 import { TeamScoreCard } from './TeamScoreCard';
@@ -35,7 +44,9 @@ interface ScoreEntryProps {
 
 export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryProps): ReactElement {
   const { t } = useTranslation();
-  const detail = useGame(sessionId, game.id).data;
+  const detailQuery = useGame(sessionId, game.id);
+  const detail = detailQuery.data;
+  const isPro = useMe().data?.isPro === true;
   const submitScore = useSubmitScore(sessionId, game.id);
   const savedScore = readScore(game);
   const draft = useScoreDraft(savedScore);
@@ -49,6 +60,8 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
   const isEditWindowClosed = detail?.status === 'final' && detail.editableUntil === null;
   const isEditable = board.canScore && isStarted && !isEditWindowClosed;
   const showsInvalidScore = isSameScore(submittedScore, score) && !isValidScore(score, format);
+  const hasStakes = isPro && hasRatings(players) && !savedScore && game.status !== 'void';
+  const stakes = detail?.players.flatMap(({ stake }) => stake ?? []) ?? [];
   const title = t('board.court', { number: game.courtNumber });
   const subtitle = [
     t('board.round', { number: roundNumber }),
@@ -69,12 +82,17 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
     setIsResultVisible(true);
   }
 
-  function renderFooter(): ReactElement | null {
+  function renderFooter(): ReactElement {
     if (savedScore && (!isEditable || !draft.isDirty) && !submitScore.isPending) {
       const showResult = (): void => setIsResultVisible(true);
       return <Button label={t('scoring.showResult')} variant="tinted" onPress={showResult} />;
     }
-    if (!isEditable) return null;
+    if (!isEditable) {
+      const showBoard = (): void => returnToBoard(sessionId);
+      return (
+        <Button label={t('scoring.result.backToBoard')} variant="tinted" onPress={showBoard} />
+      );
+    }
     return (
       <>
         {showsInvalidScore && <InvalidScoreBanner format={format} />}
@@ -104,7 +122,7 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
       }
       footer={renderFooter()}
     >
-      {game.winProbabilityA !== null && (
+      {game.winProbabilityA !== null && game.status !== 'void' && (
         <Card>
           <WinProbabilityBar teamAProbability={game.winProbabilityA} size="large" />
         </Card>
@@ -118,9 +136,7 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
             players={getTeamSlots(players, team)}
             points={(isEditable ? score : savedScore)?.[team] ?? null}
             maxPoints={format.pointCap}
-            stakes={getTeamSlots(savedScore ? [] : (detail?.players ?? []), team).flatMap(
-              ({ stake }) => stake ?? [],
-            )}
+            stakes={hasStakes ? getTeamSlots(stakes, team) : null}
             isEditable={isEditable}
             isActive={team === activeTeam}
             onSelect={() => draft.selectTeam(team)}
@@ -143,8 +159,17 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
         canScore={board.canScore}
         isUnsent={game.isUnsent}
       />
+      {detailQuery.isLoadingError && <DetailErrorBanner onRetry={detailQuery.refetch} />}
       {savedScore && (
         <ResultSheet
+          sessionId={sessionId}
+          fallback={
+            <QueryFallback
+              inline
+              query={detailQuery}
+              skeleton={<SkeletonList rowCount={hasRatings(players) ? players.length : 1} />}
+            />
+          }
           visible={isResultVisible}
           onClose={() => setIsResultVisible(false)}
           players={players}

@@ -21,8 +21,8 @@ interface TeamScoreCardProps {
   /** Null for a game without a score that the user cannot enter. */
   points: number | null;
   maxPoints: number;
-  /** One per player; empty without PRO. */
-  stakes: Schemas['Stake'][];
+  /** One per player, empty until they load, and null when the game shows none. */
+  stakes: Schemas['Stake'][] | null;
   isEditable: boolean;
   /** Whether the number grid sets this team's points. */
   isActive: boolean;
@@ -46,7 +46,8 @@ export function TeamScoreCard({
   const { colors } = useTheme();
   const color = TEAM_COLORS[team];
   const label = t('scoring.teamPoints', { team: teamNames });
-  const valueLabel = t('scoring.teamPointsValue', { team: teamNames, points: points ?? 0 });
+  const valueLabel =
+    points === null ? teamNames : t('scoring.teamPointsValue', { team: teamNames, points });
 
   const summary = (
     <>
@@ -54,15 +55,17 @@ export function TeamScoreCard({
         {players.map((player) => (
           <Column key={player.membershipId} align="center" gap="xxs" style={styles.player}>
             <Avatar avatar={player.avatar} displayName={player.displayName} size={54} />
-            <Text variant="labelBold" align="center" numberOfLines={2}>
+            <Text variant="labelBold" align="center" numberOfLines={2} compact>
               {player.displayName}
             </Text>
           </Column>
         ))}
       </Row>
-      <Text variant="figureScore" color={color} align="center">
-        {points ?? '–'}
-      </Text>
+      {points !== null && (
+        <Text variant="figureScore" color={color} align="center">
+          {points}
+        </Text>
+      )}
     </>
   );
 
@@ -106,18 +109,23 @@ export function TeamScoreCard({
           </Touchable>
         </Row>
       )}
-      {stakes.length > 0 && <StakeLine stakes={stakes} />}
+      {stakes && <StakeLine stakes={stakes} />}
     </Card>
   );
 }
 
 /** Partners with different K have different stakes, shown in the order of their avatars. */
 function formatStakes(deltas: number[]): string {
+  if (deltas.length === 0) return '–';
   return [...new Set(deltas)].map((delta) => formatDelta(delta)).join('/');
 }
 
-/** Always two lines high, so that both teams' scores and steppers stay level. */
-function StakeLine({ stakes }: Pick<TeamScoreCardProps, 'stakes'>): ReactElement {
+interface StakeLineProps {
+  stakes: Schemas['Stake'][];
+}
+
+/** Always two lines high, so that the teams stay level and loading does not move the number grid. */
+function StakeLine({ stakes }: StakeLineProps): ReactElement {
   const { t } = useTranslation();
   const outcomes = [
     { label: t('scoring.stakeWin'), deltas: stakes.map(({ win }) => win), color: 'success' },
@@ -125,13 +133,19 @@ function StakeLine({ stakes }: Pick<TeamScoreCardProps, 'stakes'>): ReactElement
   ] as const;
 
   return (
-    <Row gap="xs" style={styles.stakes}>
+    <Row gap="xxs" style={styles.stakes}>
       {outcomes.map(({ label, deltas, color }) => (
         <View key={color} accessible style={styles.stake}>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            compact
+          >
             {label}
           </Text>
-          <Text variant="figureSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="figureSmall" color={color} numberOfLines={1} adjustsFontSizeToFit compact>
             {formatStakes(deltas)}
           </Text>
         </View>
@@ -154,5 +168,5 @@ const styles = StyleSheet.create({
   decrease: { flex: 2 },
   increase: { flex: 3 },
   stakes: { paddingTop: spacing.xs },
-  stake: { flex: 1, alignItems: 'center' },
+  stake: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
 });

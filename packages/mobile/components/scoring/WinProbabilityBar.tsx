@@ -43,7 +43,13 @@ export function WinProbabilityBar({
       <Row justify="space-between">
         <Text variant={variant} color="teamA">{`${percentA}%`}</Text>
         {isLarge ? (
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            compact
+            style={styles.caption}
+          >
             {t('scoring.winProbability')}
           </Text>
         ) : (
@@ -58,6 +64,7 @@ export function WinProbabilityBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.xxs, borderRadius: radius.full, overflow: 'hidden' },
+  caption: { flex: 1 },
   smallBar: { flex: 1, height: 6 },
   largeBar: { height: 10 },
 });
