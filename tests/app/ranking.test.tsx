@@ -2,8 +2,13 @@ import { queryClient } from '@hanewa/mobile/services/queryClient';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createTestClub, createTestMember } from '../support/builders';
-import { createPlayedClub } from '../support/games';
+import {
+  createAttendedSession,
+  createPlayerNames,
+  createTestClub,
+  createTestMember,
+} from '../support/builders';
+import { createPlayedClub, playGames } from '../support/games';
 import { failRequest, network } from './support/network';
 import { pressControl, renderApp } from './support/renderApp';
 
@@ -34,6 +39,17 @@ test('the Women filter ranks women among themselves', async () => {
 
   expect(await screen.findByLabelText(/^Rank 2: Mei/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/Ren/)).not.toBeOnTheScreen();
+});
+
+test('a filter that matches nobody leads back to the whole ranking', async () => {
+  const context = await createAttendedSession(createPlayerNames(4));
+  await playGames(context, 'W');
+  await renderApp({ user: context.organiser, path: '/ranking' });
+  await pressControl('Women', 'tab');
+
+  await pressControl('Show everyone');
+
+  expect(await screen.findByLabelText(/^Rank 1: Player 1/)).toBeOnTheScreen();
 });
 
 test('the ranking of a club without games says how to get ranked', async () => {

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import {
+  createAttendedSession,
+  createPlayerNames,
   createStartedRound,
   createTestClub,
   createTestMember,
@@ -71,6 +73,19 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'entry-void-confirmation',
+    start: createLiveGame,
+    interact: (page, { t }) => pressButton(page, t('scoring.void.action')),
+  },
+  {
+    name: 'entry-voided',
+    async start(context) {
+      const start = await createLiveGame(context);
+      await start.user.post(`/games/${start.game.id}/void`);
+      return start;
+    },
+  },
+  {
     name: 'entry-missing',
     async start() {
       const { organiser, session } = await createPlayedClub('');
@@ -83,9 +98,26 @@ export const scenes: Scene[] = [
     start: (context) => createLiveGame(context, { hideRatings: true }),
     interact: createSubmission(17, 21),
   },
+  {
+    name: 'result-offline',
+    start: createLiveGame,
+    async interact(page, context) {
+      await page.context().setOffline(true);
+      await createSubmission(21, 17)(page, context);
+    },
+  },
   { name: 'ranking', start: '/ranking' },
   {
     name: 'ranking-empty',
     start: async () => ({ path: '/ranking', user: (await createPlayedClub('')).organiser }),
+  },
+  {
+    name: 'ranking-empty-filter',
+    async start() {
+      const context = await createAttendedSession(createPlayerNames(4));
+      await playGames(context, 'W');
+      return { path: '/ranking', user: context.organiser };
+    },
+    interact: (page, { t }) => page.getByRole('tab', { name: t('ranking.filters.female') }).click(),
   },
 ];

@@ -24,13 +24,16 @@ const STEPS = [
   { height: 38, avatarSize: 62, ring: 'bronze' },
 ] as const;
 
+/** Indexes of `entries`, from left to right. */
+const COLUMN_ORDER = [1, 0, 2] as const;
+
 interface PodiumProps {
   entries: Schemas['RankingEntry'][];
+  isLoading: boolean;
 }
 
-export function Podium({ entries }: PodiumProps): ReactElement {
+export function Podium({ entries, isLoading }: PodiumProps): ReactElement {
   const { colors } = useTheme();
-  const [first, second, third] = entries;
 
   return (
     <Row
@@ -38,12 +41,34 @@ export function Podium({ entries }: PodiumProps): ReactElement {
       justify="center"
       style={[styles.podium, { backgroundColor: colors.hero }]}
     >
-      {[second, first, third].map((entry, index) => (
+      {COLUMN_ORDER.map((index) => (
         <View key={index} style={styles.column}>
-          {entry && <PodiumStep entry={entry} />}
+          {isLoading && <PodiumStepSkeleton step={STEPS[index]} />}
+          {entries[index] && <PodiumStep entry={entries[index]} />}
         </View>
       ))}
     </Row>
+  );
+}
+
+interface PodiumStepSkeletonProps {
+  step: (typeof STEPS)[number];
+}
+
+/** `Skeleton` is too light for the teal header. */
+function PodiumStepSkeleton({ step }: PodiumStepSkeletonProps): ReactElement {
+  const { colors } = useTheme();
+  const fill = { backgroundColor: colors.heroInset };
+
+  return (
+    <View style={styles.skeleton}>
+      <View
+        style={[styles.skeletonShape, fill, { width: step.avatarSize, height: step.avatarSize }]}
+      />
+      <View style={[styles.skeletonShape, styles.skeletonLine, fill]} />
+      <View style={[styles.skeletonShape, styles.skeletonLine, fill]} />
+      <View style={[styles.step, fill, { height: step.height }]} />
+    </View>
   );
 }
 
@@ -109,6 +134,9 @@ const styles = StyleSheet.create({
   column: { flex: 1, maxWidth: MAX_STEP_WIDTH },
   entry: { alignItems: 'center', gap: spacing.xxs },
   name: { maxWidth: '100%' },
+  skeleton: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xxl },
+  skeletonShape: { borderRadius: radius.full },
+  skeletonLine: { width: 56, height: 12 },
   step: {
     alignSelf: 'stretch',
     marginTop: spacing.xs,

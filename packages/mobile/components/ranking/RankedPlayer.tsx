@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import type { Schemas } from '../../services/api/types';
 import { Avatar } from '../avatar/Avatar';
@@ -28,24 +29,32 @@ export function RankedPlayer({
   children,
 }: RankedPlayerProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+
+  const detailRow = (
+    <Row gap="xs">
+      {detailIcon}
+      <Text variant="caption" color="textSecondary" style={styles.fill}>
+        {detail}
+      </Text>
+    </Row>
+  );
 
   return (
-    <Row gap="md" style={[styles.row, isHighlighted && { backgroundColor: colors.primaryWash }]}>
-      <Text variant="figure" color="textSecondary" align="center" style={styles.rank}>
-        {rank}
-      </Text>
-      <Avatar avatar={player.avatar} displayName={player.displayName} size={40} />
-      <View style={styles.fill}>
-        <PlayerName player={player} />
-        <Row gap="xs">
-          {detailIcon}
-          <Text variant="caption" color="textSecondary" style={styles.fill}>
-            {detail}
-          </Text>
-        </Row>
-      </View>
-      {children}
-    </Row>
+    <View style={[styles.row, isHighlighted && { backgroundColor: colors.primaryWash }]}>
+      <Row gap="md">
+        <Text variant="figure" color="textSecondary" align="center" style={styles.rank}>
+          {rank}
+        </Text>
+        <Avatar avatar={player.avatar} displayName={player.displayName} size={40} />
+        <View style={styles.fill}>
+          <PlayerName player={player} />
+          {!isLargeText && detailRow}
+        </View>
+        {children}
+      </Row>
+      {isLargeText && <View style={styles.detailBelow}>{detailRow}</View>}
+    </View>
   );
 }
 
@@ -57,5 +66,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   rank: { minWidth: spacing.xxl, marginRight: -spacing.xs },
+  detailBelow: { paddingLeft: spacing.xxxl },
   fill: { flex: 1 },
 });

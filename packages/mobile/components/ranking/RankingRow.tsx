@@ -35,7 +35,9 @@ export function RankingRow({ entry, isOwn }: RankingRowProps): ReactElement {
         <Row>
           {recentDelta > 0 && <Icon name="up" color="success" />}
           {recentDelta < 0 && <Icon name="down" color="dangerGraphic" />}
-          <Text variant="figureLarge">{rating}</Text>
+          <Text variant="figureLarge" compact>
+            {rating}
+          </Text>
         </Row>
       </RankedPlayer>
     </Touchable>

@@ -61,7 +61,7 @@ export function RankingScreen(): ReactElement {
         />
       }
     >
-      <RankingList key={club.id} club={club} filter={filter} />
+      <RankingList key={club.id} club={club} filter={filter} onShowAll={() => setFilter('all')} />
     </ScreenFrame>
   );
 }
@@ -79,9 +79,10 @@ function filterRanking(
 interface RankingListProps {
   club: Schemas['Club'];
   filter: RankingFilter;
+  onShowAll: () => void;
 }
 
-function RankingList({ club, filter }: RankingListProps): ReactElement {
+function RankingList({ club, filter, onShowAll }: RankingListProps): ReactElement {
   const query = useRanking(club.id);
   useRefetchOnFocus(query.refetch);
   const entries = filterRanking(query.data ?? [], filter);
@@ -89,10 +90,14 @@ function RankingList({ club, filter }: RankingListProps): ReactElement {
 
   const header = (
     <>
-      <Podium entries={entries.slice(0, PODIUM_SIZE)} />
+      <Podium entries={entries.slice(0, PODIUM_SIZE)} isLoading={query.isLoading} />
       {entries.length === 0 && (
-        <View style={styles.fallback}>
-          <QueryState query={query}>{() => <EmptyRanking />}</QueryState>
+        <View style={[styles.row, styles.fallback]}>
+          <QueryState query={query}>
+            {(ranking) =>
+              ranking.length === 0 ? <EmptyRanking /> : <EmptyFilter onShowAll={onShowAll} />
+            }
+          </QueryState>
         </View>
       )}
     </>
@@ -128,6 +133,18 @@ function EmptyRanking(): ReactElement {
   );
 }
 
+function EmptyFilter({ onShowAll }: Pick<RankingListProps, 'onShowAll'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={<Illustration name="ranking" />}
+      title={t('ranking.emptyFilter.title')}
+      message={t('ranking.emptyFilter.message')}
+      action={{ label: t('ranking.emptyFilter.action'), onPress: onShowAll }}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xxl },
   // The frame is wide so that the podium spans a tablet; the rows keep the usual width.
@@ -138,5 +155,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   switcher: { flexShrink: 1, marginRight: spacing.sm },
-  fallback: { padding: spacing.lg },
+  fallback: { paddingVertical: spacing.sm },
 });

@@ -7,6 +7,11 @@ export const ranking = {
   emptyTitle: 'Nobody is ranked yet',
   emptyMessage: 'Players appear here after their first scored game.',
   emptyAction: 'See sessions',
+  emptyFilter: {
+    title: 'Nobody in this ranking yet',
+    message: 'Players who have not set a gender are ranked under All only.',
+    action: 'Show everyone',
+  },
   standings: {
     title: 'Standings',
     pointDifference: 'Points {{difference}}',

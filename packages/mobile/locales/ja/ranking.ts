@@ -7,6 +7,11 @@ export const ranking = {
   emptyTitle: 'まだ順位がありません',
   emptyMessage: 'スコアを登録すると、順位が並びます。',
   emptyAction: '練習の予定を見る',
+  emptyFilter: {
+    title: 'まだ該当する人がいません',
+    message: '性別を回答していない人は「全体」にだけ載ります。',
+    action: '全体を見る',
+  },
   standings: {
     title: 'この日の成績',
     pointDifference: '得失点 {{difference}}',
