@@ -75,7 +75,7 @@ export function Sheet<Item>({
 
   // TalkBack has no modal views, so it would reach a sheet under another one.
   const importantForAccessibility = isCovered ? 'no-hide-descendants' : 'auto';
-  const contentPadding = { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding };
+  const bottomSpace = footer ? footerHeight + spacing.xs : bottomPadding;
   const content = (
     <>
       {title !== undefined && (
@@ -117,7 +117,8 @@ export function Sheet<Item>({
           initialNumToRender={INITIAL_ROW_COUNT}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={<View style={styles.listHeader}>{content}</View>}
-          contentContainerStyle={[styles.content, styles.list, contentPadding]}
+          ListFooterComponent={<View style={{ height: bottomSpace }} />}
+          contentContainerStyle={[styles.content, styles.list]}
           onAccessibilityEscape={onClose}
         />
       ) : (
@@ -125,7 +126,10 @@ export function Sheet<Item>({
           keyboardShouldPersistTaps="handled"
           importantForAccessibility={importantForAccessibility}
         >
-          <View onAccessibilityEscape={onClose} style={[styles.content, contentPadding]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: bottomSpace }]}
+          >
             {content}
           </View>
         </BottomSheetScrollView>
