@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import type { IconName } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -21,6 +22,7 @@ interface EmptyStateProps {
   icon?: IconName;
   tone?: Tone;
   title: string;
+  /** Its line breaks are chosen for the default text size, and dropped for large text. */
   message?: string;
   action?: EmptyStateAction;
   secondaryAction?: EmptyStateAction;
@@ -35,6 +37,8 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.container}>
       {illustration}
@@ -45,7 +49,7 @@ export function EmptyState({
         </Text>
         {message !== undefined && (
           <Text variant="label" color="textSecondary" align="center">
-            {message}
+            {isLargeText ? message.replaceAll('\n', '') : message}
           </Text>
         )}
       </View>

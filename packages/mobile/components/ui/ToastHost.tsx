@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { layout, radius, shadows, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { useOverlayStore } from '../../store/overlayStore';
 import type { ToastAction, ToastType } from '../../utils/toast';
@@ -22,6 +23,7 @@ const iconColors = { success: 'success', error: 'danger', info: 'primary' } as c
 
 function ToastCard({ type, params }: ToastCardProps): ReactElement | null {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { text1: message, isVisible, hide } = params;
   const action = params.props?.action;
 
@@ -36,7 +38,7 @@ function ToastCard({ type, params }: ToastCardProps): ReactElement | null {
       style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
       <Icon name={type} color={iconColors[type]} />
-      <Text variant="labelBold" style={styles.message}>
+      <Text variant="labelBold" style={[styles.message, isLargeText && styles.fullRowMessage]}>
         {message}
       </Text>
       {action && isVisible && (
@@ -84,8 +86,10 @@ const styles = StyleSheet.create({
   container: { overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     width: '92%',
     maxWidth: layout.contentMaxWidth,
     minHeight: layout.controlHeight,
@@ -96,4 +100,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   message: { flex: 1, paddingVertical: spacing.md },
+  // The action wraps to a row of its own.
+  fullRowMessage: { minWidth: '80%' },
 });
