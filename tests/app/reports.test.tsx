@@ -3,7 +3,7 @@ import { createAttendanceBars } from '@hanewa/mobile/utils/activityChart';
 import { getDateRange, shiftPeriod } from '@hanewa/mobile/utils/period';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addNameOnlyMembers } from '../support/builders';
+import { addNameOnlyMembers, setProExpiry } from '../support/builders';
 import { createClosedSession, createProClub } from '../support/feeBuilders';
 import { network } from './support/network';
 import { pressControl, renderApp } from './support/renderApp';
@@ -61,10 +61,31 @@ test('an export is named for its club, kind and period', async () => {
   await waitFor(() => expect(sharedFiles[0]?.fileName).toBe('Sunday Shuttle_Fees_All time.csv'));
 });
 
+test('an export that is refused after a lapse locks the open screen', async () => {
+  const { organiser, club } = await createProClub();
+  await renderApp({ user: organiser, path: `/clubs/${club.id}/export` });
+  await screen.findByRole('button', { name: 'Export roster' });
+  await setProExpiry(organiser, -1);
+
+  await pressControl('Export roster');
+
+  expect(await screen.findByRole('heading', { name: 'Records in Excel' })).toBeOnTheScreen();
+});
+
+test('attendance totals stop at the current period', async () => {
+  const { organiser, club } = await createProClub();
+  await renderApp({ user: organiser, path: `/clubs/${club.id}/attendance` });
+  await pressControl('Previous period');
+
+  await pressControl('Next period');
+
+  expect(await screen.findByRole('button', { name: 'Next period' })).toBeDisabled();
+});
+
 test('attendance totals show how many sessions each member attended', async () => {
   await openReport('attendance');
 
-  await waitFor(() => expect(screen.root).toHaveTextContent(/山田.*2\/2.*Ren.*1\/2.*0\/2/));
+  await waitFor(() => expect(screen.root).toHaveTextContent(/山田.*2 \/ 2.*Ren.*1 \/ 2.*0 \/ 2/));
 });
 
 test('the activity summary is shared as an image', async () => {

@@ -1,12 +1,14 @@
 import {
   useMutation,
   useQuery,
+  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useAdapters } from '../contexts/AdaptersContext';
 import { api, unwrap, unwrapFile } from '../services/api/client';
+import { isRefusal } from '../services/api/errors';
 import type { Schemas } from '../services/api/types';
 import type { DateRange } from '../utils/period';
 import { showErrorToast } from '../utils/toast';
@@ -45,6 +47,7 @@ export function useActivitySummary(
 /** Downloads a CSV file and opens the share sheet with it. */
 export function useExportCsv(clubId: string): UseMutationResult<void, Error, ExportRequest> {
   const { sharing } = useAdapters();
+  const queryClient = useQueryClient();
   return useMutation({
     async mutationFn({ kind, range, fileName }) {
       // Reading the body as text would drop the byte order mark that Excel needs.
@@ -56,6 +59,10 @@ export function useExportCsv(clubId: string): UseMutationResult<void, Error, Exp
       );
       await sharing.shareFile({ fileName, type: 'csv', bytes });
     },
-    onError: (error) => showErrorToast(error),
+    onError(error) {
+      showErrorToast(error);
+      // After a PRO lapse or a change of role, the refetched club locks the screen.
+      if (isRefusal(error)) void queryClient.invalidateQueries({ queryKey: ['me'] });
+    },
   });
 }

@@ -1,6 +1,6 @@
 import { i18n, type Language } from '../locales/i18n';
-import { getMonth, getMonthRange, shiftMonth } from './calendar';
-import { formatDate, formatIsoDate } from './formatDate';
+import { getMonthRange, shiftMonth } from './calendar';
+import { formatDate } from './formatDate';
 
 export const PERIOD_UNITS = ['month', 'year', 'fiscalYear', 'all'] as const;
 
@@ -18,10 +18,6 @@ export interface DateRange {
 }
 
 const FISCAL_YEAR_OFFSET_MONTHS = 3;
-
-export function createCurrentPeriod(unit: Period['unit']): Period {
-  return { unit, month: getMonth(formatIsoDate(new Date())) };
-}
 
 function countMonths({ unit }: Period): number {
   return unit === 'month' ? 1 : 12;

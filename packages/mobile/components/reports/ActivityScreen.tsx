@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '../../hooks/useLanguage';
+import { useReportPeriod } from '../../hooks/useReportPeriod';
 import { useActivitySummary } from '../../hooks/useReports';
 import { useShareImage } from '../../hooks/useShareImage';
-import { createCurrentPeriod, describePeriod, getDateRange } from '../../utils/period';
 import type { ClubToolProps } from '../fees/ClubToolGate';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/ListCard';
@@ -18,18 +17,17 @@ import { PeriodPicker } from './PeriodPicker';
 
 export function ActivityScreen({ club, heading }: ClubToolProps): ReactElement {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState(() => createCurrentPeriod('month'));
+  const period = useReportPeriod(club.id);
   const [showsNames, setShowsNames] = useState(true);
-  const periodLabel = describePeriod(period, useLanguage());
-  const query = useActivitySummary(club.id, getDateRange(period));
-  const { imageRef, shareImage, isSharing } = useShareImage(`${club.name}_${periodLabel}.png`);
+  const query = useActivitySummary(club.id, period.range);
+  const { imageRef, shareImage, isSharing } = useShareImage(`${club.name}_${period.label}.png`);
   const hasSessions = query.data !== undefined && query.data.sessions.length > 0;
 
   return (
     <Screen
       {...heading}
       onRefresh={query.refetch}
-      toolbar={<PeriodPicker value={period} onChange={setPeriod} />}
+      toolbar={<PeriodPicker period={period} />}
       footer={
         hasSessions && (
           <Button
@@ -48,7 +46,7 @@ export function ActivityScreen({ club, heading }: ClubToolProps): ReactElement {
               <ActivityImage
                 ref={imageRef}
                 clubName={club.name}
-                periodLabel={periodLabel}
+                periodLabel={period.label}
                 summary={showsNames ? summary : { ...summary, topAttendees: [] }}
               />
               <ListCard>
@@ -61,7 +59,7 @@ export function ActivityScreen({ club, heading }: ClubToolProps): ReactElement {
               </ListCard>
             </>
           ) : (
-            <NoSessionsState period={period} onChangePeriod={setPeriod} />
+            <NoSessionsState period={period} />
           )
         }
       </QueryState>

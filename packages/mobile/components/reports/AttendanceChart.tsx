@@ -23,6 +23,7 @@ export function AttendanceChart({ sessions }: AttendanceChartProps): ReactElemen
   const { colors } = useTheme();
   const { grouping, bars } = createAttendanceBars(sessions, useLanguage());
   const maxCount = Math.max(1, ...bars.map(({ attendeeCount }) => attendeeCount));
+  const hasPeak = bars.some(({ attendeeCount }) => attendeeCount < maxCount);
   const labelInterval = Math.ceil(bars.length / MAX_LABEL_COUNT);
 
   return (
@@ -32,7 +33,7 @@ export function AttendanceChart({ sessions }: AttendanceChartProps): ReactElemen
       </ImageText>
       <Row gap="xxs" align="flex-end">
         {bars.map(({ key, label, attendeeCount }, index) => {
-          const isPeak = attendeeCount === maxCount;
+          const isPeak = hasPeak && attendeeCount === maxCount;
           return (
             <View
               key={key}
@@ -72,7 +73,7 @@ export function AttendanceChart({ sessions }: AttendanceChartProps): ReactElemen
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: 'center', gap: spacing.xxs },
-  bar: { width: '75%', maxWidth: 28, minHeight: 2, borderRadius: radius.sm },
+  bar: { width: '75%', maxWidth: 40, minHeight: 2, borderRadius: radius.sm },
   // A label may be wider than its column, and then overlaps the unlabelled neighbours.
   label: { width: LABEL_WIDTH, minWidth: LABEL_WIDTH },
 });

@@ -38,7 +38,7 @@ export function AttendanceLock(): ReactElement {
       <AttendanceFigures sessionCount={SAMPLE_SESSION_COUNT} attendanceCount={116} />
       <ListCard>
         {SAMPLE_MEMBERS.map(({ key, ...totals }) => {
-          const displayName = t(`reports.attendance.lock.sampleNames.${key}`);
+          const displayName = t(`reports.sampleNames.${key}`);
           const player = { ...SAMPLE_PLAYER, membershipId: key, displayName };
           return (
             <AttendanceRow

@@ -34,7 +34,7 @@ export function AttendanceRow({ member, sessionCount }: AttendanceRowProps): Rea
       figure={
         <Column gap="xs" style={styles.rate}>
           <Row align="baseline" justify="space-between" gap="xs" wrap>
-            <Text variant="figure">{`${attendedCount}/${sessionCount}`}</Text>
+            <Text variant="figure">{`${attendedCount} / ${sessionCount}`}</Text>
             <Text variant="figureSmall" color="textSecondary">
               {formatPercent(rate)}
             </Text>
@@ -50,5 +50,5 @@ export function AttendanceRow({ member, sessionCount }: AttendanceRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  rate: { minWidth: 96 },
+  rate: { minWidth: 104 },
 });

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { useReportPeriod } from '../../hooks/useReportPeriod';
 import { useAttendanceTotals } from '../../hooks/useReports';
-import { createCurrentPeriod, getDateRange } from '../../utils/period';
 import type { ClubToolProps } from '../fees/ClubToolGate';
+import { SummaryListSkeleton } from '../fees/SummaryListSkeleton';
 import { ListCardItem } from '../ui/ListCard';
 import { QueryState } from '../ui/QueryState';
 import { ScreenBody } from '../ui/ScreenBody';
@@ -14,13 +15,13 @@ import { NoSessionsState } from './NoSessionsState';
 import { PeriodPicker } from './PeriodPicker';
 
 export function AttendanceScreen({ club, heading }: ClubToolProps): ReactElement {
-  const [period, setPeriod] = useState(() => createCurrentPeriod('month'));
-  const query = useAttendanceTotals(club.id, getDateRange(period));
+  const period = useReportPeriod(club.id);
+  const query = useAttendanceTotals(club.id, period.range);
   const { sessionCount = 0, members = [] } = query.data ?? {};
   const attendanceCount = members.reduce((sum, { attendedCount }) => sum + attendedCount, 0);
 
   return (
-    <ScreenFrame {...heading} toolbar={<PeriodPicker value={period} onChange={setPeriod} />}>
+    <ScreenFrame {...heading} toolbar={<PeriodPicker period={period} />}>
       {sessionCount > 0 ? (
         <ScreenList
           data={members}
@@ -37,8 +38,8 @@ export function AttendanceScreen({ club, heading }: ClubToolProps): ReactElement
         />
       ) : (
         <ScreenBody onRefresh={query.refetch}>
-          <QueryState query={query}>
-            {() => <NoSessionsState period={period} onChangePeriod={setPeriod} />}
+          <QueryState query={query} skeleton={<SummaryListSkeleton summaryHeight={92} />}>
+            {() => <NoSessionsState period={period} />}
           </QueryState>
         </ScreenBody>
       )}

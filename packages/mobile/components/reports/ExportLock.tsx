@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProLock } from '../pro/ProLock';
-import { ExportFileList } from './ExportFileList';
+import { ExportSample } from './ExportSample';
 
 export function ExportLock(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function ExportLock(): ReactElement {
         t('reports.export.lock.excel'),
       ]}
     >
-      <ExportFileList />
+      <ExportSample />
     </ProLock>
   );
 }

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '../../hooks/useLanguage';
-import { describePeriod, PERIOD_UNITS, shiftPeriod, type Period } from '../../utils/period';
+import type { ReportPeriod } from '../../hooks/useReportPeriod';
+import { PERIOD_UNITS, shiftPeriod } from '../../utils/period';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Column } from '../ui/Stack';
 import { PeriodStepper } from './PeriodStepper';
 
 interface PeriodPickerProps {
-  value: Period;
-  onChange: (period: Period) => void;
+  period: ReportPeriod;
+  /** Allows periods after the current one. */
+  allowsFuture?: boolean;
 }
 
-export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactElement {
+export function PeriodPicker({ period, allowsFuture = false }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const { value, setValue } = period;
   const isBounded = value.unit !== 'all';
 
   return (
@@ -27,13 +28,13 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
           label: t(`reports.period.units.${unit}`),
         }))}
         value={value.unit}
-        onChange={(unit) => onChange({ ...value, unit })}
+        onChange={(unit) => setValue({ ...value, unit })}
       />
       <PeriodStepper
-        label={describePeriod(value, language)}
+        label={period.label}
         hasPrevious={isBounded}
-        hasNext={isBounded}
-        onStep={(direction) => onChange(shiftPeriod(value, direction))}
+        hasNext={isBounded && (allowsFuture || period.hasEnded)}
+        onStep={(direction) => setValue(shiftPeriod(value, direction))}
       />
     </Column>
   );

@@ -42,7 +42,7 @@ export function SummaryImage({
           style={[styles.image, { backgroundColor: colors.hero }]}
         >
           <View style={styles.watermark}>
-            <ShuttleMark size={180} color={colors.heroInset} />
+            <ShuttleMark size={150} color={colors.heroInset} />
           </View>
           <Column gap="xxs">
             <ImageText variant="labelBold" color="onHeroSecondary">
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   image: { gap: spacing.md, padding: spacing.lg, overflow: 'hidden' },
-  watermark: { position: 'absolute', top: -spacing.md, right: -spacing.xxxl },
+  watermark: { position: 'absolute', top: -spacing.md, right: -spacing.xxl },
   card: { padding: spacing.md, borderRadius: radius.card },
   fill: { flex: 1 },
 });

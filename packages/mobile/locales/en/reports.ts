@@ -13,9 +13,12 @@ export const reports = {
     players: 'Players',
     games: 'Games',
   },
+  sampleNames: { first: 'Aoi', second: 'Ren', third: 'Mei' },
   empty: {
     title: 'No sessions in this period yet',
     message: 'A session is counted as soon as it starts.',
+    pastTitle: 'No sessions in this period',
+    pastMessage: 'Try another period.',
     action: 'See the previous period',
   },
   attendance: {
@@ -27,7 +30,6 @@ export const reports = {
       title: 'Turnout at a glance',
       description: 'See who came how often, without counting.',
       periods: 'By month, year or fiscal year',
-      sampleNames: { first: 'Aoi', second: 'Ren', third: 'Mei' },
       rates: "Each member's count and rate",
       lastAttended: 'Spot who has not been for a while',
     },
@@ -58,15 +60,22 @@ export const reports = {
   },
   export: {
     title: 'CSV export',
-    action: 'Export',
     files: {
-      roster: { name: 'Roster', description: 'Members in this period', action: 'Export roster' },
+      roster: {
+        name: 'Roster',
+        description: 'Each member of the period, with their role, join date and games',
+        action: 'Export roster',
+      },
       attendance: {
         name: 'Attendance',
-        description: 'Replies to each session',
+        description: "Each session's date and venue, with everyone's reply",
         action: 'Export attendance',
       },
-      fees: { name: 'Fees', description: 'Session fees and dues', action: 'Export fees' },
+      fees: {
+        name: 'Fees',
+        description: 'Session fees and dues, with how and when each was paid',
+        action: 'Export fees',
+      },
     },
     note: 'The files open in Excel and Google Sheets with Japanese text intact.',
     lock: {
@@ -75,6 +84,7 @@ export const reports = {
       files: 'Roster, attendance and fees',
       periods: 'By month, year or fiscal year',
       excel: 'Opens correctly in Japanese Excel',
+      sampleColumns: { date: 'Date', name: 'Name', amount: 'Amount', status: 'Status' },
     },
   },
 };

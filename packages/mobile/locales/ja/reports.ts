@@ -13,9 +13,12 @@ export const reports = {
     players: '参加した人',
     games: '試合数',
   },
+  sampleNames: { first: '佐藤', second: '鈴木', third: '高橋' },
   empty: {
     title: 'この期間の練習はまだありません',
     message: '練習が始まると、自動で集計されます。',
+    pastTitle: 'この期間の練習はありません',
+    pastMessage: 'ほかの期間を選んでみてください。',
     action: '前の期間を見る',
   },
   attendance: {
@@ -27,7 +30,6 @@ export const reports = {
       title: '出席がひと目で',
       description: 'だれが何回来たかを自動で数えます。',
       periods: '月・年・年度ごとに集計',
-      sampleNames: { first: '佐藤', second: '鈴木', third: '高橋' },
       rates: 'メンバーごとの回数と出席率',
       lastAttended: 'しばらく来ていない人にも気づける',
     },
@@ -45,7 +47,7 @@ export const reports = {
     attendedCount_other: '{{count}}回',
     rallies: 'みんなで{{rallies}}ラリー',
     showNames: 'メンバーの名前を入れる',
-    showNamesHint: 'クラブの外に投稿するときはオフにできます。',
+    showNamesHint: 'SNSに載せるときはオフにできます。',
     share: '画像をシェア',
     lock: {
       title: '活動を1枚の画像に',
@@ -58,19 +60,31 @@ export const reports = {
   },
   export: {
     title: 'CSV書き出し',
-    action: '書き出す',
     files: {
-      roster: { name: '名簿', description: '期間中のメンバー', action: '名簿を書き出す' },
-      attendance: { name: '出欠', description: '練習ごとの全員の回答', action: '出欠を書き出す' },
-      fees: { name: '集金', description: '参加費と月会費', action: '集金を書き出す' },
+      roster: {
+        name: '名簿',
+        description: '期間中に在籍した人の性別・役割・入会日・試合数など',
+        action: '名簿を書き出す',
+      },
+      attendance: {
+        name: '出欠',
+        description: '練習ごとの日時・会場と、一人ひとりの回答',
+        action: '出欠を書き出す',
+      },
+      fees: {
+        name: '集金',
+        description: '参加費と月会費の金額・支払い方法・支払い日',
+        action: '集金を書き出す',
+      },
     },
     note: 'Excelやスプレッドシートでそのまま開けます。',
     lock: {
       title: '記録をExcelで使う',
-      description: '会計報告や体育館への提出書類に、記録をそのまま使えます。',
+      description: '会計報告や体育館への提出書類に。',
       files: '名簿・出欠・集金の3種類',
       periods: '月・年・年度で期間を選べる',
       excel: 'Excelで文字化けせずに開ける',
+      sampleColumns: { date: '日付', name: '名前', amount: '金額（円）', status: '状態' },
     },
   },
 };
