@@ -79,6 +79,18 @@ test('a goal of zero is explained beside its field', async () => {
   expect(await screen.findByText('Enter a whole number from 1 to 9,999')).toBeOnTheScreen();
 });
 
+test('a rating goal must be above the current rating', async () => {
+  const { organiser } = await createProPlayer('W');
+  await renderApp({ user: organiser, path: '/statistics' });
+  await pressControl('Set a goal');
+  await pressControl('Rating', 'radio');
+  await fillField('Target', '1520');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Enter a whole number from 1,521 to 9,999')).toBeOnTheScreen();
+});
+
 test('the yearly summary goes to the share sheet as an image', async () => {
   const { organiser } = await createProPlayer('W');
   const { sharing } = await renderApp({ user: organiser, path: '/statistics/year' });

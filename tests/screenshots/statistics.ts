@@ -28,5 +28,17 @@ export const scenes: Scene[] = [
   },
   { name: 'empty', start: openWithoutGames('/statistics', { isPro: true }) },
   { name: 'locked', start: openWithoutGames('/statistics', { isPro: false }) },
-  { name: 'year', start: '/statistics/year', interact: selectFirstYear },
+  {
+    name: 'hidden-ratings',
+    async start() {
+      const { organiser, club } = await createPlayedClub('WLW');
+      await setProExpiry(organiser);
+      await organiser.put(`/clubs/${club.id}/monthly-goal`, { metric: 'wins', target: 2 });
+      await organiser.patch(`/clubs/${club.id}`, { hideRatings: true });
+      return { path: '/statistics', user: organiser };
+    },
+  },
+  { name: 'year', start: '/statistics/year' },
+  { name: 'year-empty', start: openWithoutGames('/statistics/year', { isPro: true }) },
+  { name: 'year-first', start: '/statistics/year', interact: selectFirstYear },
 ];

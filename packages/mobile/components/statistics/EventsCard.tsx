@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schemas } from '../../services/api/types';
 import { formatPercent } from '../../utils/formatNumber';
 import { calculateWinRate, countOutcomes, eventTones } from '../../utils/statistics';
@@ -20,6 +21,7 @@ interface EventsCardProps {
 
 export function EventsCard({ total, events, showsStandings }: EventsCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card>
@@ -37,8 +39,8 @@ export function EventsCard({ total, events, showsStandings }: EventsCardProps): 
       </Row>
       {events.map(({ event, record, standing }) => (
         <Column key={event} gap="xs">
-          <Row>
-            <Row wrap style={styles.fill}>
+          <Row justify="space-between" wrap>
+            <Row wrap style={isLargeText ? styles.ownLine : styles.fill}>
               <Text variant="labelBold">{t(`board.events.${event}`)}</Text>
               <Text variant="caption" color="textSecondary">
                 {t('ranking.record', countOutcomes(record))}
@@ -70,5 +72,6 @@ export function EventsCard({ total, events, showsStandings }: EventsCardProps): 
 
 const styles = StyleSheet.create({
   fill: { flex: 1, rowGap: 0 },
+  ownLine: { width: '100%', rowGap: 0 },
   rate: { minWidth: 44 },
 });

@@ -27,12 +27,12 @@ export function GoalCard({ clubId, statistics }: GoalCardProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const { goal } = statistics;
   const title = t('statistics.goal.title', {
-    month: formatDate(statistics.month, language, 'month'),
+    month: formatDate(statistics.month, language, 'yearMonth'),
   });
 
   return (
     <Card>
-      <Row>
+      <Row gap="md">
         <IconTile icon="goal" />
         <Text role="heading" variant="bodyBold" style={styles.fill}>
           {title}
@@ -84,7 +84,7 @@ function GoalProgress({ goal }: GoalProgressProps): ReactElement {
   return (
     <Column gap="sm">
       <Row>
-        <Row align="baseline" gap="xs" wrap style={styles.fill}>
+        <Row align="baseline" wrap style={styles.fill}>
           <Text variant="labelBold">{metric}</Text>
           <Text variant="figureDisplay">{goal.current}</Text>
           <Text variant="figure" color="textSecondary">{`/ ${goal.target}`}</Text>

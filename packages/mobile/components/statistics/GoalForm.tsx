@@ -20,7 +20,7 @@ interface GoalFormProps {
   onSaved: () => void;
 }
 
-const TARGET_RULES = createIntegerRules({ min: 1, max: 9999, required: true });
+const MAX_TARGET = 9999;
 const SUGGESTED_GAME_COUNT = 20;
 const SUGGESTED_WIN_COUNT = 10;
 const SUGGESTED_RATING_GAIN = 50;
@@ -44,6 +44,9 @@ export function GoalForm({ clubId, goal, rating, onSaved }: GoalFormProps): Reac
     rating: (rating ?? 0) + SUGGESTED_RATING_GAIN,
   };
 
+  // A rating that is already reached is no goal.
+  const minTarget = metric === 'rating' ? (rating ?? 0) + 1 : 1;
+
   function submitGoal(request: Schemas['MonthlyGoalRequest'] | null): void {
     saveGoal.mutate(request, {
       onSuccess: onSaved,
@@ -66,8 +69,9 @@ export function GoalForm({ clubId, goal, rating, onSaved }: GoalFormProps): Reac
       <FormTextField
         control={form.control}
         name="target"
-        rules={TARGET_RULES}
+        rules={createIntegerRules({ min: minTarget, max: MAX_TARGET, required: true })}
         label={t('statistics.goal.target')}
+        hint={t(`statistics.goal.hints.${metric}`, { rating })}
         inputMode="numeric"
       />
       <Button

@@ -39,7 +39,7 @@ function PreviewCard({ clubId }: StatisticsPreviewProps): ReactElement {
   const query = useStatistics(clubId);
 
   return (
-    <QueryState query={query} skeleton={<Skeleton height={280} shape="card" />}>
+    <QueryState inline query={query} skeleton={<Skeleton height={280} shape="card" />}>
       {(statistics) => (
         <Card>
           <PreviewFigures statistics={statistics} />

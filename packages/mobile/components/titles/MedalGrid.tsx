@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TitleKey } from '../../constants/medals';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
@@ -20,12 +21,14 @@ export interface MedalGridItem {
 
 interface MedalGridProps {
   items: MedalGridItem[];
-  columnCount?: number;
 }
 
+export const MEDAL_ROW_LENGTH = 4;
 const MEDAL_SIZE = 56;
 
-export function MedalGrid({ items, columnCount = 4 }: MedalGridProps): ReactElement {
+export function MedalGrid({ items }: MedalGridProps): ReactElement {
+  const columnCount = useIsLargeText() ? MEDAL_ROW_LENGTH / 2 : MEDAL_ROW_LENGTH;
+
   return (
     <Card padded={false} style={styles.grid}>
       {items.map((item, index) => (
@@ -75,7 +78,7 @@ const styles = StyleSheet.create({
   cell: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,
   },
 });

@@ -7,7 +7,7 @@ import { groupTitles, TITLE_COUNT, type TitleEntry } from '../../utils/titles';
 import { QueryFallback } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
-import { MedalGrid, type MedalGridItem } from './MedalGrid';
+import { MEDAL_ROW_LENGTH, MedalGrid, type MedalGridItem } from './MedalGrid';
 import { TitleSheet } from './TitleSheet';
 
 interface TitleShelfProps {
@@ -17,15 +17,18 @@ interface TitleShelfProps {
   isOwn?: boolean;
 }
 
-const ROW_LENGTH = 4;
-
 export function TitleShelf({ clubId, membershipId, isOwn = false }: TitleShelfProps): ReactElement {
   const { t } = useTranslation();
   const query = useTitles(clubId, membershipId);
   const [selectedTitle, setSelectedTitle] = useState<TitleEntry | null>(null);
 
   if (!query.data) {
-    return <QueryFallback query={query} skeleton={<Skeleton height={140} shape="card" />} />;
+    return (
+      <>
+        <SectionHeader title={t('titles.title')} />
+        <QueryFallback inline query={query} skeleton={<Skeleton height={104} shape="card" />} />
+      </>
+    );
   }
 
   const { earned, inProgress, hiddenCount } = groupTitles(query.data.titles);
@@ -35,8 +38,8 @@ export function TitleShelf({ clubId, membershipId, isOwn = false }: TitleShelfPr
       onPress: () => setSelectedTitle(title),
     })),
     ...inProgress.map((title) => ({ titleKey: title.key, isLocked: true })),
-  ].slice(0, isOwn ? ROW_LENGTH : Math.max(ROW_LENGTH, earned.length));
-  if (isOwn && hiddenCount > 0) items[ROW_LENGTH - 1] = { titleKey: null };
+  ].slice(0, isOwn ? MEDAL_ROW_LENGTH : Math.max(MEDAL_ROW_LENGTH, earned.length));
+  if (isOwn && hiddenCount > 0) items[MEDAL_ROW_LENGTH - 1] = { titleKey: null };
 
   const seeAllAction = {
     label: t('common.seeAll'),
@@ -50,7 +53,7 @@ export function TitleShelf({ clubId, membershipId, isOwn = false }: TitleShelfPr
         count={`${earned.length}/${TITLE_COUNT}`}
         action={isOwn ? seeAllAction : undefined}
       />
-      <MedalGrid items={items} columnCount={ROW_LENGTH} />
+      <MedalGrid items={items} />
       <TitleSheet
         selectedTitle={selectedTitle}
         displayedTitleKey={query.data.displayedTitleKey}

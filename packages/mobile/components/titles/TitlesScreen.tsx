@@ -10,6 +10,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
+import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { MedalGrid } from './MedalGrid';
@@ -26,7 +27,18 @@ export function TitlesScreen({ club }: TitlesScreenProps): ReactElement {
 
   return (
     <Screen title={t('titles.title')} subtitle={club.name} onRefresh={query.refetch}>
-      <QueryState query={query}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <Skeleton shape="card" height={92} />
+            <Skeleton width={120} height={20} />
+            <Skeleton shape="card" height={200} />
+            <Skeleton width={120} height={20} />
+            <SkeletonList rowCount={4} />
+          </>
+        }
+      >
         {(collection) => <TitleSections collection={collection} />}
       </QueryState>
     </Screen>

@@ -45,6 +45,11 @@ export const statistics = {
     metricLabel: 'Kind of goal',
     metrics: { games: 'Games', wins: 'Wins', rating: 'Rating' },
     target: 'Target',
+    hints: {
+      games: 'Games count from the first of this month.',
+      wins: 'Wins count from the first of this month.',
+      rating: 'Your rating is {{rating}} now.',
+    },
     remaining: '{{remaining}} to go',
     achieved: 'Achieved!',
   },
@@ -61,5 +66,4 @@ export const statistics = {
     titles: 'Titles earned: {{titleCount}}',
     share: 'Share image',
   },
-  errors: {},
 };

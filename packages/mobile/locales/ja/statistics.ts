@@ -45,6 +45,11 @@ export const statistics = {
     metricLabel: '目標の種類',
     metrics: { games: '試合数', wins: '勝ち数', rating: 'レート' },
     target: '目標',
+    hints: {
+      games: '今月1日からの試合を数えます。',
+      wins: '今月1日からの勝ちを数えます。',
+      rating: 'いまのレートは{{rating}}です。',
+    },
     remaining: 'あと{{remaining}}',
     achieved: '達成！',
   },
@@ -61,5 +66,4 @@ export const statistics = {
     titles: '獲得した称号 {{titleCount}}',
     share: '画像をシェア',
   },
-  errors: {},
 };
