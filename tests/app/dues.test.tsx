@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { addNameOnlyMembers, setProExpiry } from '../support/builders';
+import { addNameOnlyMembers, createTestMember, setProExpiry } from '../support/builders';
 import { createProClub } from '../support/feeBuilders';
-import { network } from './support/network';
+import { failRequest, network } from './support/network';
 import { fillField, pressControl, renderApp } from './support/renderApp';
 
 async function createClubWithDues() {
@@ -37,15 +37,70 @@ test('marking all dues paid can be undone', async () => {
   expect(await screen.findByRole('button', { name: 'Mark Aoi paid, ¥1,000' })).toBeOnTheScreen();
 });
 
-test('dues marked offline stay unpaid, with the reason', async () => {
+test('offline, marking dues is refused with the reason', async () => {
   await renderApp(await createClubWithDues());
   await screen.findByText('Aoi');
   network.setOnline(false);
 
   await pressControl('Mark Aoi paid, ¥1,000');
 
-  expect(await screen.findByText(/You are offline/)).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Mark Aoi paid, ¥1,000' })).toBeOnTheScreen();
+  expect(await screen.findByText(/Dues cannot be recorded offline/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Mark Aoi paid, ¥1,000' })).toBeOnTheScreen();
+});
+
+test('the payment sheet keeps its choice until the connection is back', async () => {
+  await renderApp(await createClubWithDues());
+  await pressControl(/^Aoi, Unpaid/);
+  await pressControl('PayPay', 'radio');
+  network.setOnline(false);
+  await screen.findByRole('button', { name: 'Save', disabled: true });
+
+  network.setOnline(true);
+  await pressControl('Save');
+
+  expect(await screen.findByText('Received ¥1,000 from Aoi')).toBeOnTheScreen();
+  expect(screen.getByText('PayPay · ¥1,000')).toBeOnTheScreen();
+});
+
+test('dues whose request failed are listed until a retry saves them', async () => {
+  const { user, path } = await createClubWithDues();
+  await renderApp({ user, path });
+  network.intercept((request, send) => (request.method === 'PATCH' ? failRequest() : send()));
+  await pressControl('Mark all paid');
+  await screen.findByText('2 changes were not saved');
+  network.intercept(null);
+
+  await pressControl('Try again');
+
+  await waitFor(async () =>
+    expect((await user.get(path)).dues).toMatchObject([{ isPaid: true }, { isPaid: true }]),
+  );
+  expect(screen.queryByText(/not saved/)).toBeNull();
+});
+
+test('marking a person again supersedes their failed mark', async () => {
+  await renderApp(await createClubWithDues());
+  const json = { code: 'internal_error', message: 'Simulated failure' };
+  network.intercept(async (request, send) =>
+    request.method === 'PATCH' ? new Response(JSON.stringify(json), { status: 500 }) : send(),
+  );
+  await pressControl('Mark all paid');
+  await screen.findByText('2 changes were not saved');
+  network.intercept(null);
+
+  await pressControl('Mark Aoi paid, ¥1,000');
+
+  expect(await screen.findByText('1 change was not saved')).toBeOnTheScreen();
+});
+
+test('a member who opens the dues is told that they are for organisers', async () => {
+  const { club } = await createProClub();
+  const member = await createTestMember(club, 'Aoi');
+
+  await renderApp({ user: member, path: `/clubs/${club.id}/dues` });
+
+  expect(await screen.findByRole('heading', { name: /organisers/i })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Dues settings' })).toBeNull();
 });
 
 test('a lapse locks the dues', async () => {

@@ -1,4 +1,9 @@
-import { createAttendedSession, getClubDate } from '../support/builders';
+import {
+  createAttendedSession,
+  createOpenSession,
+  getClubDate,
+  setReplies,
+} from '../support/builders';
 import { createProClub } from '../support/feeBuilders';
 import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
@@ -64,6 +69,25 @@ export const scenes: Scene[] = [
   },
   { name: 'own-fee', start: openTodaysFees('member') },
   {
+    name: 'own-fee-paid',
+    async start() {
+      const { organiser, member, session } = await createOpenSession();
+      await setReplies(member, session, [member.membershipId]);
+      await organiser.patch(`/sessions/${session.id}/payments/${member.membershipId}`, {
+        isPaid: true,
+        method: 'paypay',
+      });
+      return { user: member, path: `/sessions/${session.id}?tab=fees` };
+    },
+  },
+  {
+    name: 'own-fee-empty',
+    async start() {
+      const { member, session } = await createOpenSession();
+      return { user: member, path: `/sessions/${session.id}?tab=fees` };
+    },
+  },
+  {
     name: 'balance',
     start: ({ member }) => ({ user: member, path: '/' }),
     interact: (page, { t }) => pressButton(page, t('fees.balance.title')),
@@ -73,6 +97,19 @@ export const scenes: Scene[] = [
     name: 'arrears-sheet',
     start: openSeededTool('arrears'),
     interact: (page) => pressButton(page, '健太'),
+  },
+  {
+    name: 'arrears-sheet-offline',
+    start: openSeededTool('arrears'),
+    async interact(page) {
+      await pressButton(page, '健太');
+      await page.context().setOffline(true);
+    },
+  },
+  {
+    name: 'reminder-confirm',
+    start: openSeededTool('arrears'),
+    interact: (page, { t }) => pressButton(page, t('fees.reminder.sendAll')),
   },
   { name: 'arrears-empty', start: openEmptyTool('arrears') },
   {
@@ -86,12 +123,28 @@ export const scenes: Scene[] = [
   },
   { name: 'settings', start: openSeededTool('fee-settings') },
   { name: 'dues', start: openSeededTool('dues') },
+  {
+    name: 'dues-sheet',
+    start: openSeededTool('dues'),
+    interact: (page, { t }) => pressButton(page, new RegExp(`^さくら.*${t('fees.unpaid')}`)),
+  },
+  {
+    name: 'dues-not-saved',
+    start: openSeededTool('dues'),
+    async interact(page, { t }) {
+      const json = { code: 'internal_error', message: 'Simulated for a screenshot' };
+      await page.route(/\/dues$/, (route) => route.fulfill({ status: 500, json }));
+      await pressButton(page, t('fees.markAllPaid'));
+    },
+  },
   { name: 'dues-empty', start: openEmptyTool('dues') },
   { name: 'dues-settings', start: openSeededTool('due-settings') },
   { name: 'attendance', start: openSeededTool('attendance') },
   { name: 'attendance-empty', start: openEmptyTool('attendance') },
+  { name: 'activity', start: openSeededTool('activity') },
+  { name: 'activity-empty', start: openEmptyTool('activity') },
   {
-    name: 'activity',
+    name: 'activity-last-month',
     start: openSeededTool('activity'),
     interact: (page, { t }) => pressButton(page, t('reports.period.previous')),
   },

@@ -9,8 +9,26 @@ export function getDebtKey({ sessionId, date }: Debt): string {
   return sessionId ?? date;
 }
 
-export function describeDebt({ sessionId, date }: Debt, language: Language): string {
-  return sessionId === null
-    ? i18n.t('fees.debt.dues', { month: formatDate(date, language, 'yearMonth') })
-    : i18n.t('fees.debt.session', { date: formatDate(date, language, 'fullWithWeekday') });
+const DATE_STYLES = {
+  long: { dues: 'yearMonth', session: 'fullWithWeekday' },
+  short: { dues: 'month', session: 'day' },
+} as const;
+
+export function describeDebt(
+  { sessionId, date }: Debt,
+  language: Language,
+  length: keyof typeof DATE_STYLES = 'long',
+): string {
+  const kind = sessionId === null ? 'dues' : 'session';
+  return i18n.t(`fees.debt.${kind}`, {
+    date: formatDate(date, language, DATE_STYLES[length][kind]),
+  });
+}
+
+/** Names the first of `debts` and counts the rest. */
+export function summarizeDebts([firstDebt, ...otherDebts]: Debt[], language: Language): string {
+  if (!firstDebt) return '';
+  const debt = describeDebt(firstDebt, language, 'short');
+  const otherCount = otherDebts.length;
+  return otherCount === 0 ? debt : i18n.t('fees.arrears.severalDebts', { debt, otherCount });
 }

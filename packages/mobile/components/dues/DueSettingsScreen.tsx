@@ -8,6 +8,7 @@ import { MAX_AMOUNT } from '../../utils/charges';
 import { createIntegerRules, showFormError } from '../../utils/form';
 import { parseInteger } from '../../utils/text';
 import type { ClubToolProps } from '../fees/ClubToolGate';
+import { SummaryListSkeleton } from '../fees/SummaryListSkeleton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
@@ -37,7 +38,10 @@ export function DueSettingsScreen({ club, heading }: ClubToolProps): ReactElemen
   if (!duesQuery.data || !membersQuery.data) {
     return (
       <Screen {...heading}>
-        <QueryFallback query={duesQuery.data ? membersQuery : duesQuery} />
+        <QueryFallback
+          query={duesQuery.data ? membersQuery : duesQuery}
+          skeleton={<SummaryListSkeleton summaryHeight={200} />}
+        />
       </Screen>
     );
   }

@@ -2,23 +2,27 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDues, useMarkDues } from '../../hooks/useDues';
+import { useDueActions } from '../../hooks/useDueActions';
+import { useDues } from '../../hooks/useDues';
 import { useLanguage } from '../../hooks/useLanguage';
 import { shiftMonth } from '../../utils/calendar';
-import { invertChargeEdit, type Charge, type ChargeEdit } from '../../utils/charges';
-import { describeChargeEdit, showUndoToast } from '../../utils/chargeToasts';
 import { formatDate } from '../../utils/formatDate';
 import { BulkPaymentButton } from '../fees/BulkPaymentButton';
 import { ChargeList } from '../fees/ChargeList';
-import { ChargeListSkeleton } from '../fees/ChargeListSkeleton';
 import type { ClubToolProps } from '../fees/ClubToolGate';
+import { COLLECTION_SUMMARY_HEIGHT } from '../fees/CollectionSummary';
+import { SummaryListSkeleton } from '../fees/SummaryListSkeleton';
 import { PeriodStepper } from '../reports/PeriodStepper';
+import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Illustration } from '../ui/Illustration';
 import { QueryState } from '../ui/QueryState';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFrame } from '../ui/ScreenFrame';
+
+/** Keeps the pinned footer short when "Mark all paid" fails for a whole club. */
+const MAX_FAILED_NAME_COUNT = 6;
 
 export function DuesScreen({ club, heading }: ClubToolProps): ReactElement {
   const { t } = useTranslation();
@@ -27,34 +31,17 @@ export function DuesScreen({ club, heading }: ClubToolProps): ReactElement {
   // The current month's response keeps the stepper on screen while another loads.
   const overview = useDues(club.id).data;
   const query = useDues(club.id, pastMonth);
-  const { mutate: markDues } = useMarkDues(club.id);
   const month = pastMonth ?? overview?.currentMonth ?? '';
   const dues = query.data?.dues ?? [];
+  const { editDue, markAllPaid, failedIds, retryFailedMarks } = useDueActions(club.id, month);
+  const failedNames = dues
+    .filter(({ player }) => failedIds.includes(player.membershipId))
+    .map(({ player }) => player.displayName);
   const openSettings = (): void => router.push(`/clubs/${club.id}/due-settings`);
 
   function stepMonth(monthCount: number): void {
     const nextMonth = shiftMonth(month, monthCount);
     setPastMonth(nextMonth === overview?.currentMonth ? undefined : nextMonth);
-  }
-
-  function editDues(charge: Charge, edit: ChargeEdit): void {
-    const sendEdit = ({ isPaid, method }: ChargeEdit, onSuccess?: () => void): void => {
-      const membershipIds = [charge.player.membershipId];
-      markDues({ month, membershipIds, isPaid: isPaid === true, method }, { onSuccess });
-    };
-    sendEdit(edit, () =>
-      showUndoToast(describeChargeEdit(charge, edit), () =>
-        sendEdit(invertChargeEdit(charge, edit)),
-      ),
-    );
-  }
-
-  function markAllPaid(membershipIds: string[]): void {
-    const onSuccess = (): void =>
-      showUndoToast(t('fees.toast.allPaid', { count: membershipIds.length }), () =>
-        markDues({ month, membershipIds, isPaid: false }),
-      );
-    markDues({ month, membershipIds, isPaid: true }, { onSuccess });
   }
 
   return (
@@ -74,13 +61,41 @@ export function DuesScreen({ club, heading }: ClubToolProps): ReactElement {
           />
         )
       }
-      footer={dues.length > 0 && <BulkPaymentButton charges={dues} onPress={markAllPaid} />}
+      footer={
+        dues.length > 0 && (
+          <>
+            {failedNames.length > 0 && (
+              <Banner
+                tone="danger"
+                icon="error"
+                message={t('dues.notSaved', { count: failedNames.length })}
+                detail={failedNames.slice(0, MAX_FAILED_NAME_COUNT).join(' · ')}
+                action={{ label: t('common.retry'), onPress: retryFailedMarks }}
+              />
+            )}
+            <BulkPaymentButton
+              charges={dues}
+              needsConnection
+              onPress={(membershipIds) => void markAllPaid(membershipIds)}
+            />
+          </>
+        )
+      }
     >
       {dues.length > 0 ? (
-        <ChargeList key={month} charges={dues} onEdit={editDues} onRefresh={query.refetch} />
+        <ChargeList
+          key={month}
+          charges={dues}
+          needsConnection
+          onEdit={(charge, edit) => void editDue(charge, edit)}
+          onRefresh={query.refetch}
+        />
       ) : (
         <ScreenBody onRefresh={query.refetch}>
-          <QueryState query={query} skeleton={<ChargeListSkeleton />}>
+          <QueryState
+            query={query}
+            skeleton={<SummaryListSkeleton summaryHeight={COLLECTION_SUMMARY_HEIGHT} />}
+          >
             {({ settings }) => (
               <EmptyState
                 illustration={<Illustration name="fees" />}

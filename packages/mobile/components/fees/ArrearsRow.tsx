@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MemberArrears } from '../../hooks/useDebts';
 import { useLanguage } from '../../hooks/useLanguage';
-import { formatDate } from '../../utils/formatDate';
+import { summarizeDebts } from '../../utils/debts';
 import { formatYen } from '../../utils/formatNumber';
 import { Text } from '../ui/Text';
 import { MemberFigureRow } from './MemberFigureRow';
@@ -16,14 +16,8 @@ interface ArrearsRowProps {
 export function ArrearsRow({ member, onPress }: ArrearsRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { items } = member;
-  const [oldestDebt] = items;
   const details = [
-    oldestDebt &&
-      t('fees.arrears.itemSummary', {
-        count: items.length,
-        date: formatDate(oldestDebt.date, language, 'day'),
-      }),
+    summarizeDebts(member.items, language),
     member.remindedAt !== null && t('fees.arrears.reminded'),
   ];
 

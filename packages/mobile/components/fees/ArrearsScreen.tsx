@@ -15,10 +15,10 @@ import { ScreenList } from '../ui/ScreenList';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ArrearsRow } from './ArrearsRow';
-import { ChargeListSkeleton } from './ChargeListSkeleton';
 import type { ClubToolProps } from './ClubToolGate';
 import { RemindAllButton } from './RemindAllButton';
 import { SettleSheet } from './SettleSheet';
+import { SummaryListSkeleton } from './SummaryListSkeleton';
 
 export function ArrearsScreen({ club, heading }: ClubToolProps): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +62,7 @@ export function ArrearsScreen({ club, heading }: ClubToolProps): ReactElement {
         />
       ) : (
         <ScreenBody onRefresh={query.refetch}>
-          <QueryState query={query} skeleton={<ChargeListSkeleton />}>
+          <QueryState query={query} skeleton={<SummaryListSkeleton summaryHeight={114} />}>
             {() => (
               <EmptyState
                 illustration={<Illustration name="fees" />}

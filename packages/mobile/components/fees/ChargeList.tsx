@@ -15,6 +15,8 @@ import { CollectionSummary } from './CollectionSummary';
 interface ChargeListProps {
   charges: Charge[];
   canEditAmount?: boolean;
+  /** True when `onEdit` bypasses the write queue. */
+  needsConnection?: boolean;
   onEdit: (charge: Charge, edit: ChargeEdit) => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -23,6 +25,7 @@ interface ChargeListProps {
 export function ChargeList({
   charges,
   canEditAmount = false,
+  needsConnection = false,
   onEdit,
   onRefresh,
 }: ChargeListProps): ReactElement {
@@ -54,6 +57,7 @@ export function ChargeList({
       <ChargeSheet
         charge={openCharge}
         canEditAmount={canEditAmount}
+        needsConnection={needsConnection}
         onSave={onEdit}
         onClose={() => setOpenCharge(null)}
       />

@@ -66,6 +66,7 @@ export function ChargeRow({ charge, onTogglePaid, onOpen }: ChargeRowProps): Rea
           variant={isPaid ? 'tinted' : 'outline'}
           tone={isPaid ? 'success' : 'primary'}
           icon={isPaid ? 'check' : undefined}
+          figure={!isPaid}
           size="small"
           onPress={onTogglePaid}
           style={styles.toggle}

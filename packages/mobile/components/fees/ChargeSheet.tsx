@@ -17,6 +17,7 @@ import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
+import { OnlineButton } from './OnlineButton';
 
 const AMOUNT_RULES = createIntegerRules({ min: 0, max: MAX_AMOUNT, required: true });
 
@@ -29,6 +30,7 @@ interface ChargeSheetProps {
   /** Null closes the sheet. */
   charge: Charge | null;
   canEditAmount: boolean;
+  needsConnection: boolean;
   onSave: (charge: Charge, edit: ChargeEdit) => void;
   onClose: () => void;
 }
@@ -68,6 +70,7 @@ export function ChargeSheet({ charge, onClose, ...formProps }: ChargeSheetProps)
 function ChargeForm({
   charge,
   canEditAmount,
+  needsConnection,
   onSave,
   onClose,
 }: ChargeSheetProps & { charge: Charge }): ReactElement {
@@ -79,6 +82,7 @@ function ChargeForm({
     { value: 'unpaid' as const, label: t('fees.unpaid') },
     ...PAYMENT_METHODS.map((value) => ({ value, label: t(`fees.methods.${value}`) })),
   ];
+  const SaveButton = needsConnection ? OnlineButton : Button;
 
   const submitForm = handleSubmit((values) => {
     const edit = createEdit(charge, values);
@@ -113,7 +117,7 @@ function ChargeForm({
           selectTextOnFocus
         />
       )}
-      <Button label={t('common.save')} onPress={() => void submitForm()} />
+      <SaveButton label={t('common.save')} onPress={() => void submitForm()} />
     </>
   );
 }

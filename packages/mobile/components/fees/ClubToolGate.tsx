@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useClub, type Club } from '../../hooks/useClubs';
-import { isOrganiser } from '../../utils/roles';
-import { QueryFallback } from '../ui/QueryState';
+import { ClubRoute } from '../club/ClubRoute';
 import { Screen } from '../ui/Screen';
 
 export interface ClubToolProps {
@@ -12,32 +11,35 @@ export interface ClubToolProps {
 }
 
 interface ClubToolGateProps {
-  clubId: string;
   title: string;
   /** Shown in place of a PRO tool while the club lacks the organiser tools. */
   lock?: ReactNode;
-  children: (props: ClubToolProps) => ReactNode;
+  children: (props: ClubToolProps) => ReactElement;
 }
 
-/** Loads the club of an organiser's tool. The server refuses the tool's requests to anyone else. */
-export function ClubToolGate({ clubId, title, lock, children }: ClubToolGateProps): ReactNode {
-  const query = useClub(clubId);
-  const club = query.data;
+/** Renders a tool for the organisers of the route's club. */
+export function ClubToolGate({ title, lock, children }: ClubToolGateProps): ReactElement {
+  return (
+    <ClubRoute title={title} isOrganiserOnly>
+      {(club) => {
+        const props = { club, heading: { title, subtitle: club.name } };
+        if (!lock || club.hasOrganiserTools) return children(props);
+        return <LockScreen {...props}>{lock}</LockScreen>;
+      }}
+    </ClubRoute>
+  );
+}
 
-  if (!club) {
-    return (
-      <Screen title={title}>
-        <QueryFallback query={query} />
-      </Screen>
-    );
-  }
-  const heading = { title, subtitle: club.name };
-  if (lock && isOrganiser(club.role) && !club.hasOrganiserTools) {
-    return (
-      <Screen {...heading} onRefresh={query.refetch}>
-        {lock}
-      </Screen>
-    );
-  }
-  return children({ club, heading });
+function LockScreen({
+  club,
+  heading,
+  children,
+}: ClubToolProps & { children: ReactNode }): ReactElement {
+  const { refetch } = useClub(club.id);
+
+  return (
+    <Screen {...heading} onRefresh={refetch}>
+      {children}
+    </Screen>
+  );
 }

@@ -10,6 +10,8 @@ import { Column, Row } from '../ui/Stack';
 import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 
+export const COLLECTION_SUMMARY_HEIGHT = 224;
+
 const METHOD_ICONS = { cash: 'cash', paypay: 'mobilePayment' } as const;
 
 interface CollectionSummaryProps {

@@ -6,9 +6,11 @@ import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
 import { QueryFallback } from '../ui/QueryState';
 import { ScreenBody } from '../ui/ScreenBody';
+import { Skeleton } from '../ui/Skeleton';
 import { ChargeList } from './ChargeList';
-import { ChargeListSkeleton } from './ChargeListSkeleton';
+import { COLLECTION_SUMMARY_HEIGHT } from './CollectionSummary';
 import { OwnFeeCard } from './OwnFeeCard';
+import { SummaryListSkeleton } from './SummaryListSkeleton';
 
 interface FeePanelProps {
   sessionId: string;
@@ -24,7 +26,16 @@ export function FeePanel({ sessionId, isOrganiser }: FeePanelProps): ReactElemen
   if (!query.data) {
     return (
       <ScreenBody>
-        <QueryFallback query={query} skeleton={<ChargeListSkeleton />} />
+        <QueryFallback
+          query={query}
+          skeleton={
+            isOrganiser ? (
+              <SummaryListSkeleton summaryHeight={COLLECTION_SUMMARY_HEIGHT} />
+            ) : (
+              <Skeleton shape="card" height={400} />
+            )
+          }
+        />
       </ScreenBody>
     );
   }

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schemas } from '../../services/api/types';
 import { Avatar } from '../avatar/Avatar';
 import { PlayerName } from '../avatar/PlayerName';
 import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
 
 interface MemberFigureRowProps {
   member: { player: Schemas['Player']; hasLeft: boolean };
@@ -22,6 +24,7 @@ export function MemberFigureRow({
   onPress,
 }: MemberFigureRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const segments = [
     hasLeft && t('profile.formerMember'),
     player.role === 'visitor' && t('club.roles.visitor'),
@@ -32,8 +35,15 @@ export function MemberFigureRow({
     <ListRow
       leading={<Avatar avatar={player.avatar} displayName={player.displayName} size={36} />}
       title={<PlayerName player={player} />}
-      subtitle={segments.filter(Boolean).join(' · ')}
-      trailing={figure}
+      subtitle={
+        <>
+          <Text variant="caption" color="textSecondary">
+            {segments.filter(Boolean).join(' · ')}
+          </Text>
+          {isLargeText && figure}
+        </>
+      }
+      trailing={!isLargeText && figure}
       onPress={onPress}
     />
   );

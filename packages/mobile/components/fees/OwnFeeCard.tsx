@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { isOutstanding, type Charge } from '../../utils/charges';
 import { formatYen } from '../../utils/formatNumber';
 import { Card } from '../ui/Card';
+import { Illustration } from '../ui/Illustration';
 import { Pill } from '../ui/Pill';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { PaymentInstructions } from './PaymentInstructions';
 
@@ -13,6 +14,8 @@ interface OwnFeeCardProps {
   charge: Charge;
   paymentInstructions: string;
 }
+
+const ILLUSTRATION_WIDTH = 160;
 
 export function OwnFeeCard({ charge, paymentInstructions }: OwnFeeCardProps): ReactElement {
   const { t } = useTranslation();
@@ -23,20 +26,26 @@ export function OwnFeeCard({ charge, paymentInstructions }: OwnFeeCardProps): Re
 
   return (
     <Card>
-      <Row accessible justify="space-between" wrap>
-        <Column gap="xxs">
-          <Text variant="caption" color="textSecondary">
-            {t('fees.ownFee')}
-          </Text>
-          <Text variant="figureHero">{formatYen(charge.amount)}</Text>
-        </Column>
+      <Column accessible align="center" gap="xs">
+        <Illustration name="fees" width={ILLUSTRATION_WIDTH} />
+        <Text variant="label" color="textSecondary">
+          {t('fees.ownFee')}
+        </Text>
+        <Text variant="figureHero">{formatYen(charge.amount)}</Text>
         {isOutstanding(charge) ? (
           <Pill label={t('fees.unpaid')} tone="danger" />
         ) : (
           <Pill label={settledLabel} tone="success" icon="check" />
         )}
-      </Row>
-      {isOutstanding(charge) && <PaymentInstructions instructions={paymentInstructions} />}
+      </Column>
+      {isOutstanding(charge) && (
+        <>
+          <PaymentInstructions instructions={paymentInstructions} />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('fees.ownFeeHint')}
+          </Text>
+        </>
+      )}
     </Card>
   );
 }

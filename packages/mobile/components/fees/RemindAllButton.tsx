@@ -7,6 +7,7 @@ import { ProLockSheet } from '../pro/ProLockSheet';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Text } from '../ui/Text';
+import { OnlineButton } from './OnlineButton';
 
 interface RemindAllButtonProps {
   club: Club;
@@ -21,34 +22,13 @@ export function RemindAllButton({ club, members }: RemindAllButtonProps): ReactE
   const recipientIds = members
     .filter(({ canBeReminded }) => canBeReminded)
     .map(({ player }) => player.membershipId);
-  const isUnavailable = club.hasOrganiserTools && recipientIds.length === 0;
+  const openSheet = (): void => setIsSheetVisible(true);
+  const label = t('fees.reminder.sendAll');
 
-  return (
-    <>
-      {isUnavailable && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('fees.reminder.unavailable')}
-        </Text>
-      )}
-      <Button
-        label={t('fees.reminder.sendAll')}
-        {...(club.hasOrganiserTools
-          ? { icon: 'reminder' }
-          : { icon: 'lock', variant: 'tinted', tone: 'violet' })}
-        disabled={isUnavailable}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      {club.hasOrganiserTools ? (
-        <ConfirmSheet
-          visible={isSheetVisible}
-          onClose={closeSheet}
-          title={t('fees.reminder.confirmTitle', { count: recipientIds.length })}
-          message={t('fees.reminder.confirmMessage')}
-          confirmLabel={t('fees.reminder.confirm')}
-          loading={sendReminders.isPending}
-          onConfirm={() => sendReminders.mutate(recipientIds, { onSuccess: closeSheet })}
-        />
-      ) : (
+  if (!club.hasOrganiserTools) {
+    return (
+      <>
+        <Button label={label} icon="lock" variant="tinted" tone="violet" onPress={openSheet} />
         <ProLockSheet
           visible={isSheetVisible}
           onClose={closeSheet}
@@ -57,7 +37,30 @@ export function RemindAllButton({ club, members }: RemindAllButtonProps): ReactE
           title={t('fees.reminder.lockTitle')}
           description={t('fees.reminder.lockDescription')}
         />
+      </>
+    );
+  }
+  return (
+    <>
+      {recipientIds.length === 0 ? (
+        <>
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('fees.reminder.unavailable')}
+          </Text>
+          <Button label={label} icon="reminder" disabled onPress={openSheet} />
+        </>
+      ) : (
+        <OnlineButton label={label} icon="reminder" onPress={openSheet} />
       )}
+      <ConfirmSheet
+        visible={isSheetVisible}
+        onClose={closeSheet}
+        title={t('fees.reminder.confirmTitle', { count: recipientIds.length })}
+        message={t('fees.reminder.confirmMessage')}
+        confirmLabel={t('fees.reminder.confirm')}
+        loading={sendReminders.isPending}
+        onConfirm={() => sendReminders.mutate(recipientIds, { onSuccess: closeSheet })}
+      />
     </>
   );
 }

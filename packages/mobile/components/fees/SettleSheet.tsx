@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Club } from '../../hooks/useClubs';
 import { useSendPaymentReminders, useSettleDebts, type MemberArrears } from '../../hooks/useDebts';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { PAYMENT_METHODS, sumAmounts, type PaymentMethod } from '../../utils/charges';
@@ -16,6 +17,7 @@ import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CheckboxRow } from './CheckboxRow';
+import { OnlineButton } from './OnlineButton';
 
 interface SettleSheetProps {
   club: Club;
@@ -27,6 +29,7 @@ interface SettleSheetProps {
 export function SettleSheet({ club, member, onClose }: SettleSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isOnline = useIsOnline();
   const settle = useSettleDebts(club.id);
   const sendReminders = useSendPaymentReminders(club.id);
   const [method, setMethod] = useState<PaymentMethod>('cash');
@@ -66,7 +69,7 @@ export function SettleSheet({ club, member, onClose }: SettleSheetProps): ReactE
       footer={
         player && (
           <>
-            <Button
+            <OnlineButton
               label={t('fees.arrears.settle', { amount })}
               icon="check"
               disabled={debts.length === 0}
@@ -78,6 +81,7 @@ export function SettleSheet({ club, member, onClose }: SettleSheetProps): ReactE
                 label={t('fees.reminder.sendOne')}
                 icon="reminder"
                 variant="text"
+                disabled={!isOnline}
                 loading={sendReminders.isPending}
                 onPress={() =>
                   sendReminders.mutate([player.membershipId], { onSuccess: closeSheet })

@@ -1,5 +1,8 @@
 export const dues = {
   title: 'Monthly dues',
+  notSaved_one: '{{count}} change was not saved',
+  notSaved_other: '{{count}} changes were not saved',
+  offline: 'Dues cannot be recorded offline. Try again once you have a connection.',
   empty: {
     offTitle: 'No monthly dues yet',
     monthTitle: 'No dues for this month',
@@ -11,7 +14,7 @@ export const dues = {
     amount: 'Amount per month',
     amountHint: "Applies from this month's unpaid dues. Leave it empty to stop dues.",
     replacesFees: 'Dues replace session fees',
-    replacesFeesHint: 'Members pay nothing per session. Visitors still do.',
+    replacesFeesHint: 'When on, only visitors pay per session.',
   },
   exemptions: {
     title: 'Exemptions',

@@ -9,6 +9,8 @@ export const fees = {
   markAllPaid: 'Mark all paid',
   allPaid: 'Everyone has paid',
   ownFee: 'Your fee',
+  ownFeeHint: 'This changes to Paid once an organiser records it.',
+  needsConnection: 'This needs a connection.',
   row: {
     paid: 'Paid',
     open: '{{name}}, {{status}}. Edit payment',
@@ -38,7 +40,7 @@ export const fees = {
     fallback: 'Please pay an organiser directly.',
     copy: 'Copy payment instructions',
   },
-  debt: { session: 'Session on {{date}}', dues: 'Dues for {{month}}' },
+  debt: { session: 'Session on {{date}}', dues: 'Dues for {{date}}' },
   balance: {
     title: 'Still to pay',
     hint: 'This clears once an organiser records your payment.',
@@ -49,8 +51,7 @@ export const fees = {
     memberCount_one: '{{count}} person',
     memberCount_other: '{{count}} people',
     scope: 'Unpaid fees of closed sessions, and unpaid dues.',
-    itemSummary_one: '{{count}} item · {{date}}',
-    itemSummary_other: '{{count}} items · since {{date}}',
+    severalDebts: '{{debt}} and {{otherCount}} more',
     reminded: 'Reminded',
     emptyTitle: 'Nobody owes anything',
     emptyMessage: 'Fees left unpaid when a session closes are listed here.',

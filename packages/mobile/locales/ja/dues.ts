@@ -1,5 +1,8 @@
 export const dues = {
   title: '月会費',
+  notSaved_one: '{{count}}人分を保存できませんでした',
+  notSaved_other: '{{count}}人分を保存できませんでした',
+  offline: '月会費はオフラインでは記録できません。つながってからもう一度どうぞ。',
   empty: {
     offTitle: '月会費は設定されていません',
     monthTitle: 'この月の月会費はありません',
@@ -9,9 +12,9 @@ export const dues = {
   settings: {
     title: '月会費の設定',
     amount: '1か月の金額',
-    amountHint: '今月の未払い分から反映。やめるときは空欄に。',
+    amountHint: '今月の未払い分から反映されます。空欄にすると止まります。',
     replacesFees: '練習の参加費を含める',
-    replacesFeesHint: '参加費はビジターだけが払います。',
+    replacesFeesHint: 'オンにすると、練習ごとの参加費はビジターだけが払います。',
   },
   exemptions: {
     title: '免除する人',

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +7,9 @@ import { ActivityScreen } from '../../../components/reports/ActivityScreen';
 
 export default function ActivityRoute(): ReactElement {
   const { t } = useTranslation();
-  const { clubId } = useLocalSearchParams<{ clubId: string }>();
 
   return (
-    <ClubToolGate clubId={clubId} title={t('reports.activity.title')} lock={<ActivityLock />}>
+    <ClubToolGate title={t('reports.activity.title')} lock={<ActivityLock />}>
       {(props) => <ActivityScreen {...props} />}
     </ClubToolGate>
   );

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +6,9 @@ import { ClubToolGate } from '../../../components/fees/ClubToolGate';
 
 export default function ArrearsRoute(): ReactElement {
   const { t } = useTranslation();
-  const { clubId } = useLocalSearchParams<{ clubId: string }>();
 
   return (
-    <ClubToolGate clubId={clubId} title={t('fees.arrears.title')}>
+    <ClubToolGate title={t('fees.arrears.title')}>
       {(props) => <ArrearsScreen {...props} />}
     </ClubToolGate>
   );

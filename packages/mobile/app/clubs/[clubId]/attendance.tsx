@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +7,9 @@ import { AttendanceScreen } from '../../../components/reports/AttendanceScreen';
 
 export default function AttendanceRoute(): ReactElement {
   const { t } = useTranslation();
-  const { clubId } = useLocalSearchParams<{ clubId: string }>();
 
   return (
-    <ClubToolGate clubId={clubId} title={t('reports.attendance.title')} lock={<AttendanceLock />}>
+    <ClubToolGate title={t('reports.attendance.title')} lock={<AttendanceLock />}>
       {(props) => <AttendanceScreen {...props} />}
     </ClubToolGate>
   );

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +7,9 @@ import { ClubToolGate } from '../../../components/fees/ClubToolGate';
 
 export default function DuesRoute(): ReactElement {
   const { t } = useTranslation();
-  const { clubId } = useLocalSearchParams<{ clubId: string }>();
 
   return (
-    <ClubToolGate clubId={clubId} title={t('dues.title')} lock={<DuesLock />}>
+    <ClubToolGate title={t('dues.title')} lock={<DuesLock />}>
       {(props) => <DuesScreen {...props} />}
     </ClubToolGate>
   );

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +7,9 @@ import { ExportScreen } from '../../../components/reports/ExportScreen';
 
 export default function ExportRoute(): ReactElement {
   const { t } = useTranslation();
-  const { clubId } = useLocalSearchParams<{ clubId: string }>();
 
   return (
-    <ClubToolGate clubId={clubId} title={t('reports.export.title')} lock={<ExportLock />}>
+    <ClubToolGate title={t('reports.export.title')} lock={<ExportLock />}>
       {(props) => <ExportScreen {...props} />}
     </ClubToolGate>
   );

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +6,9 @@ import { FeeSettingsScreen } from '../../../components/fees/FeeSettingsScreen';
 
 export default function FeeSettingsRoute(): ReactElement {
   const { t } = useTranslation();
-  const { clubId } = useLocalSearchParams<{ clubId: string }>();
 
   return (
-    <ClubToolGate clubId={clubId} title={t('fees.settings.title')}>
+    <ClubToolGate title={t('fees.settings.title')}>
       {(props) => <FeeSettingsScreen {...props} />}
     </ClubToolGate>
   );
