@@ -36,6 +36,7 @@ export function StatTile({
         variant={tone ? 'captionBold' : 'caption'}
         color={tone ?? 'textSecondary'}
         align="center"
+        compact
       >
         {label}
       </Text>
@@ -48,7 +49,7 @@ export function StatTile({
           {value}
         </Text>
         {unit ? (
-          <Text variant="captionBold" color={valueColor}>
+          <Text variant="captionBold" color={valueColor} compact>
             {unit}
           </Text>
         ) : null}
@@ -76,6 +77,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'center',
-    columnGap: spacing.xxs,
+    columnGap: 3,
   },
 });
