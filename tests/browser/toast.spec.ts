@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { disconnectPage } from '../support/browser';
 import { createOpenSession } from '../support/builders';
 import { test } from './support/fixtures';
 
@@ -10,7 +11,7 @@ test('a toast appears under the offline bar, and leaves the back button pressabl
   const page = await openApp(member, `/sessions/${session.id}`);
   await page.getByText('Pairings').waitFor();
   await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await disconnectPage(page);
 
   await page.getByRole('button', { name: 'Attending', exact: true }).click();
 

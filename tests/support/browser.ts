@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Browser, BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { Browser, BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
 
 import type { TestUser } from './builders';
 import { BUNDLED_API_HOST } from './webPreview';
@@ -59,4 +59,10 @@ export async function openAppPage(
     document.adoptedStyleSheets.push(styleSheet);
   });
   return context.newPage();
+}
+
+/** NetInfo listens only to the connection's `change` event, which Chromium does not always send. */
+export async function disconnectPage(page: Page) {
+  await page.context().setOffline(true);
+  await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
 }

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { disconnectPage } from '../../support/browser';
+
 export const STATES = [
   'full',
   'loading',
@@ -41,7 +43,7 @@ export async function simulateState(page: Page, state: State) {
 
 /** Call this once the page has loaded. A failed query shows its skeleton until its retry fails. */
 export async function waitForState(page: Page, state: State, t: TFunction) {
-  if (state === 'offline') await page.context().setOffline(true);
+  if (state === 'offline') await disconnectPage(page);
   if (state.endsWith('error')) {
     const skeletons = page.getByRole('progressbar', { name: t('common.loading') });
     await skeletons.first().waitFor({ state: 'hidden' });
