@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { isRefusal } from './api/errors';
 
@@ -12,6 +12,9 @@ declare module '@tanstack/react-query' {
 /** Long enough to span a skipped week of practice, and below the limit of `setTimeout`. */
 export const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 5000;
+
+// With the default `setTimeout`, a double tap submits twice before `isPending` disables the button.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
