@@ -173,3 +173,29 @@ test("an organiser clears the club's area", async () => {
   await screen.findByText('Saved');
   expect(await owner.get(`/clubs/${club.id}`)).toMatchObject({ prefecture: null });
 });
+
+test('a new club takes the time zone chosen from the list', async () => {
+  const owner = await createTestUser();
+  await renderApp({ user: owner, path: '/clubs/new' });
+  await fillField('Club name', 'Sunday Shuttle');
+
+  await pressControl('More options');
+  await pressControl('Time zone, Japan');
+  await pressControl(/Thailand/, 'radio');
+  await pressControl('Create club');
+
+  await screen.findByText('Created Sunday Shuttle');
+  expect(await owner.get('/clubs')).toMatchObject([{ timeZone: 'Asia/Bangkok' }]);
+});
+
+test("changing a club's time zone warns about existing sessions", async () => {
+  const owner = await createTestUser();
+  const club = await createTestClub(owner, { timeZone: 'Africa/Nairobi' });
+  await renderApp({ user: owner, path: `/clubs/${club.id}/edit` });
+
+  await pressControl('More options');
+  await pressControl('Time zone, Africa/Nairobi');
+  await pressControl(/Japan/, 'radio');
+
+  expect(await screen.findByText(/existing sessions will shift/)).toBeOnTheScreen();
+});

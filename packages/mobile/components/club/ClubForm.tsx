@@ -13,6 +13,8 @@ import { Disclosure } from '../ui/Disclosure';
 import { FormSwitchRow } from '../ui/FormSwitchRow';
 import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
+import { TimeZoneField } from './TimeZoneField';
 
 export interface ClubDetails extends Area {
   name: string;
@@ -28,6 +30,8 @@ interface ClubFormProps {
   title: string;
   submitLabel: string;
   initialDetails: ClubDetails;
+  /** Shown once the time zone differs from that of `initialDetails`. */
+  timeZoneWarning?: string;
   mutation: {
     mutateAsync: (details: ClubDetails) => Promise<Club>;
     isPending: boolean;
@@ -39,12 +43,19 @@ interface ClubFormProps {
 export const NO_AREA: Area = { latitude: null, longitude: null, prefecture: null };
 
 const NAME_RULES = createTextRules({ required: true, maxLength: 40 });
-const TIME_ZONE_RULES = createTextRules({ required: true, maxLength: 64 });
+const CARD_SKELETON_HEIGHTS = [112, 272];
+
+export function ClubFormSkeleton(): ReactElement[] {
+  return CARD_SKELETON_HEIGHTS.map((height) => (
+    <Skeleton key={height} shape="card" height={height} />
+  ));
+}
 
 export function ClubForm({
   title,
   submitLabel,
   initialDetails,
+  timeZoneWarning,
   mutation,
   onSaved,
 }: ClubFormProps): ReactElement {
@@ -56,11 +67,12 @@ export function ClubForm({
   const { isDirty, errors } = useFormState({ control: form.control });
   const isPublicSelected = useWatch({ control: form.control, name: 'isPublic' });
   const { field: areaField } = useController({ control: form.control, name: 'area' });
+  const { field: timeZoneField } = useController({ control: form.control, name: 'timeZone' });
   const hasArea = areaField.value.latitude !== null || areaField.value.prefecture !== null;
 
   const submitClub = form.handleSubmit(({ area, ...values }) => {
     mutation
-      .mutateAsync({ ...values, ...area, timeZone: values.timeZone.trim() })
+      .mutateAsync({ ...values, ...area })
       .then(onSaved, (error: unknown) => showFormError(form, error));
   });
 
@@ -103,14 +115,16 @@ export function ClubForm({
         )}
       </Card>
       <Disclosure hasError={errors.timeZone !== undefined}>
-        <FormTextField
-          control={form.control}
-          name="timeZone"
-          rules={TIME_ZONE_RULES}
-          label={t('club.form.timeZone')}
-          hint={t('club.form.timeZoneHint')}
-          autoCorrect={false}
-        />
+        <Card>
+          <TimeZoneField
+            value={timeZoneField.value}
+            onChange={timeZoneField.onChange}
+            error={errors.timeZone?.message}
+          />
+          {timeZoneWarning !== undefined && timeZoneField.value !== timeZone && (
+            <Banner tone="warning" message={timeZoneWarning} />
+          )}
+        </Card>
       </Disclosure>
       <DiscardGuard enabled={isDirty && !mutation.isPending && !mutation.isSuccess} />
     </Screen>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useClub, type Club } from '../../hooks/useClubs';
 import { isOrganiser } from '../../utils/roles';
@@ -10,6 +10,8 @@ import { OrganiserOnlyScreen } from './OrganiserOnlyScreen';
 interface ClubRouteProps {
   /** Shown while the club is loading or unavailable. */
   title: string;
+  /** Defaults to a list. */
+  skeleton?: ReactNode;
   isOrganiserOnly?: boolean;
   children: (club: Club) => ReactElement;
 }
@@ -17,6 +19,7 @@ interface ClubRouteProps {
 /** Loads the club that the route's `clubId` names, for a screen that cannot render without it. */
 export function ClubRoute({
   title,
+  skeleton,
   isOrganiserOnly = false,
   children,
 }: ClubRouteProps): ReactElement {
@@ -26,7 +29,7 @@ export function ClubRoute({
   if (!club.data) {
     return (
       <Screen title={title}>
-        <ClubQueryFallback query={club} />
+        <ClubQueryFallback query={club} skeleton={skeleton} />
       </Screen>
     );
   }

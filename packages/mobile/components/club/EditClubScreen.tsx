@@ -18,6 +18,7 @@ export function EditClubScreen({ club }: EditClubScreenProps): ReactElement {
       title={t('club.settings.edit')}
       submitLabel={t('common.save')}
       initialDetails={club}
+      timeZoneWarning={t('club.timeZone.changed')}
       mutation={updateClub}
       onSaved={leaveSavedForm}
     />

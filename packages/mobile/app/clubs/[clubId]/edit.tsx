@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClubFormSkeleton } from '../../../components/club/ClubForm';
 import { ClubRoute } from '../../../components/club/ClubRoute';
 import { EditClubScreen } from '../../../components/club/EditClubScreen';
 
@@ -8,7 +9,7 @@ export default function EditClubRoute(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <ClubRoute title={t('club.settings.edit')} isOrganiserOnly>
+    <ClubRoute title={t('club.settings.edit')} skeleton={<ClubFormSkeleton />} isOrganiserOnly>
       {(club) => <EditClubScreen club={club} />}
     </ClubRoute>
   );
