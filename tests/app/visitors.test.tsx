@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTestUser, type TestUser } from '../support/builders';
 import { createApplicant, createPublicSession } from '../support/visitorBuilders';
 import { stopApp } from './support/appProcess';
-import { fillField, pressControl, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp, waitForIdleQueries } from './support/renderApp';
 
 let areaCount = 0;
 
@@ -68,7 +68,7 @@ test('acceptance check 11: a visitor approved for a full session is waitlisted',
   expect(await screen.findByText(/You are approved, and move up/)).toBeOnTheScreen();
 });
 
-test('a listing shows its distance, fee and places left', async () => {
+test('a listing shows its distance, fee and vacancy count', async () => {
   const area = createIsolatedArea();
   await createPublicSession(area, 1);
 
@@ -150,6 +150,27 @@ test('a visitor withdraws a pending application', async () => {
   expect(await organiser.get(`/sessions/${session.id}/applications`)).toEqual([]);
 });
 
+test('a pending visitor sees the approval without a refresh', async () => {
+  const { organiser, session } = await createPublicSession({});
+  const visitor = await createApplicant(session, 'Rin');
+  await renderApp({ user: visitor, path: `/sessions/${session.id}` });
+  await screen.findByText('Pending');
+  await waitForIdleQueries();
+
+  await organiser.post(`/sessions/${session.id}/applications/${visitor.membershipId}/approve`);
+
+  expect(await screen.findByText(/You are joining as a visitor/)).toBeOnTheScreen();
+});
+
+test('a listing that refuses an application leaves the results', async () => {
+  const { organiser, session } = await openListing();
+  await organiser.post(`/sessions/${session.id}/cancel`);
+
+  await pressControl('Apply');
+
+  expect(await screen.findByText('No open sessions here')).toBeOnTheScreen();
+});
+
 test('an organiser rejects an application after confirming', async () => {
   const { organiser, session } = await createPublicSession({});
   await createApplicant(session, 'Rin');
@@ -159,6 +180,17 @@ test('an organiser rejects an application after confirming', async () => {
   await pressControl('Reject');
 
   expect(await screen.findByText('Declined')).toBeOnTheScreen();
+});
+
+test('a rejected visitor is led back to the search', async () => {
+  const { organiser, session } = await createPublicSession({});
+  const visitor = await createApplicant(session, 'Rin');
+  await organiser.post(`/sessions/${session.id}/applications/${visitor.membershipId}/reject`);
+  await renderApp({ user: visitor, path: `/sessions/${session.id}` });
+
+  await pressControl('Find other sessions');
+
+  expect(await screen.findByText('Play with a club near you')).toBeOnTheScreen();
 });
 
 test('blocking an applicant removes their application from the list', async () => {

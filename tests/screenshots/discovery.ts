@@ -23,9 +23,37 @@ async function openListing(page: Page, context: SceneContext) {
     .click();
 }
 
+function startAsApplicant(decision?: 'approve' | 'reject') {
+  return async () => {
+    const { organiser, session } = await createPublicSession({ name: '木曜バドの会' }, 2);
+    const user = await createApplicant(session, '凛');
+    const path = `/sessions/${session.id}`;
+    if (decision) await organiser.post(`${path}/applications/${user.membershipId}/${decision}`);
+    return { path, user };
+  };
+}
+
+async function startAsReviewer() {
+  const { organiser, session } = await createPublicSession({ name: '木曜バドの会' }, 2);
+  const message = '経験2年です。引っ越してきたばかりで、練習場所をさがしています。';
+  await createApplicant(session, '凛', message);
+  return { path: `/sessions/${session.id}`, user: organiser };
+}
+
 export const scenes: Scene[] = [
   { name: 'intro', start: startAsVisitor },
   { name: 'nearby', start: startAsVisitor, interact: searchNearby },
+  {
+    name: 'search-failed',
+    start: startAsVisitor,
+    async interact(page, context) {
+      await page.route('**/listings/search', (route) =>
+        route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Simulated' } }),
+      );
+      await searchNearby(page, context);
+      await page.getByText(context.t('common.loadFailed')).waitFor();
+    },
+  },
   { name: 'prefectures', start: startAsVisitor, interact: openPrefectures },
   {
     name: 'empty',
@@ -45,23 +73,31 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'applications',
-    async start() {
-      const { organiser, session } = await createPublicSession({ name: '木曜バドの会' }, 2);
-      await createApplicant(
-        session,
-        '凛',
-        '経験2年です。引っ越してきたばかりで、練習場所をさがしています。',
-      );
-      return { path: `/sessions/${session.id}`, user: organiser };
+    name: 'block-club',
+    start: startAsVisitor,
+    async interact(page, context) {
+      await openListing(page, context);
+      await pressButton(page, context.t('visitors.blockClub.action'));
     },
   },
+  { name: 'applications', start: startAsReviewer },
   {
-    name: 'pending',
-    async start() {
-      const { session } = await createPublicSession({ name: '木曜バドの会' }, 2);
-      return { path: `/sessions/${session.id}`, user: await createApplicant(session, '凛') };
-    },
+    name: 'reject',
+    start: startAsReviewer,
+    interact: (page, { t }) => pressButton(page, t('visitors.review.rejectLabel', { name: '凛' })),
+  },
+  {
+    name: 'block-visitor',
+    start: startAsReviewer,
+    interact: (page, { t }) =>
+      pressButton(page, t('visitors.blockApplicant.action', { name: '凛' })),
+  },
+  { name: 'pending', start: startAsApplicant() },
+  { name: 'rejected', start: startAsApplicant('reject') },
+  {
+    name: 'withdraw',
+    start: startAsApplicant('approve'),
+    interact: (page, { t }) => pressButton(page, t('visitors.withdraw.action')),
   },
   {
     name: 'blocked-visitors',

@@ -5,13 +5,17 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
 import { showErrorToast, showToast } from '../utils/toast';
+import { createSessionQuery } from './useSession';
 
 type ApplicationStatus = Schemas['ApplicationStatus'];
+
+const DECISION_POLL_INTERVAL_MS = 5000;
 
 /** An application shows in the session, in the calendar and in the search results. */
 function useApplicationRefresh(sessionId: string): () => void {
@@ -32,6 +36,16 @@ export function useApplications(sessionId: string): UseQueryResult<Schemas['Appl
   });
 }
 
+/** Polls the session while `isPending`, since a visitor gets live events only once approved. */
+export function useDecisionPolling(sessionId: string, isPending: boolean): void {
+  const isScreenFocused = useIsFocused();
+  useQuery({
+    ...createSessionQuery(sessionId),
+    enabled: isPending && isScreenFocused,
+    refetchInterval: DECISION_POLL_INTERVAL_MS,
+  });
+}
+
 export function useSubmitApplication(
   sessionId: string,
 ): UseMutationResult<ApplicationStatus, Error, Schemas['ApplyRequest']> {
@@ -43,7 +57,8 @@ export function useSubmitApplication(
           body,
         }),
       ),
-    onSuccess: useApplicationRefresh(sessionId),
+    // A refusal means that the listing is out of date.
+    onSettled: useApplicationRefresh(sessionId),
   });
 }
 

@@ -17,16 +17,16 @@ interface ListingCardProps {
   onPress: () => void;
 }
 
-const FEW_PLACES_THRESHOLD = 2;
+const LOW_VACANCY_THRESHOLD = 2;
 
-function PlacesPill({ placesLeft }: Pick<Schemas['Listing'], 'placesLeft'>): ReactElement {
+function VacancyPill({ vacancyCount }: Pick<Schemas['Listing'], 'vacancyCount'>): ReactElement {
   const { t } = useTranslation();
-  if (placesLeft === null) return <Pill label={t('discovery.listing.noLimit')} tone="primary" />;
-  if (placesLeft === 0) return <Pill label={t('discovery.listing.full')} tone="violet" />;
+  if (vacancyCount === null) return <Pill label={t('discovery.listing.noLimit')} tone="primary" />;
+  if (vacancyCount === 0) return <Pill label={t('discovery.listing.full')} tone="violet" />;
   return (
     <Pill
-      label={t('discovery.listing.placesLeft', { count: placesLeft })}
-      tone={placesLeft <= FEW_PLACES_THRESHOLD ? 'warning' : 'primary'}
+      label={t('discovery.listing.vacancyCount', { count: vacancyCount })}
+      tone={vacancyCount <= LOW_VACANCY_THRESHOLD ? 'warning' : 'primary'}
     />
   );
 }
@@ -61,7 +61,7 @@ export function ListingCard({ listing, onPress }: ListingCardProps): ReactElemen
               label={t('discovery.listing.distance', { distance: listing.distanceKm.toFixed(1) })}
             />
           )}
-          <PlacesPill placesLeft={listing.placesLeft} />
+          <VacancyPill vacancyCount={listing.vacancyCount} />
           {listing.isMember && <Pill label={t('discovery.listing.ownClub')} tone="blue" />}
           {!listing.isMember && listing.replyState && (
             <ApplicationStatePill state={listing.replyState} />

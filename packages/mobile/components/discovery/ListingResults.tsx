@@ -55,6 +55,9 @@ export function ListingResults({ area, onChoosePrefecture }: ListingResultsProps
   const listingsAtLocation = listings.filter((listing) => getLocationId(listing) === locationId);
   const isFiltered = listingsAtLocation.length > 0;
   const visibleListings = isFiltered ? listingsAtLocation : listings;
+  const isOpenedListingAvailable = listings.some(
+    ({ sessionId }) => sessionId === openedListing?.sessionId,
+  );
 
   function openListing(listing: Listing): void {
     if (listing.isMember) return router.push(`/sessions/${listing.sessionId}`);
@@ -114,7 +117,7 @@ export function ListingResults({ area, onChoosePrefecture }: ListingResultsProps
         <ListingSheets
           key={openedListing.sessionId}
           listing={openedListing}
-          step={step}
+          step={isOpenedListingAvailable ? step : null}
           onStepChange={setStep}
         />
       )}

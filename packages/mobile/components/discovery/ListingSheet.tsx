@@ -77,7 +77,10 @@ export function ListingSheet({
         subtitle={listing.venue}
       />
       <Row align="stretch">
-        <StatTile label={t('discovery.listing.fee')} value={formatYen(listing.fee)} />
+        <StatTile
+          label={t('discovery.listing.fee')}
+          value={listing.fee === 0 ? t('discovery.listing.free') : formatYen(listing.fee)}
+        />
         <StatTile label={t('discovery.listing.courts')} value={listing.courtCount} />
         <StatTile label={t('discovery.listing.attending')} value={listing.attendingCount} />
       </Row>
@@ -85,7 +88,7 @@ export function ListingSheet({
         <ApplicationStateBanner state={listing.replyState} />
       ) : (
         <>
-          {listing.placesLeft === 0 && (
+          {listing.vacancyCount === 0 && (
             <Banner tone="violet" icon="waitlisted" message={t('visitors.apply.fullNotice')} />
           )}
           <FormTextField

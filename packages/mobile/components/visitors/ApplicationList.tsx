@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApplications } from '../../hooks/useApplications';
-import { Banner } from '../ui/Banner';
+import { QueryFallback } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Column } from '../ui/Stack';
 import { ApplicationCard } from './ApplicationCard';
@@ -15,16 +15,15 @@ interface ApplicationListProps {
 /** For organisers. Most sessions have no application, so it takes no space while it loads. */
 export function ApplicationList({ sessionId, clubId }: ApplicationListProps): ReactElement | null {
   const { t } = useTranslation();
-  const { data: applications, isLoadingError, refetch } = useApplications(sessionId);
+  const query = useApplications(sessionId);
+  const applications = query.data;
 
-  if (isLoadingError) {
+  if (query.isLoadingError) {
     return (
-      <Banner
-        tone="danger"
-        icon="error"
-        message={t('visitors.review.loadFailed')}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
+      <Column>
+        <SectionHeader title={t('visitors.review.title')} />
+        <QueryFallback query={query} inline />
+      </Column>
     );
   }
   if (!applications?.length) return null;
@@ -32,7 +31,7 @@ export function ApplicationList({ sessionId, clubId }: ApplicationListProps): Re
   const pendingCount = applications.filter((application) => !application.isRejected).length;
   return (
     <Column>
-      <SectionHeader title={t('visitors.review.title')} count={pendingCount} />
+      <SectionHeader title={t('visitors.review.title')} count={pendingCount || undefined} />
       {applications.map((application) => (
         <ApplicationCard
           key={application.player.membershipId}

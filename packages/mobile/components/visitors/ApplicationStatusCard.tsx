@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWithdrawApplication } from '../../hooks/useApplications';
+import { useDecisionPolling, useWithdrawApplication } from '../../hooks/useApplications';
 import type { Schemas } from '../../services/api/types';
 import { showToast } from '../../utils/toast';
 import { Button } from '../ui/Button';
@@ -30,10 +31,19 @@ export function ApplicationStatusCard({
     showToast(t('visitors.withdraw.done'));
     navigateBack();
   });
+  useDecisionPolling(sessionId, state === 'pendingVisitor');
 
   return (
     <Column gap="sm">
       {state === 'pendingVisitor' ? <ApplicationSteps /> : <ApplicationStateBanner state={state} />}
+      {state === 'rejected' && (
+        <Button
+          label={t('visitors.findOthers')}
+          icon="search"
+          variant="tinted"
+          onPress={() => router.dismissTo('/find')}
+        />
+      )}
       {canWithdraw && state !== 'rejected' && (
         <Button
           label={t('visitors.withdraw.action')}

@@ -3,7 +3,7 @@ export const discovery = {
   intro: {
     title: 'Play with a club near you',
     message:
-      'See sessions within 30 km that welcome visitors. Your location is used for the search and never stored.',
+      'See sessions within 30\u00a0km that welcome visitors. Your location is used for the search and never stored.',
     useLocation: 'Search near me',
     choosePrefecture: 'Search by prefecture',
   },
@@ -19,14 +19,14 @@ export const discovery = {
   listing: {
     distance: '{{distance}} km',
     free: 'Free',
-    placesLeft_one: '{{count}} place left',
-    placesLeft_other: '{{count}} places left',
+    vacancyCount_one: '{{count}} place left',
+    vacancyCount_other: '{{count}} places left',
     full: 'Full',
     noLimit: 'No limit',
     ownClub: 'Your club',
     fee: 'Fee',
     courts: 'Courts',
-    attending: 'Attending',
+    attending: 'Players',
     openSession: 'Open session',
   },
   prefecture: {

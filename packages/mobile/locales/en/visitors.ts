@@ -28,6 +28,7 @@ export const visitors = {
     approved: 'Once approved',
     approvedDetail: 'The players and the pairings appear here.',
   },
+  findOthers: 'Find other sessions',
   withdraw: {
     action: 'Withdraw application',
     title: 'Withdraw your application?',
@@ -48,7 +49,6 @@ export const visitors = {
     waitlisted: 'The session is full, so {{name}} is on the waitlist',
     rejectTitle: 'Reject {{name}}?',
     rejectMessage: 'They will be notified. You can still approve them later.',
-    loadFailed: 'Could not load visitor applications',
   },
   blockApplicant: {
     action: 'Block {{name}}',

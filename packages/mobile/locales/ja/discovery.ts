@@ -18,8 +18,8 @@ export const discovery = {
   listing: {
     distance: '{{distance}} km',
     free: '無料',
-    placesLeft_one: '残り{{count}}名',
-    placesLeft_other: '残り{{count}}名',
+    vacancyCount_one: '残り{{count}}名',
+    vacancyCount_other: '残り{{count}}名',
     full: '満員',
     noLimit: '定員なし',
     ownClub: '所属クラブ',

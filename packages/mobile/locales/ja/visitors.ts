@@ -17,9 +17,9 @@ export const visitors = {
   },
   stateDetail: {
     pendingVisitor: '幹事が確認すると、お知らせが届きます。',
-    rejected: '今回は参加できません。ほかの練習をさがしてみましょう。',
-    attending: 'ビジターとして参加します。当日は会場へどうぞ。',
-    waitlisted: '承認されました。空きが出ると自動でくり上がります。',
+    rejected: '残念ながら、今回は参加できません。',
+    attending: '当日は会場でお待ちしています。',
+    waitlisted: '承認されました。\n空きが出ると自動でくり上がります。',
     undecided: '参加はまだ確定していません。',
     absent: 'この練習には参加しません。',
   },
@@ -28,6 +28,7 @@ export const visitors = {
     approved: '承認されたら',
     approvedDetail: '参加者と組み合わせがここに表示されます。',
   },
+  findOthers: 'ほかの練習をさがす',
   withdraw: {
     action: '申し込みを取り消す',
     title: '申し込みを取り消しますか？',
@@ -48,7 +49,6 @@ export const visitors = {
     waitlisted: '満員のため、{{name}}さんはキャンセル待ちになりました',
     rejectTitle: '{{name}}さんの参加を見送りますか？',
     rejectMessage: '本人にお知らせが届きます。あとから承認に変えることもできます。',
-    loadFailed: 'ビジターの申し込みを読み込めませんでした',
   },
   blockApplicant: {
     action: '{{name}}さんをブロック',

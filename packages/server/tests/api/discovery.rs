@@ -112,7 +112,7 @@ async fn orders_listings_by_date(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn shows_the_visitor_fee_and_the_places_left(pool: PgPool) {
+async fn shows_the_visitor_fee_and_the_vacancy_count(pool: PgPool) {
     let app = TestApp::new(pool);
     let session = app
         .create_public_session(json!({ "capacity": 6, "visitorFee": 800 }))
@@ -121,7 +121,10 @@ async fn shows_the_visitor_fee_and_the_places_left(pool: PgPool) {
 
     let listings = app.create_user("Searcher").await.search_tokyo().await;
 
-    assert_eq!([&listings[0]["fee"], &listings[0]["placesLeft"]], [800, 4]);
+    assert_eq!(
+        [&listings[0]["fee"], &listings[0]["vacancyCount"]],
+        [800, 4]
+    );
 }
 
 #[sqlx::test]

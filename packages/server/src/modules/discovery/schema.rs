@@ -48,7 +48,7 @@ pub struct Listing {
     pub attending_count: i32,
     /// Null for a session without a capacity.
     #[schema(required)]
-    pub places_left: Option<i32>,
+    pub vacancy_count: Option<i32>,
     /// Null in a search by prefecture.
     #[schema(required)]
     pub distance_km: Option<f64>,

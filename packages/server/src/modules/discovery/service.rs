@@ -143,7 +143,7 @@ async fn list_upcoming_sessions(
                 court_count: row.court_count,
                 fee: row.fee,
                 attending_count: row.attending_count,
-                places_left: row
+                vacancy_count: row
                     .capacity
                     .map(|capacity| (capacity - row.attending_count).max(0)),
                 distance_km: clubs.get(&row.club_id).copied().flatten(),
