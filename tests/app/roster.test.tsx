@@ -7,7 +7,8 @@ import {
   createTestMember,
   createTestUser,
 } from '../support/builders';
-import { fillField, pressControl, renderApp } from './support/renderApp';
+import { failRequest, network } from './support/network';
+import { fillField, pressControl, renderApp, waitForIdleQueries } from './support/renderApp';
 
 async function createRoster(nameOnlyNames: string[] = []) {
   const owner = await createTestUser('Misaki');
@@ -16,6 +17,10 @@ async function createRoster(nameOnlyNames: string[] = []) {
   const listMemberNames = async () =>
     (await owner.get(`/clubs/${club.id}/members`)).map(({ displayName }: Json) => displayName);
   return { owner, club, membershipIds, listMemberNames };
+}
+
+function failRequestsTo(pathSuffix: string) {
+  network.intercept((request, send) => (request.url.endsWith(pathSuffix) ? failRequest() : send()));
 }
 
 test('an added name-only member appears on the roster with their starting rating', async () => {
@@ -94,6 +99,52 @@ test('confirming a claim leaves one entry', async () => {
   expect(await listMemberNames()).toEqual(['Misaki', 'Taro']);
 });
 
+test('returning to the Club tab shows a member and a claim that arrived meanwhile', async () => {
+  const { owner, club, membershipIds } = await createRoster(['山田 太郎']);
+  await renderApp({ user: owner, path: '/club' });
+  await screen.findByText('山田 太郎');
+  await pressControl('Home');
+  await waitForIdleQueries();
+  const member = await createTestMember(club, 'Taro');
+  await member.post(`/clubs/${club.id}/claims`, { claimedId: membershipIds[0] });
+
+  await pressControl('Club');
+
+  expect(await screen.findByRole('button', { name: /Taro/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
+});
+
+test('an organiser is told when the claims fail to load', async () => {
+  const { owner } = await createRoster();
+  failRequestsTo('/claims');
+
+  await renderApp({ user: owner, path: '/club' });
+
+  expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
+});
+
+test("a member's actions appear on a retry after the roster failed to load", async () => {
+  const { owner, membershipIds } = await createRoster(['山田 太郎']);
+  failRequestsTo('/members');
+  await renderApp({ user: owner, path: `/members/${membershipIds[0]}` });
+  await screen.findByText('Could not load this');
+  network.intercept(null);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Remove from club')).toBeOnTheScreen();
+});
+
+test("an organiser is told when a personal link's status fails to load", async () => {
+  const { owner, membershipIds } = await createRoster(['山田 太郎']);
+  failRequestsTo('/reply-links');
+  await renderApp({ user: owner, path: `/members/${membershipIds[0]}` });
+
+  await pressControl(/Personal reply link/);
+
+  expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
+});
+
 test('an organiser merges a name-only entry into an account', async () => {
   const { owner, club, membershipIds, listMemberNames } = await createRoster(['山田 太郎']);
   await createTestMember(club, 'Taro');
@@ -116,6 +167,7 @@ test('a shared personal link can be revoked', async () => {
   await pressControl(/Personal reply link/);
   await pressControl('Share link');
   await pressControl('Revoke link');
+  await pressControl('Revoke');
 
   await screen.findByText('The link no longer works');
   expect(sharing.sharedTexts).toEqual([expect.stringMatching(/\/reply\/[0-9a-f]{64}$/)]);

@@ -51,6 +51,26 @@ function pressButtons(...keys: string[]) {
   };
 }
 
+function startAsMember(route: string) {
+  return async () => {
+    const { club, member } = await createSampleClub();
+    return { user: member, path: route.replace(':clubId', club.id) };
+  };
+}
+
+async function startAtActiveReplyLink() {
+  const { owner, club, nameOnlyId } = await createSampleClub();
+  await owner.post(`/clubs/${club.id}/members/${nameOnlyId}/reply-links`);
+  return { user: owner, path: `/members/${nameOnlyId}` };
+}
+
+function selectFirstMember(buttonKey: string) {
+  return async (page: Page, { t }: SceneContext) => {
+    await page.getByRole('radio').first().click();
+    await pressButton(page, t(buttonKey));
+  };
+}
+
 async function openReplyPage(page: Page) {
   const { owner, club, nameOnlyId } = await createSampleClub();
   const details = { venue: '中央体育館', notes: 'シャトルは用意します', capacity: 4 };
@@ -70,6 +90,7 @@ export const scenes: Scene[] = [
   { name: 'none', start: async () => ({ path: '/club', user: await createTestUser() }) },
   { name: 'new-club', start: startInNewClub('/club') },
   { name: 'claim-request', start: startInClub('/club') },
+  { name: 'claim-pending', start: startAsMember('/club') },
   {
     name: 'qr-code',
     start: startInClub('/club'),
@@ -104,23 +125,60 @@ export const scenes: Scene[] = [
       return { path: `/clubs/${club.id}/edit`, user };
     },
   },
+  {
+    name: 'time-zones',
+    start: '/clubs/new',
+    interact: pressButtons('common.moreOptions', 'club.timeZone.label'),
+  },
+  {
+    name: 'time-zone-changed',
+    start: startInNewClub('/clubs/:clubId/edit'),
+    async interact(page, context) {
+      await pressButtons('common.moreOptions', 'club.timeZone.label')(page, context);
+      await page.getByRole('radio').nth(1).click();
+    },
+  },
   { name: 'join', start: '/join/K7MW3XQP' },
+  {
+    name: 'join-not-found',
+    start: '/join',
+    async interact(page, { t }) {
+      await page.getByRole('textbox').fill('K7MW3XQP');
+      await pressButton(page, t('club.join.submit'));
+    },
+  },
+  {
+    name: 'members-only',
+    async start({ visitor }) {
+      const { club } = await createSampleClub();
+      return { path: `/clubs/${club.id}/settings`, user: visitor };
+    },
+  },
   { name: 'settings', start: startInClub('/clubs/:clubId/settings') },
   {
     name: 'delete',
     start: startInClub('/clubs/:clubId/settings'),
     interact: pressButtons('club.settings.delete'),
   },
+  {
+    name: 'leave',
+    start: startAsMember('/clubs/:clubId/settings'),
+    interact: pressButtons('club.settings.leave'),
+  },
+  {
+    name: 'regenerate-code',
+    start: startInClub('/clubs/:clubId/settings'),
+    interact: pressButtons('club.invite.regenerate'),
+  },
+  {
+    name: 'transfer-confirm',
+    start: startInClub('/clubs/:clubId/transfer'),
+    interact: selectFirstMember('club.settings.transfer'),
+  },
   { name: 'transfer', start: startInClub('/clubs/:clubId/transfer') },
   { name: 'transfer-empty', start: startInNewClub('/clubs/:clubId/transfer') },
   { name: 'tools', start: startInClub('/clubs/:clubId/tools') },
-  {
-    name: 'tools-locked',
-    async start() {
-      const { club, member } = await createSampleClub();
-      return { path: `/clubs/${club.id}/tools`, user: member };
-    },
-  },
+  { name: 'tools-locked', start: startAsMember('/clubs/:clubId/tools') },
   { name: 'claim-empty', start: startInNewClub('/clubs/:clubId/claim') },
   {
     name: 'picker-selected',
@@ -132,6 +190,11 @@ export const scenes: Scene[] = [
   },
   { name: 'claim', start: startInClub('/clubs/:clubId/claim') },
   { name: 'merge', start: startInClub('/clubs/:clubId/merge?membershipId=:membershipId') },
+  {
+    name: 'merge-confirm',
+    start: startInClub('/clubs/:clubId/merge?membershipId=:membershipId'),
+    interact: selectFirstMember('roster.merge.confirm'),
+  },
   { name: 'import', start: startInClub('/clubs/:clubId/import') },
   {
     name: 'import-preview',
@@ -143,9 +206,37 @@ export const scenes: Scene[] = [
   },
   { name: 'member-actions', start: startInClub('/members/:membershipId'), height: 1100 },
   {
-    name: 'reply-link',
+    name: 'member-edit',
     start: startInClub('/members/:membershipId'),
+    interact: pressButtons('roster.actions.edit'),
+  },
+  {
+    name: 'member-remove',
+    start: startInClub('/members/:membershipId'),
+    interact: pressButtons('roster.actions.remove'),
+  },
+  {
+    name: 'member-admin',
+    async start() {
+      const { owner, member } = await createSampleClub();
+      return { path: `/members/${member.membershipId}`, user: owner };
+    },
+    interact: pressButtons('roster.actions.makeAdmin'),
+  },
+  {
+    name: 'reply-link',
+    start: startAtActiveReplyLink,
     interact: pressButtons('roster.replyLink.title'),
   },
+  {
+    name: 'reply-link-revoke',
+    start: startAtActiveReplyLink,
+    interact: pressButtons('roster.replyLink.title', 'roster.replyLink.revoke'),
+  },
   { name: 'reply-page', start: '/join', interact: openReplyPage, height: 1100 },
+  {
+    name: 'reply-page-invalid',
+    start: '/join',
+    interact: (page) => page.goto(`${process.env.EXPO_PUBLIC_API_URL}/reply/revoked`),
+  },
 ];

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Club } from '../../hooks/useClubs';
 import { useMembers } from '../../hooks/useMembers';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { isOrganiser } from '../../utils/roles';
 import { ClaimList } from '../roster/ClaimList';
 import { MemberList } from '../roster/MemberList';
@@ -29,6 +30,7 @@ export function ClubOverview({ club, clubs, onSelectClub }: ClubOverviewProps): 
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const members = useMembers(club.id);
+  useRefetchOnFocus(members.refetch);
   // Null outside a search. A search hides the other sections, so its results clear the keyboard.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
@@ -40,7 +42,6 @@ export function ClubOverview({ club, clubs, onSelectClub }: ClubOverviewProps): 
       <InviteCard club={club} />
       <ClaimList club={club} />
       {isRosterEmpty && <RosterActions clubId={club.id} hasIntroduction />}
-      <UpcomingClubSessions clubId={club.id} />
       {canManage && (
         <ListCard>
           <ListRow
@@ -51,6 +52,7 @@ export function ClubOverview({ club, clubs, onSelectClub }: ClubOverviewProps): 
           />
         </ListCard>
       )}
+      <UpcomingClubSessions clubId={club.id} />
       <SectionHeader title={t('roster.title')} count={members.data?.length ?? club.memberCount} />
       {canManage && !isRosterEmpty && <RosterActions clubId={club.id} />}
     </>

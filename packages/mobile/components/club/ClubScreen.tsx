@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClubs } from '../../hooks/useClubs';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSelectedClub } from '../../hooks/useSelectedClub';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
@@ -14,6 +15,7 @@ const INVITE_CARD_HEIGHT = 140;
 export function ClubScreen(): ReactElement {
   const { t } = useTranslation();
   const clubs = useClubs();
+  useRefetchOnFocus(clubs.refetch);
   const { club, selectClub } = useSelectedClub(clubs.data);
 
   if (clubs.data && club) {
@@ -26,6 +28,7 @@ export function ClubScreen(): ReactElement {
         skeleton={
           <>
             <Skeleton shape="card" height={INVITE_CARD_HEIGHT} />
+            <SkeletonList rowCount={2} />
             <SkeletonList />
           </>
         }

@@ -21,7 +21,7 @@ interface InviteCardProps {
   club: Club;
 }
 
-const WATERMARK_SIZE = 132;
+const WATERMARK_SIZE = 104;
 
 export function InviteCard({ club }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
@@ -44,8 +44,8 @@ export function InviteCard({ club }: InviteCardProps): ReactElement {
 
   return (
     <Card background="hero">
-      <View style={styles.watermark}>
-        <ShuttleMark size={WATERMARK_SIZE} color={colors.heroInset} />
+      <View aria-hidden style={styles.watermark}>
+        <ShuttleMark size={WATERMARK_SIZE} color={colors.heroGraphic} />
       </View>
       <View>
         <Text variant="captionBold" color="onHeroSecondary">
@@ -87,6 +87,11 @@ export function InviteCard({ club }: InviteCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  watermark: { position: 'absolute', top: -spacing.md, right: -spacing.md },
+  watermark: {
+    position: 'absolute',
+    top: -spacing.lg,
+    right: 0,
+    transform: [{ rotate: '-32deg' }],
+  },
   shareButton: { flex: 1 },
 });

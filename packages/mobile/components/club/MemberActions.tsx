@@ -11,14 +11,25 @@ import { RemoveMemberRow } from '../roster/RemoveMemberRow';
 import { ReplyLinkRow } from '../roster/ReplyLinkRow';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
+import { QueryFallback } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
 
 /** An organiser's actions on one member. Anyone else gets nothing. */
 export function MemberActions({ clubId, membershipId }: MemberPath): ReactElement | null {
   const { t } = useTranslation();
   const club = useClub(clubId).data;
-  const member = useMembers(clubId).data?.find(({ id }) => id === membershipId);
-  if (!club || !member || !isOrganiser(club.role)) return null;
+  const members = useMembers(clubId);
+  if (!club || !isOrganiser(club.role)) return null;
+  if (members.isLoadingError) {
+    return (
+      <>
+        <SectionHeader title={t('roster.actions.title')} />
+        <QueryFallback query={members} inline />
+      </>
+    );
+  }
+  const member = members.data?.find(({ id }) => id === membershipId);
+  if (!member) return null;
 
   const isNameOnly = member.userId === null;
   const isSelf = member.id === club.membershipId;

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Club } from '../../hooks/useClubs';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Column } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 
 interface OrganiserToolsScreenProps {
   club: Club;
@@ -42,12 +42,15 @@ const TOOL_GROUPS = [
 
 export function OrganiserToolsScreen({ club }: OrganiserToolsScreenProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const proPill = (
-    <Pill
-      label={t('club.tools.pro')}
-      tone="violet"
-      icon={club.hasOrganiserTools ? undefined : 'lock'}
-    />
+    <Row>
+      <Pill
+        label={t('club.tools.pro')}
+        tone="violet"
+        icon={club.hasOrganiserTools ? undefined : 'lock'}
+      />
+    </Row>
   );
 
   return (
@@ -61,7 +64,8 @@ export function OrganiserToolsScreen({ club }: OrganiserToolsScreenProps): React
                 key={route}
                 icon={icon}
                 title={t(titleKey)}
-                trailing={isPro && <View>{proPill}</View>}
+                subtitle={isPro && isLargeText && proPill}
+                trailing={isPro && !isLargeText && proPill}
                 onPress={() => router.push(`/clubs/${club.id}/${route}`)}
               />
             ))}

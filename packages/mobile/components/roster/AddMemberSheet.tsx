@@ -63,6 +63,7 @@ export function AddMemberSheet({ clubId, ...sheet }: AddMemberSheetProps): React
     >
       <IdentityFields
         nameLabel={t('roster.form.name')}
+        namePlaceholder={t('roster.form.namePlaceholder')}
         genderHint={t('roster.form.genderHint')}
         control={form.control}
         nameHint={isDuplicate ? t('roster.add.duplicate') : undefined}

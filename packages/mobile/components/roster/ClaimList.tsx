@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApproveClaim, useClaims, useDeleteClaim, type Claim } from '../../hooks/useClaims';
 import type { Club } from '../../hooks/useClubs';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { isOrganiser } from '../../utils/roles';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { Avatar } from '../avatar/Avatar';
@@ -13,6 +14,8 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Pill } from '../ui/Pill';
+import { QueryFallback } from '../ui/QueryState';
+import { SectionHeader } from '../ui/SectionHeader';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -29,12 +32,23 @@ const AVATAR_SIZE = 40;
 
 /** The claims that an organiser has to decide, or a member's own open claim. */
 export function ClaimList({ club }: ClaimListProps): ReactElement {
-  const claims = useClaims(club.id).data ?? [];
-  const ClaimItem = isOrganiser(club.role) ? ClaimRequestCard : OwnClaimBanner;
+  const { t } = useTranslation();
+  const claims = useClaims(club.id);
+  useRefetchOnFocus(claims.refetch);
+  const canDecide = isOrganiser(club.role);
+  const ClaimItem = canDecide ? ClaimRequestCard : OwnClaimBanner;
 
+  if (canDecide && claims.isLoadingError) {
+    return (
+      <>
+        <SectionHeader title={t('roster.claim.requests')} />
+        <QueryFallback query={claims} inline />
+      </>
+    );
+  }
   return (
     <>
-      {claims.map((claim) => (
+      {claims.data?.map((claim) => (
         <ClaimItem key={claim.claimant.membershipId} clubId={club.id} claim={claim} />
       ))}
     </>

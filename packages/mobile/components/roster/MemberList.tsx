@@ -44,7 +44,7 @@ export function MemberList({
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryState query={query}>
+        <QueryState query={query} inline={header !== null}>
           {() => (
             <EmptyState
               icon="search"

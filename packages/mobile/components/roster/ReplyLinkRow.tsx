@@ -12,7 +12,9 @@ import {
 import { showErrorToast, showToast } from '../../utils/toast';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
+import { QueryFallback } from '../ui/QueryState';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -25,8 +27,10 @@ export function ReplyLinkRow({ club, member }: ReplyLinkRowProps): ReactElement 
   const { t } = useTranslation();
   const { sharing } = useAdapters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isConfirmingRevocation, setIsConfirmingRevocation] = useState(false);
   const path = { clubId: club.id, membershipId: member.id };
-  const isActive = useReplyLinkStatus(path, isSheetVisible).data?.isActive ?? false;
+  const status = useReplyLinkStatus(path, isSheetVisible);
+  const isActive = status.data?.isActive ?? false;
   const createLink = useCreateReplyLink(path);
   const revokeLinks = useRevokeReplyLinks(path);
   const name = member.displayName;
@@ -42,7 +46,10 @@ export function ReplyLinkRow({ club, member }: ReplyLinkRowProps): ReactElement 
 
   function revokeLink(): void {
     revokeLinks.mutate(undefined, {
-      onSuccess: () => showToast(t('roster.replyLink.revoked')),
+      onSuccess() {
+        setIsConfirmingRevocation(false);
+        showToast(t('roster.replyLink.revoked'));
+      },
       onError: showErrorToast,
     });
   }
@@ -56,9 +63,10 @@ export function ReplyLinkRow({ club, member }: ReplyLinkRowProps): ReactElement 
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet
-        visible={isSheetVisible}
+        visible={isSheetVisible && !isConfirmingRevocation}
         onClose={() => setIsSheetVisible(false)}
         title={t('roster.replyLink.title')}
+        subtitle={t('roster.replyLink.summary')}
         footer={
           <>
             <Button
@@ -73,8 +81,7 @@ export function ReplyLinkRow({ club, member }: ReplyLinkRowProps): ReactElement 
                 icon="unlink"
                 variant="secondary"
                 tone="danger"
-                loading={revokeLinks.isPending}
-                onPress={revokeLink}
+                onPress={() => setIsConfirmingRevocation(true)}
               />
             )}
           </>
@@ -82,7 +89,18 @@ export function ReplyLinkRow({ club, member }: ReplyLinkRowProps): ReactElement 
       >
         <Text color="neutral">{t('roster.replyLink.message', { name })}</Text>
         {isActive && <Banner tone="success" icon="link" message={t('roster.replyLink.active')} />}
+        {status.isLoadingError && <QueryFallback query={status} inline />}
       </Sheet>
+      <ConfirmSheet
+        visible={isConfirmingRevocation}
+        onClose={() => setIsConfirmingRevocation(false)}
+        destructive
+        title={t('roster.replyLink.revokeTitle')}
+        message={t('roster.replyLink.revokeMessage', { name })}
+        confirmLabel={t('roster.replyLink.revokeConfirm')}
+        loading={revokeLinks.isPending}
+        onConfirm={revokeLink}
+      />
     </>
   );
 }

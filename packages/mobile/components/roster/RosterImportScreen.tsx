@@ -14,11 +14,22 @@ import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { RosterPreview } from './RosterPreview';
 
 interface RosterImportScreenProps {
   club: Club;
+}
+
+export function RosterImportSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={14} />
+      <Skeleton width="60%" height={14} />
+      <Skeleton shape="card" height={280} />
+    </>
+  );
 }
 
 export function RosterImportScreen({ club }: RosterImportScreenProps): ReactElement {

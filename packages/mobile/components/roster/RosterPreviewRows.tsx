@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schemas } from '../../services/api/types';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -21,6 +22,7 @@ interface SkippedRosterRowProps {
 
 export function ParsedRosterRow({ row, isChecked, onToggle }: ParsedRosterRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const details = [
     t('roster.import.row', { number: row.rowNumber }),
     row.gender !== 'unspecified' && t(`common.gender.${row.gender}`),
@@ -31,6 +33,11 @@ export function ParsedRosterRow({ row, isChecked, onToggle }: ParsedRosterRowPro
       ? null
       : t('roster.import.duplicateOf', { number: row.duplicateOfRow });
   const duplicateLabel = row.isOnRoster ? t('roster.import.onRoster') : earlierRowLabel;
+  const duplicatePill = duplicateLabel !== null && (
+    <Row>
+      <Pill label={duplicateLabel} tone="warning" />
+    </Row>
+  );
 
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={onToggle}>
@@ -43,14 +50,18 @@ export function ParsedRosterRow({ row, isChecked, onToggle }: ParsedRosterRowPro
           />
         }
         title={row.displayName}
-        subtitle={details.filter(Boolean).join(' · ')}
-        trailing={
-          duplicateLabel !== null && (
-            <View>
-              <Pill label={duplicateLabel} tone="warning" />
-            </View>
-          )
+        subtitle={
+          <>
+            <Text
+              variant="caption"
+              color={row.unknownGender === null ? 'textSecondary' : 'warning'}
+            >
+              {details.filter(Boolean).join(' · ')}
+            </Text>
+            {isLargeText && duplicatePill}
+          </>
         }
+        trailing={!isLargeText && duplicatePill}
       />
     </Touchable>
   );

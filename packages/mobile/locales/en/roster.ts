@@ -9,8 +9,8 @@ export const roster = {
   picker: { empty: 'Nobody to choose', openClub: 'Back to the club' },
   you: 'You',
   nameOnly: 'Name only',
-  gameCount_one: '{{count}} game',
-  gameCount_other: '{{count}} games',
+  gameCount_one: '{{count}}\u00a0game',
+  gameCount_other: '{{count}}\u00a0games',
   start: {
     title: 'Add your members',
     message:
@@ -26,6 +26,7 @@ export const roster = {
   },
   form: {
     name: 'Name',
+    namePlaceholder: 'e.g. Taro Yamada',
     genderHint: 'Used for mixed and gender-split pairing.',
   },
   level: {
@@ -67,6 +68,9 @@ export const roster = {
     active: 'A link has been shared and is active',
     share: 'Share link',
     revoke: 'Revoke link',
+    revokeTitle: 'Revoke the link?',
+    revokeMessage: 'Every link shared so far stops working. {{name}}’s replies are kept.',
+    revokeConfirm: 'Revoke',
     revoked: 'The link no longer works',
     shareMessage:
       '{{name}}, here is your own page for replying to {{club}} sessions. No app needed.\n{{url}}',
@@ -110,7 +114,7 @@ export const roster = {
     previewTitle: 'Check the names',
     editText: 'Edit the text',
     toAdd: 'To add',
-    duplicates: 'Duplicates',
+    duplicates: 'Repeats',
     skipped: 'Skipped',
     row: 'Row {{number}}',
     onRoster: 'Already a member',

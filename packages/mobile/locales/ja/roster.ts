@@ -26,6 +26,7 @@ export const roster = {
   },
   form: {
     name: '名前',
+    namePlaceholder: '例：山田 太郎',
     genderHint: 'ミックスや男女別の組み合わせに使います。',
   },
   level: {
@@ -61,12 +62,16 @@ export const roster = {
   },
   replyLink: {
     title: '出欠用リンク',
-    summary: 'アプリなしで本人が出欠を回答できます',
+    summary: 'アプリなしで回答できます',
     message:
       'リンクを知っている人は誰でも{{name}}さんの出欠を変更できます。グループではなく、本人にだけ送ってください。',
     active: '発行済みのリンクが有効です',
     share: 'リンクを送る',
     revoke: 'リンクを無効にする',
+    revokeTitle: 'リンクを無効にしますか？',
+    revokeMessage:
+      'これまでに送ったリンクはすべて使えなくなります。{{name}}さんの回答済みの出欠は残ります。',
+    revokeConfirm: '無効にする',
     revoked: 'リンクを無効にしました',
     shareMessage:
       '{{name}}さん専用の「{{club}}」出欠ページです。アプリなしで回答できます。\n{{url}}',
@@ -84,7 +89,7 @@ export const roster = {
   claim: {
     title: '名簿から自分を選ぶ',
     message:
-      'すでに名前が登録されていれば選んでください。幹事が確認すると、これまでの記録を引き継げます。',
+      '名簿に自分の名前があれば選んでください。\n幹事の確認後、これまでの記録を引き継げます。',
     empty: '名前だけで登録された人はいません。',
     submit: 'これは自分です',
     skip: '名簿にはいません',
@@ -92,7 +97,7 @@ export const roster = {
     pending: '「{{name}}」の引き継ぎを幹事が確認中です',
     withdraw: '取り消す',
     requests: '本人確認の依頼',
-    request: '名簿の「{{name}}」は自分だと申請しています',
+    request: '名簿の「{{name}}」さんですか？',
     approve: '本人です',
     reject: 'ちがいます',
     rejected: '申請を見送りました',
@@ -101,7 +106,7 @@ export const roster = {
     title: '名簿を貼り付け',
     field: '名簿',
     placeholder: '（例）\n山田 太郎　男\n佐藤 花子　女\n髙橋 健',
-    hint: '1行に1人、500人まで。番号や見出し、ほかの列はそのままで大丈夫です。',
+    hint: '1行に1人、500人まで。\n番号や見出し、ほかの列はそのままで大丈夫です。',
     intro: 'ExcelやLINEの名簿をそのまま貼り付けられます。\n追加する前に内容を確認できます。',
     pasteClipboard: 'クリップボードから貼り付け',
     clipboardEmpty: 'コピーされたテキストがありません',
