@@ -243,7 +243,7 @@ async fn removed_name_only_member_gets_record_back_when_added_again(pool: PgPool
 }
 
 #[sqlx::test]
-async fn visitor_who_joins_keeps_entry_and_place(pool: PgPool) {
+async fn visitor_who_joins_keeps_entry_and_reply(pool: PgPool) {
     let app = TestApp::new(pool);
     let club = app.create_club().await;
     club.owner

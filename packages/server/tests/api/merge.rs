@@ -139,7 +139,7 @@ async fn keeps_title_that_both_entries_earned_once(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn newer_reply_wins_and_frees_the_place(pool: PgPool) {
+async fn newer_reply_wins_and_promotes_the_waitlist(pool: PgPool) {
     let duplicate = Duplicate::create(pool).await;
     let session = duplicate
         .club

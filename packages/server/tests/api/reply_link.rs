@@ -122,7 +122,7 @@ async fn reply_to_full_session_shows_waitlist_position(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn giving_up_place_while_others_wait_needs_confirmation(pool: PgPool) {
+async fn declining_while_others_are_waitlisted_needs_confirmation(pool: PgPool) {
     let member = LinkedMember::create(pool).await;
     member.submit_form("attending", false).await;
     member.session.add_attendees(4).await;

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::schema::MergeRequest;
 use crate::error::AppResult;
 
-/// The newer reply wins, with the better of the two places in the queue. Attendance at a session
+/// The newer reply wins, with the lower of the two `wait_position` values. Attendance at a session
 /// that has started is history, and always stays. Returns the sessions that both had answered.
 pub async fn move_replies(
     connection: &mut PgConnection,
@@ -18,13 +18,13 @@ pub async fn move_replies(
     let session_ids = sqlx::query_scalar!(
         "WITH pairs AS (
              SELECT session_id, (array_agg(state ORDER BY edited_at DESC, membership_id = $2))[1] AS state,
-                    bool_or(state = 'attending') AS has_place, min(wait_position) AS wait_position,
+                    bool_or(state = 'attending') AS is_attending, min(wait_position) AS wait_position,
                     max(edited_at) AS edited_at
              FROM replies WHERE membership_id IN ($1, $2)
              GROUP BY session_id HAVING count(*) = 2
          ), resolved AS (
              SELECT p.session_id, p.wait_position, p.edited_at,
-                    CASE WHEN p.has_place AND (p.state = 'waitlisted' OR s.starts_at <= $3)
+                    CASE WHEN p.is_attending AND (p.state = 'waitlisted' OR s.starts_at <= $3)
                          THEN 'attending' ELSE p.state END AS state
              FROM pairs p JOIN club_sessions s ON s.id = p.session_id
          ), deleted AS (

@@ -75,7 +75,7 @@ pub async fn list_upcoming_sessions(
 }
 
 /// Whether `membership_id` attends the session while someone is on its waitlist.
-pub async fn has_contested_place(
+pub async fn is_attending_with_waitlist(
     executor: impl PgExecutor<'_>,
     session_id: Uuid,
     membership_id: Uuid,

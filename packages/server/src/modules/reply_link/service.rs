@@ -1,7 +1,7 @@
 use axum::http::StatusCode;
 use uuid::Uuid;
 
-use super::queries::{LinkHolder, has_contested_place};
+use super::queries::{LinkHolder, is_attending_with_waitlist};
 use super::schema::{ReplyForm, ReplyLink, ReplyLinkStatus};
 use crate::db::lock_session;
 use crate::error::{AppError, AppResult};
@@ -89,7 +89,7 @@ pub async fn submit_reply(
         !matches!(form.state, ReplyChoice::Attending) && !form.is_confirmed;
     if is_unconfirmed_decline
         && now < session.starts_at
-        && has_contested_place(&mut *transaction, session.id, holder.membership_id).await?
+        && is_attending_with_waitlist(&mut *transaction, session.id, holder.membership_id).await?
     {
         return Ok(ReplyOutcome::NeedsConfirmation);
     }
