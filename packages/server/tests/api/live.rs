@@ -4,7 +4,7 @@ use hanewa_server::events::relay::relay_events;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{TestApp, TestSession, TestSocket, TestUser};
+use crate::support::{TestApp, TestSession, TestSocket, TestUser, wait_until_statement_is_blocked};
 
 async fn open_ready_socket(user: &TestUser, session: &TestSession) -> TestSocket {
     let mut socket = user.open_socket(session.id).await;
@@ -91,18 +91,6 @@ async fn event_reaches_a_socket_on_another_instance(pool: PgPool) {
 
     assert_eq!(sockets[1].receive_event().await, "replies");
     relays.shutdown().await;
-}
-
-async fn wait_until_statement_is_blocked(pool: &PgPool) {
-    const IS_BLOCKED: &str = "SELECT EXISTS (SELECT FROM pg_stat_activity
-        WHERE datname = current_database() AND wait_event_type = 'Lock')";
-    while !sqlx::query_scalar::<_, bool>(IS_BLOCKED)
-        .fetch_one(pool)
-        .await
-        .unwrap()
-    {
-        tokio::time::sleep(std::time::Duration::from_millis(10)).await;
-    }
 }
 
 #[sqlx::test]

@@ -2,7 +2,9 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{ResponseExt, TestApp, TestCourt, collect_values};
+use crate::support::{
+    ResponseExt, TestApp, TestCourt, collect_values, wait_until_statement_is_blocked,
+};
 
 async fn get_titles(court: &TestCourt, membership_id: Uuid) -> Value {
     let path = court
@@ -263,5 +265,35 @@ async fn stops_displaying_a_withdrawn_title(pool: PgPool) {
 
     court.void_game(game_id).await.assert_status_success();
 
+    assert!(get_displayed_title(&court).await.is_null());
+}
+
+#[sqlx::test]
+async fn withdraws_a_displayed_title_during_a_profile_change(pool: PgPool) {
+    let court = TestApp::new(pool.clone()).create_court().await;
+    let game_id = court.play_game(21, 15).await;
+    court.get_owner().grant_pro().await;
+    display_title(&court, "first_win")
+        .await
+        .assert_status_success();
+    // A profile change has locked the user, and its trigger has not reached the memberships yet.
+    let mut profile_change = pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE")
+        .bind(court.get_owner().id)
+        .execute(&mut *profile_change)
+        .await
+        .unwrap();
+
+    let (response, ()) = tokio::join!(court.void_game(game_id), async {
+        wait_until_statement_is_blocked(&pool).await;
+        sqlx::query("UPDATE users SET display_name = 'Renamed' WHERE id = $1")
+            .bind(court.get_owner().id)
+            .execute(&mut *profile_change)
+            .await
+            .unwrap();
+        profile_change.commit().await.unwrap();
+    });
+
+    response.assert_status_success();
     assert!(get_displayed_title(&court).await.is_null());
 }

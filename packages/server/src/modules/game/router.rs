@@ -11,6 +11,7 @@ use super::service;
 use crate::error::AppResult;
 use crate::events::EventKind;
 use crate::extractors::{Path, SessionOrganiser, SessionParticipant, ValidJson};
+use crate::modules::title::service::clear_withdrawn_displayed_titles;
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -50,6 +51,7 @@ async fn submit_score(
     )
     .await?;
     transaction.commit().await?;
+    clear_withdrawn_displayed_titles(&state.pool, game_id).await?;
     state
         .events
         .publish(participant.session_id, EventKind::Board);
@@ -67,6 +69,7 @@ async fn void_game(
     let mut transaction = state.pool.begin().await?;
     service::void_game(&mut transaction, organiser.session_id, game_id, state.now()).await?;
     transaction.commit().await?;
+    clear_withdrawn_displayed_titles(&state.pool, game_id).await?;
     state.events.publish(organiser.session_id, EventKind::Board);
     Ok(StatusCode::NO_CONTENT)
 }

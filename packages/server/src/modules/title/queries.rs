@@ -78,7 +78,7 @@ pub async fn load_title_games(
 }
 
 /// Saves `replays`, awards each title that they earn and the member does not hold yet, and
-/// withdraws `lost_titles`. A user stops displaying a lost title unless they hold it in another club.
+/// withdraws `lost_titles`.
 pub async fn save_progress(
     connection: &mut PgConnection,
     replays: &ReplaysByMembership,
@@ -104,17 +104,9 @@ pub async fn save_progress(
              SELECT membership_id, title_key, $4, $5
              FROM unnest($2::uuid[], $3::text[]) AS earned (membership_id, title_key)
              ON CONFLICT DO NOTHING
-         ), withdrawn AS (
-             DELETE FROM title_awards
-             WHERE (membership_id, title_key) IN (SELECT * FROM unnest($6::uuid[], $7::text[]))
-             RETURNING membership_id, title_key
          )
-         UPDATE users u SET displayed_title_key = NULL
-         FROM withdrawn w JOIN memberships m ON m.id = w.membership_id
-         WHERE u.id = m.user_id AND u.displayed_title_key = w.title_key AND NOT EXISTS (
-             SELECT FROM memberships other JOIN title_awards a ON a.membership_id = other.id
-             WHERE other.user_id = u.id AND other.id <> m.id AND a.title_key = w.title_key
-         )",
+         DELETE FROM title_awards
+         WHERE (membership_id, title_key) IN (SELECT * FROM unnest($6::uuid[], $7::text[]))",
         Json(replays) as _,
         &membership_ids,
         &title_keys,

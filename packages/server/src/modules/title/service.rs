@@ -1,6 +1,6 @@
 use chrono::{DateTime, Utc};
-use sqlx::PgConnection;
 use sqlx::types::Json;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::catalogue::TITLES;
@@ -136,6 +136,35 @@ pub async fn set_displayed_title(
     if result.rows_affected() == 0 {
         let message = "titleKey is not a title that the user has earned";
         return Err(AppError::unprocessable("title_not_earned", message));
+    }
+    Ok(())
+}
+
+/// Clears the displayed title of each player of `game_id` who no longer holds it in any club.
+///
+/// Call it after the commit of `sync_titles`. That transaction holds memberships, and a profile
+/// change locks the user before them, so updating a user inside it could deadlock. For the same
+/// reason each user has a statement of their own.
+pub async fn clear_withdrawn_displayed_titles(pool: &PgPool, game_id: Uuid) -> AppResult<()> {
+    let users = sqlx::query!(
+        "SELECT m.user_id, m.displayed_title_key
+         FROM game_players p JOIN memberships m ON m.id = p.membership_id
+         WHERE p.game_id = $1 AND m.displayed_title_key IS NOT NULL AND NOT EXISTS (
+             SELECT FROM memberships held JOIN title_awards a ON a.membership_id = held.id
+             WHERE held.user_id = m.user_id AND a.title_key = m.displayed_title_key
+         )",
+        game_id,
+    )
+    .fetch_all(pool)
+    .await?;
+    for user in users {
+        sqlx::query!(
+            "UPDATE users SET displayed_title_key = NULL WHERE id = $1 AND displayed_title_key = $2",
+            user.user_id,
+            user.displayed_title_key,
+        )
+        .execute(pool)
+        .await?;
     }
     Ok(())
 }
