@@ -23,7 +23,7 @@ async fn inbox_shows_the_club_local_time_in_the_users_language(pool: PgPool) {
 
     assert_eq!(
         inbox["items"][0]["body"],
-        "Sunday Shuttle · 1月10日（日） 19:00 · Central Gym"
+        "Sunday Shuttle · 1月10日（日） 19:00\nCentral Gym"
     );
 }
 

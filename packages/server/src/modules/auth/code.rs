@@ -143,7 +143,7 @@ fn compose_email(email: &EmailAddress, code: &str, language: Language) -> Email 
     let minutes = CODE_LIFETIME.num_minutes();
     Email {
         to: email.as_str().to_owned(),
-        subject: language.select("Hanewaの確認コード", "Your Hanewa code").to_owned(),
+        subject: language.select("はねわの確認コード", "Your Hanewa code").to_owned(),
         body: language.select(
             format!("確認コード: {code}\n\n{minutes}分以内に入力してください。このコードは誰にも教えないでください。\nお心当たりがない場合は、このメールを破棄してください。\n"),
             format!("Your code: {code}\n\nEnter it within {minutes} minutes, and do not share it with anyone.\nIf you did not ask for it, you can ignore this email.\n"),

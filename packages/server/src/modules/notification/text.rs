@@ -74,29 +74,23 @@ pub fn format_title(content: &NotificationContent, language: Language) -> String
     }
 }
 
-/// Formats `context` as `Sunday Shuttle · Sun 10 Jan 19:00 · Central Gym`.
+/// Formats `context` as `Sunday Shuttle · Sun 10 Jan 19:00`, with the venue on a second line.
 pub fn format_body(context: &NotificationContext, language: Language) -> AppResult<String> {
-    let mut segments = vec![context.club_name.to_owned()];
+    let mut body = context.club_name.to_owned();
     if let Some(starts_at) = context.starts_at {
         let start = starts_at.with_timezone(&parse_time_zone(context.time_zone)?);
-        segments.push(format!(
-            "{} {}",
-            format_date(start.date_naive(), language),
-            start.format("%H:%M")
-        ));
+        let date = format_date(start.date_naive(), language);
+        body = format!("{body} · {date} {}", start.format("%-H:%M"));
     }
-    segments.extend(
-        context
-            .venue
-            .filter(|venue| !venue.is_empty())
-            .map(str::to_owned),
-    );
-    Ok(segments.join(" · "))
+    if let Some(venue) = context.venue.filter(|venue| !venue.is_empty()) {
+        body = format!("{body}\n{venue}");
+    }
+    Ok(body)
 }
 
 pub fn format_email_footer(language: Language) -> &'static str {
     language.select(
-        "このメールは、Hanewaアプリの「マイページ > 設定 > 通知」で停止できます。",
+        "このメールは、はねわアプリの「マイページ > 設定 > 通知」で停止できます。",
         "To stop these emails, open Profile > Settings > Notifications in the Hanewa app.",
     )
 }
