@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
+import { SIGN_IN_CODE_RULES } from '../../utils/signInForm';
 import { normalizeCode } from '../../utils/text';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { translateError } from '../../utils/translateError';
@@ -14,7 +15,6 @@ import { Screen } from '../ui/Screen';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const CODE_PATTERN = /^\d{8}$/;
 const RESEND_DELAY_SECONDS = 30;
 
 interface CodeStepProps {
@@ -65,9 +65,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
         <FormTextField
           control={form.control}
           name="code"
-          rules={{
-            validate: (text) => CODE_PATTERN.test(normalizeCode(text)) || t('auth.code.invalid'),
-          }}
+          rules={SIGN_IN_CODE_RULES}
           label={t('auth.code.label')}
           hint={t('auth.code.hint')}
           variant="figureDisplay"

@@ -7,6 +7,7 @@ import { spacing } from '../../constants/theme';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { useRequestCode } from '../../hooks/useSignIn';
 import { showFormError } from '../../utils/form';
+import { EMAIL_RULES, normalizeEmail } from '../../utils/signInForm';
 import { LegalLinks } from '../settings/LegalLinks';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -14,15 +15,9 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { SignInHero } from './SignInHero';
 
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-
 interface EmailStepProps {
   initialEmail: string;
   onCodeSent: (email: string) => void;
-}
-
-function normalizeEmail(text: string): string {
-  return text.normalize('NFKC').trim();
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
@@ -57,9 +52,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       <FormTextField
         control={form.control}
         name="email"
-        rules={{
-          validate: (text) => EMAIL_PATTERN.test(normalizeEmail(text)) || t('auth.email.invalid'),
-        }}
+        rules={EMAIL_RULES}
         label={t('auth.email.label')}
         hint={t('auth.email.hint')}
         placeholder="you@example.com"

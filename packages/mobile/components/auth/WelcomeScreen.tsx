@@ -47,9 +47,9 @@ export function WelcomeScreen(): ReactElement {
         <IdentityFields
           control={form.control}
           isOwnName
-          nameLabel={t('auth.welcome.name')}
+          nameLabel={t('profile.displayName')}
           namePlaceholder={t('auth.welcome.namePlaceholder')}
-          genderHint={t('auth.welcome.genderHint')}
+          genderHint={t('profile.genderHint')}
         />
       </Card>
       <Button

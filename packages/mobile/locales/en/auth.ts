@@ -26,9 +26,7 @@ export const auth = {
   welcome: {
     title: 'Welcome to Hanewa',
     message: 'This is how your clubmates will see you. You can change it later.',
-    name: 'Display name',
     namePlaceholder: 'e.g. Misaki',
-    genderHint: 'Used for mixed and split pairings, and for rankings.',
     shuffle: 'Shuffle',
     customize: 'Customise avatar',
     submit: 'Get started',

@@ -15,7 +15,7 @@ export const auth = {
   code: {
     title: 'メールを確認してください',
     sentTo: '{{email}} に\n8桁のコードを送りました（10分間有効）。',
-    label: 'ログインコード',
+    label: '確認コード',
     hint: '届かないときは、迷惑メールフォルダも確認してください。',
     invalid: '8桁の数字を入力してください',
     submit: 'ログイン',
@@ -25,10 +25,8 @@ export const auth = {
   },
   welcome: {
     title: 'はねわへようこそ',
-    message: 'クラブの仲間に表示されます。あとから変更できます。',
-    name: '表示名',
+    message: '仲間に表示されます。あとから変更できます。',
     namePlaceholder: '例：美咲',
-    genderHint: 'ミックスや男女別の組み合わせ、ランキングに使います。',
     shuffle: 'おまかせ',
     customize: 'アバターを作る',
     submit: 'はじめる',
