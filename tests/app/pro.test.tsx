@@ -124,6 +124,7 @@ test('the paywall of the production adapter says that purchases are not availabl
   await renderApp({ user: await createTestUser(), path: '/pro', adapters });
 
   expect(await screen.findByText('Purchases are not available yet')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Payment is charged/)).not.toBeOnTheScreen();
 });
 
 test('the PRO club row claims no choice while the clubs are unknown', async () => {
@@ -134,6 +135,21 @@ test('the PRO club row claims no choice while the clubs are unknown', async () =
 
   expect(await screen.findByText(/^PRO club/)).toHaveTextContent('PRO club');
   expect(screen.queryByText(/once you organise a club/)).not.toBeOnTheScreen();
+});
+
+test('the PRO club sheet offers a retry when the clubs fail to load', async () => {
+  const user = await createTestUser();
+  await createTestClub(user);
+  await setProExpiry(user);
+  network.intercept((request, send) => (request.url.endsWith('/clubs') ? failRequest() : send()));
+  await renderApp({ user, path: '/pro' });
+  await pressControl(/^PRO club/);
+  await screen.findByRole('button', { name: 'Try again' });
+  network.intercept(null);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('radio', { name: 'Sunday Shuttle' })).toBeOnTheScreen();
 });
 
 test('choosing the PRO club shows when it can next change', async () => {

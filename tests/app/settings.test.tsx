@@ -2,7 +2,7 @@ import { enqueueWrite } from '@hanewa/mobile/services/writeQueue/writeQueue';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAttendedSession, createTestClub, createTestUser } from '../support/builders';
-import { network } from './support/network';
+import { failRequest, network } from './support/network';
 import { pressControl, renderApp } from './support/renderApp';
 
 async function chooseJapanese() {
@@ -25,6 +25,22 @@ test('the chosen language is saved on the account', async () => {
   await chooseJapanese();
 
   await waitFor(async () => expect((await user.get('/me')).language).toBe('ja'));
+});
+
+test.each([
+  ['/me', 'Evening before'],
+  ['/clubs', 'Sunday Shuttle'],
+])('the settings that need %s offer a retry when it fails', async (path, expectedText) => {
+  const user = await createTestUser();
+  await createTestClub(user);
+  network.intercept((request, send) => (request.url.endsWith(path) ? failRequest() : send()));
+  await renderApp({ user, path: '/settings' });
+  await screen.findByRole('button', { name: 'Try again' });
+  network.intercept(null);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('signing out returns to the sign-in screen', async () => {

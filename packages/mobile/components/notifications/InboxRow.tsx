@@ -73,7 +73,7 @@ export function InboxRow({ item }: InboxRowProps): ReactElement {
             {!item.isRead && <Icon name="dot" size={spacing.sm} color="primary" />}
           </Row>
         </Row>
-        <Text variant="label" color={item.isRead ? 'textSecondary' : 'text'}>
+        <Text variant="caption" color={item.isRead ? 'textSecondary' : 'text'}>
           {item.body}
         </Text>
       </Column>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../../constants/icons';
-import { useMe, useUpdateMe, type Me } from '../../hooks/useMe';
+import { useUpdateMe, type Me } from '../../hooks/useMe';
 import { showErrorToast } from '../../utils/toast';
 import { ListCard } from '../ui/ListCard';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -44,10 +44,12 @@ function PreferenceRow({ name, icon, isEnabled }: PreferenceRowProps): ReactElem
   );
 }
 
-export function NotificationSettings(): ReactElement | null {
+interface NotificationSettingsProps {
+  preferences: Me['notificationPreferences'];
+}
+
+export function NotificationSettings({ preferences }: NotificationSettingsProps): ReactElement {
   const { t } = useTranslation();
-  const preferences = useMe().data?.notificationPreferences;
-  if (!preferences) return null;
 
   return (
     <>

@@ -54,7 +54,7 @@ export function PaywallScreen(): ReactElement {
         {(me) => <ProStatus me={me} />}
       </QueryState>
       {canSubscribe && (
-        <QueryState query={offersQuery} skeleton={<Skeleton shape="card" height={104} />}>
+        <QueryState inline query={offersQuery} skeleton={<Skeleton shape="card" height={104} />}>
           {() =>
             selectedOffer ? (
               <PlanPicker offers={offers} value={selectedOffer.planId} onChange={setPlanId} />
@@ -69,10 +69,12 @@ export function PaywallScreen(): ReactElement {
         </QueryState>
       )}
       <ProBenefits />
-      <Banner icon="success" message={t('pro.freeForever')} />
-      <Text variant="caption" color="textSecondary">
-        {t('pro.renewalTerms')}
-      </Text>
+      <Banner icon="success" message={t('pro.freeForever')} detail={t('pro.freeFeatures')} />
+      {selectedOffer && (
+        <Text variant="caption" color="textSecondary">
+          {t('pro.renewalTerms')}
+        </Text>
+      )}
       <Button
         label={t('pro.restore')}
         variant="secondary"

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useClubs } from '../../hooks/useClubs';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { useUpdateMe, type Me } from '../../hooks/useMe';
 import { formatDate } from '../../utils/formatDate';
 import { isOrganiser } from '../../utils/roles';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
+import { QueryFallback } from '../ui/QueryState';
 import { SelectSheet } from '../ui/SelectSheet';
+import { SkeletonList } from '../ui/Skeleton';
 
 interface ProClubRowProps {
   me: Me;
@@ -18,15 +21,19 @@ interface ProClubRowProps {
 export function ProClubRow({ me }: ProClubRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { data: allClubs } = useClubs();
-  const clubs = allClubs?.filter((club) => isOrganiser(club.role)) ?? [];
+  const clubsQuery = useClubs();
+  const clubs = clubsQuery.data?.filter((club) => isOrganiser(club.role));
   const updateMe = useUpdateMe();
   const [isSelecting, setIsSelecting] = useState(false);
   const [candidateId, setCandidateId] = useState<string | null>(null);
+  const displayedCandidateId = useLastDefined(candidateId);
 
   const findClubName = (clubId: string | null): string | undefined =>
-    clubs.find((club) => club.id === clubId)?.name;
-  const canChoose = me.proClubChangeableAt === null && clubs.length > 0;
+    clubs?.find((club) => club.id === clubId)?.name;
+  const canChoose = me.proClubChangeableAt === null && clubs?.length !== 0;
+  const title = clubs
+    ? t('pro.club.current', { name: findClubName(me.proClubId) ?? t('pro.club.none') })
+    : t('pro.club.title');
 
   function getSubtitle(): string {
     if (me.proClubChangeableAt === null) {
@@ -48,23 +55,12 @@ export function ProClubRow({ me }: ProClubRowProps): ReactElement {
     );
   }
 
-  if (!allClubs) {
-    return (
-      <ListRow
-        icon="club"
-        tone="violet"
-        title={t('pro.club.title')}
-        subtitle={t('pro.club.description')}
-      />
-    );
-  }
-
   return (
     <>
       <ListRow
         icon="club"
         tone="violet"
-        title={t('pro.club.current', { name: findClubName(me.proClubId) ?? t('pro.club.none') })}
+        title={title}
         subtitle={getSubtitle()}
         onPress={canChoose ? () => setIsSelecting(true) : undefined}
       />
@@ -73,14 +69,18 @@ export function ProClubRow({ me }: ProClubRowProps): ReactElement {
         onClose={() => setIsSelecting(false)}
         title={t('pro.club.title')}
         subtitle={t('pro.club.description')}
-        options={clubs.map((club) => ({ value: club.id, label: club.name }))}
+        options={clubs?.map((club) => ({ value: club.id, label: club.name })) ?? []}
         value={me.proClubId}
         onSelect={(clubId) => setCandidateId(clubId === me.proClubId ? null : clubId)}
-      />
+      >
+        {!clubs && (
+          <QueryFallback inline query={clubsQuery} skeleton={<SkeletonList rowCount={1} />} />
+        )}
+      </SelectSheet>
       <ConfirmSheet
         visible={candidateId !== null}
         onClose={() => setCandidateId(null)}
-        title={t('pro.club.confirmTitle', { name: findClubName(candidateId) ?? '' })}
+        title={t('pro.club.confirmTitle', { name: findClubName(displayedCandidateId) ?? '' })}
         message={t('pro.club.confirmMessage')}
         confirmLabel={t('pro.club.confirm')}
         loading={updateMe.isPending}

@@ -28,7 +28,7 @@ export function ProSettings({ me }: ProSettingsProps): ReactElement {
         subtitle={
           me.isPro && me.proExpiresAt
             ? t('pro.activeUntil', { date: formatDate(me.proExpiresAt, language, 'full') })
-            : t('pro.tagline')
+            : t('pro.summary')
         }
         onPress={() => router.push('/pro')}
       />

@@ -7,26 +7,34 @@ import { isOrganiser } from '../../utils/roles';
 import { showErrorToast } from '../../utils/toast';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
+import { QueryState } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
+import { SkeletonList } from '../ui/Skeleton';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 
 export function RatingVisibilitySettings(): ReactElement | null {
   const { t } = useTranslation();
-  const clubs = useClubs().data ?? [];
-  if (clubs.length === 0) return null;
+  const clubsQuery = useClubs();
+  if (clubsQuery.data?.length === 0) return null;
 
   return (
     <>
       <SectionHeader title={t('ranking.visibility.title')} />
-      <ListCard>
-        {clubs.map((club) => (
-          <RatingVisibilityRow key={club.id} club={club} />
-        ))}
-      </ListCard>
-      <Text variant="caption" color="textSecondary">
-        {t('ranking.visibility.description')}
-      </Text>
+      <QueryState inline query={clubsQuery} skeleton={<SkeletonList rowCount={1} />}>
+        {(clubs) => (
+          <>
+            <ListCard>
+              {clubs.map((club) => (
+                <RatingVisibilityRow key={club.id} club={club} />
+              ))}
+            </ListCard>
+            <Text variant="caption" color="textSecondary">
+              {t('ranking.visibility.description')}
+            </Text>
+          </>
+        )}
+      </QueryState>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { ProSettings } from '../pro/ProSettings';
 import { Icon } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
+import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { BlockedClubsRow } from '../visitors/BlockedClubsRow';
@@ -19,13 +21,23 @@ import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: me, refetch } = useMe();
+  const queryClient = useQueryClient();
+  const meQuery = useMe();
   const openLegalPage = useOpenLegalPage();
 
   return (
-    <Screen title={t('settings.title')} onRefresh={refetch}>
-      {me && <ProSettings me={me} />}
-      <NotificationSettings />
+    <Screen
+      title={t('settings.title')}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <QueryState inline query={meQuery}>
+        {(me) => (
+          <>
+            <ProSettings me={me} />
+            <NotificationSettings preferences={me.notificationPreferences} />
+          </>
+        )}
+      </QueryState>
 
       <RatingVisibilitySettings />
 

@@ -24,7 +24,7 @@ export const notifications = {
     },
     denied: {
       title: '通知が許可されていません',
-      message: '端末の設定で通知がオフのため、くり上げやリマインダーをプッシュで届けられません。',
+      message: '端末の設定でオフのため、\nプッシュ通知が届きません。',
     },
     unavailable: {
       title: 'この端末ではプッシュ通知を使えません',

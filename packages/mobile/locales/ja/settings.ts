@@ -9,7 +9,7 @@ export const settings = {
   signOut: {
     action: 'ログアウト',
     title: 'ログアウトしますか？',
-    message: 'この端末に保存したデータは消去されます。もう一度ログインすれば、続きから使えます。',
+    message: 'この端末に保存したデータは消去されます。\nまたログインすれば、続きから使えます。',
     unsent_one: '未送信の操作が{{count}}件あります',
     unsent_other: '未送信の操作が{{count}}件あります',
     unsentDetail: 'いまログアウトすると失われます。電波の届く場所で送信を待ってください。',
