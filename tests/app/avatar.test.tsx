@@ -63,3 +63,9 @@ test('a shuffle without PRO never picks a PRO option', () => {
 
   expect(pickedKeys.filter((key) => proKeys.includes(key))).toEqual([]);
 });
+
+test('a shuffle never picks the beard', () => {
+  const pickedParts = Array.from({ length: 500 }, () => createRandomAvatar(true).parts).flat();
+
+  expect(pickedParts).not.toContain('beard');
+});

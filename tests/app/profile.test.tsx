@@ -38,6 +38,17 @@ test('the profile shows the rating and tier of each club', async () => {
   }
 });
 
+test('a PRO user without games is told so once', async () => {
+  const user = await createTestUser();
+  await createTestClub(user);
+  await setProExpiry(user);
+
+  await renderApp({ user, path: '/profile' });
+
+  await screen.findByRole('button', { name: 'See all statistics' });
+  expect(screen.getAllByText('No games yet')).toHaveLength(1);
+});
+
 test('an edited name shows on the profile', async () => {
   await renderApp({ user: await createTestUser('Aoi'), path: '/profile' });
 

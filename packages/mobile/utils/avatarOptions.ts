@@ -15,6 +15,8 @@ export const AVATAR_OPTIONS: Record<AvatarCategory, AvatarOption[]> = catalogue;
 export const AVATAR_CATEGORIES = Object.keys(AVATAR_OPTIONS) as AvatarCategory[];
 
 const ACCESSORY_PROBABILITY = 0.5;
+/** A random avatar is offered before the gender is known. */
+const NON_RANDOM_KEYS = ['beard'];
 
 export function isOptionSelected(
   avatar: AvatarKeys,
@@ -46,7 +48,9 @@ export function toggleOption(
 
 export function createRandomAvatar(isPro: boolean): AvatarKeys {
   const pickKey = (category: AvatarCategory): string => {
-    const options = AVATAR_OPTIONS[category].filter((option) => isPro || !option.isPro);
+    const options = AVATAR_OPTIONS[category].filter(
+      (option) => (isPro || !option.isPro) && !NON_RANDOM_KEYS.includes(option.key),
+    );
     return (options[Math.floor(Math.random() * options.length)] as AvatarOption).key;
   };
   return {

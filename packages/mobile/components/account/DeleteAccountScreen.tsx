@@ -6,6 +6,7 @@ import { useDeleteAccount } from '../../hooks/useAccount';
 import { useClubs } from '../../hooks/useClubs';
 import { useMe } from '../../hooks/useMe';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { Avatar } from '../avatar/Avatar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -23,7 +24,7 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const email = useMe().data?.email ?? '';
+  const { data: me } = useMe();
   const clubs = useClubs();
   const deleteAccount = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -54,6 +55,15 @@ export function DeleteAccountScreen(): ReactElement {
         />
       }
     >
+      {me && (
+        <ListCard>
+          <ListRow
+            leading={<Avatar avatar={me.avatar} displayName="" size={48} />}
+            title={me.displayName}
+            subtitle={me.email}
+          />
+        </ListCard>
+      )}
       {ownedClubs.length > 0 && (
         <>
           <Banner
@@ -91,7 +101,7 @@ export function DeleteAccountScreen(): ReactElement {
         visible={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('account.confirmTitle')}
-        message={t('account.confirmMessage', { email })}
+        message={t('account.confirmMessage', { email: me?.email ?? '' })}
         confirmLabel={t('account.confirm')}
         destructive
         loading={deleteAccount.isPending}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AVATAR_VIEW_BOX, drawAvatar, type AvatarKeys } from '../../constants/artwork/avatar';
-import { radius, spacing } from '../../constants/theme';
+import { layout, radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import {
   applyOption,
@@ -24,8 +24,8 @@ interface AvatarOptionTileProps {
   onPress: () => void;
 }
 
-const THUMBNAIL_SIZE = 64;
-const OUTFIT_VIEW_BOX = '7 14 86 86';
+const PHONE_THUMBNAIL_SIZE = 64;
+const TABLET_THUMBNAIL_SIZE = 104;
 
 export function AvatarOptionTile({
   avatar,
@@ -36,6 +36,7 @@ export function AvatarOptionTile({
 }: AvatarOptionTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isTablet = useWindowDimensions().width >= layout.tabletBreakpoint;
   const names: Record<string, string> = t(`avatar.options.${category}`, { returnObjects: true });
   const name = names[option.key];
   const isSelected = isOptionSelected(avatar, category, option.key);
@@ -54,8 +55,8 @@ export function AvatarOptionTile({
         <View style={styles.thumbnail}>
           <VectorArt
             shapes={drawAvatar(thumbnail)}
-            width={THUMBNAIL_SIZE}
-            viewBox={category === 'outfit' ? OUTFIT_VIEW_BOX : AVATAR_VIEW_BOX}
+            width={isTablet ? TABLET_THUMBNAIL_SIZE : PHONE_THUMBNAIL_SIZE}
+            viewBox={AVATAR_VIEW_BOX}
           />
         </View>
         {(isSelected || option.isPro) && (

@@ -1,9 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useUpdateMe, type Me } from '../../hooks/useMe';
 import { showFormError } from '../../utils/form';
+import { Avatar } from '../avatar/Avatar';
 import { IdentityFields } from '../roster/IdentityFields';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -11,6 +14,8 @@ import { DiscardGuard } from '../ui/DiscardGuard';
 import { leaveSavedForm } from '../ui/leaveSavedForm';
 import { Screen } from '../ui/Screen';
 import { AccountFormScreen } from './AccountFormScreen';
+
+const AVATAR_SIZE = 96;
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +50,16 @@ function ProfileForm({ me }: { me: Me }): ReactElement {
         />
       }
     >
+      <Card style={styles.avatarCard}>
+        <Avatar avatar={me.avatar} displayName="" size={AVATAR_SIZE} />
+        <Button
+          label={t('profile.editAvatar')}
+          icon="edit"
+          variant="tinted"
+          size="small"
+          onPress={() => router.push('/profile/avatar')}
+        />
+      </Card>
       <Card>
         <IdentityFields
           control={form.control}
@@ -58,3 +73,7 @@ function ProfileForm({ me }: { me: Me }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  avatarCard: { alignItems: 'center' },
+});

@@ -16,6 +16,7 @@ import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ProfileSkeleton } from './ProfileSkeleton';
@@ -39,7 +40,7 @@ export function MemberScreen({ membershipId }: MemberScreenProps): ReactElement 
       subtitle={query.data?.clubName}
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={<ProfileSkeleton />}>
+      <QueryState query={query} skeleton={<MemberSkeleton />}>
         {(card) => (
           <>
             <MemberSummary card={card} />
@@ -58,6 +59,22 @@ export function MemberScreen({ membershipId }: MemberScreenProps): ReactElement 
         )}
       </QueryState>
     </Screen>
+  );
+}
+
+function MemberSkeleton(): ReactElement {
+  return (
+    <>
+      <Card>
+        <Column align="center">
+          <Skeleton shape="circle" height={AVATAR_SIZE} />
+          <Skeleton width={96} height={20} />
+          <Skeleton width={168} height={36} />
+          <Skeleton width={208} height={10} />
+        </Column>
+      </Card>
+      <ProfileSkeleton />
+    </>
   );
 }
 

@@ -34,6 +34,8 @@ export function ProfileScreen(): ReactElement {
     cardsQuery.data?.[0];
   // Without PRO the preview is an offer, which belongs below the user's own results.
   const statistics = card?.isCurrentMember && <StatisticsPreview clubId={card.clubId} />;
+  // The empty preview already says that there are no games.
+  const hasEmptyStatistics = me?.isPro && card?.isCurrentMember && card.gamesPlayed === 0;
 
   return (
     <Screen
@@ -64,7 +66,7 @@ export function ProfileScreen(): ReactElement {
               {card.isCurrentMember && (
                 <TitleShelf clubId={card.clubId} membershipId={card.player.membershipId} isOwn />
               )}
-              <RecentGames card={card} />
+              {!hasEmptyStatistics && <RecentGames card={card} />}
               {!me?.isPro && statistics}
             </>
           ) : (

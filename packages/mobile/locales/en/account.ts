@@ -22,7 +22,7 @@ export const account = {
   ownedClubs: 'Hand over your clubs first',
   ownedClubsDetail: 'Transfer ownership to another member, or delete the club.',
   confirmTitle: 'Delete your account?',
-  confirmMessage: 'The account of {{email}} will be deleted for good. This cannot be undone.',
+  confirmMessage: 'The account for {{email}} will be deleted for good. This cannot be undone.',
   confirm: 'Delete for good',
   deleted: 'Your account has been deleted',
   errors: {

@@ -6,7 +6,7 @@ export const profile = {
   editHint: 'Tap your name to edit it',
   displayName: 'Display name',
   displayNameHint: 'Shown in all your clubs.',
-  genderHint: 'Used for mixed and split pairing, and for rankings.',
+  genderHint: 'Used for pairing and rankings.',
   tiers: {
     beginner: 'Beginner',
     bronze: 'Bronze',

@@ -22,7 +22,7 @@ export const account = {
   ownedClubs: '先にクラブの引き継ぎが必要です',
   ownedClubsDetail: '代表を引き継ぐか、クラブを削除してください。',
   confirmTitle: '本当に削除しますか？',
-  confirmMessage: '{{email}} のアカウントを完全に削除します。この操作は取り消せません。',
+  confirmMessage: '{{email}}\nこのアカウントを完全に削除します。\n元には戻せません。',
   confirm: '完全に削除する',
   deleted: 'アカウントを削除しました',
   errors: {

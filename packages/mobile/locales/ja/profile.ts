@@ -6,7 +6,7 @@ export const profile = {
   editHint: '名前をタップして編集できます',
   displayName: '表示名',
   displayNameHint: '参加しているすべてのクラブで表示されます。',
-  genderHint: 'ミックスや男女別の組み合わせと、ランキングに使います。',
+  genderHint: '組み合わせと男女別のランキングに使います。',
   tiers: {
     beginner: 'ビギナー',
     bronze: 'ブロンズ',
@@ -37,7 +37,7 @@ export const profile = {
     winLabel: '勝ち',
     lossLabel: '負け',
     opponents: 'vs {{first}}・{{second}}',
-    partner: '{{date}} · ペア {{name}}',
+    partner: '{{date}} · {{name}}とペア',
     empty: 'まだ試合がありません',
     emptyMessage: '試合の結果がここに並びます。',
   },
