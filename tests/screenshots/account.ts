@@ -5,17 +5,31 @@ import {
   setProExpiry,
   signInTestUser,
 } from '../support/builders';
-import type { Scene } from './runner/scene';
+import { pressButton } from './runner/interactions';
+import type { Scene, SceneContext } from './runner/scene';
 
 const startSignedOut = () => ({ path: '/sign-in', user: null });
 const startNewUser = async () => ({ path: '/', user: await signInTestUser(createTestEmail()) });
 
-function startOwner(path: string, proDayCount?: number) {
+const startDeletion = ({ visitor }: SceneContext) => ({ path: '/delete-account', user: visitor });
+
+/** Opens the paywall as an owner whose PRO ends in `proDayCount` days, with no PRO club yet. */
+function startPaywall(proDayCount: number) {
   return async () => {
-    const user = await createTestUser('美咲', 'female');
+    const user = await createTestUser('健太', 'male');
     await createTestClub(user, { name: 'サンデーシャトル' });
-    if (proDayCount !== undefined) await setProExpiry(user, proDayCount);
-    return { path, user };
+    await setProExpiry(user, proDayCount);
+    return { path: '/pro', user };
+  };
+}
+
+/** The server renders these pages, which open in the phone's browser. */
+function createServerPageScene(name: string, height?: number): Scene {
+  return {
+    name: `page-${name}`,
+    start: startSignedOut,
+    interact: (page) => page.goto(`${process.env.EXPO_PUBLIC_API_URL}/${name}`),
+    height,
   };
 }
 
@@ -38,19 +52,24 @@ export const scenes: Scene[] = [
     interact: (page, { t }) =>
       page.getByRole('button', { name: t('auth.welcome.customize') }).click(),
   },
-  { name: 'settings', start: startOwner('/settings', 30), height: 1500 },
+  { name: 'settings', start: '/settings', height: 1500 },
   {
     name: 'settings-language',
-    start: startOwner('/settings'),
+    start: '/settings',
     interact: (page, { t }) =>
       page.getByRole('button', { name: t('settings.language.title') }).click(),
   },
-  { name: 'paywall', start: startOwner('/pro') },
-  { name: 'paywall-lapsed', start: startOwner('/pro', -3), height: 1500 },
-  { name: 'paywall-active', start: startOwner('/pro', 30) },
+  { name: 'paywall', start: ({ member }) => ({ path: '/pro', user: member }) },
+  { name: 'paywall-lapsed', start: startPaywall(-3), height: 1500 },
+  { name: 'paywall-active', start: '/pro' },
+  {
+    name: 'pro-club-choice',
+    start: startPaywall(30),
+    interact: (page, { t }) => pressButton(page, t('pro.club.title')),
+  },
   {
     name: 'pro-club',
-    start: startOwner('/pro', 30),
+    start: startPaywall(30),
     async interact(page, { t }) {
       await page.getByRole('button', { name: t('pro.club.title') }).click();
       await page.getByRole('radio').click();
@@ -59,13 +78,21 @@ export const scenes: Scene[] = [
   },
   {
     name: 'sign-out',
-    start: startOwner('/settings'),
+    start: '/settings',
     interact: (page, { t }) =>
       page.getByRole('button', { name: t('settings.signOut.action') }).click(),
   },
   {
     name: 'delete',
-    start: async () => ({ path: '/delete-account', user: await createTestUser() }),
+    start: startDeletion,
   },
-  { name: 'delete-locked', start: startOwner('/delete-account') },
+  {
+    name: 'delete-confirm',
+    start: startDeletion,
+    interact: (page, { t }) => pressButton(page, t('account.title')),
+  },
+  { name: 'delete-locked', start: '/delete-account' },
+  createServerPageScene('terms', 1500),
+  createServerPageScene('privacy', 1500),
+  createServerPageScene('account-deletion'),
 ];

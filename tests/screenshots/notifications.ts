@@ -1,4 +1,5 @@
 import { createTestUser } from '../support/builders';
+import { pressButton } from './runner/interactions';
 import type { Scene } from './runner/scene';
 
 export const scenes: Scene[] = [
@@ -7,5 +8,13 @@ export const scenes: Scene[] = [
     name: 'inbox-empty',
     start: async () => ({ path: '/notifications', user: await createTestUser() }),
   },
-  { name: 'settings', start: ({ member }) => ({ path: '/settings', user: member }) },
+  {
+    name: 'push-denied',
+    start: ({ member }) => ({ path: '/settings', user: member }),
+    async interact(page, { t }) {
+      await page.getByTestId('dev-menu-handle').dispatchEvent('click');
+      await pressButton(page, 'Deny push permission');
+      await page.getByText(t('notifications.status.denied.title')).waitFor();
+    },
+  },
 ];

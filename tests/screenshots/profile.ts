@@ -3,7 +3,7 @@ import { createPlayedClub } from '../support/games';
 import type { Scene } from './runner/scene';
 import { listSeededMembers } from './runner/seed';
 
-function createAvatarScene(category: 'hair' | 'outfit' | 'parts'): Scene {
+function createAvatarScene(category: 'hairColor' | 'outfit' | 'parts'): Scene {
   return {
     name: `avatar-${category}`,
     start: ({ member }) => ({ path: '/profile/avatar', user: member }),
@@ -22,7 +22,8 @@ export const scenes: Scene[] = [
     height: 1100,
   },
   { name: 'edit', start: '/profile/edit' },
-  createAvatarScene('hair'),
+  { name: 'avatar', start: '/profile/avatar' },
+  createAvatarScene('hairColor'),
   createAvatarScene('outfit'),
   createAvatarScene('parts'),
   {
@@ -32,5 +33,13 @@ export const scenes: Scene[] = [
       return { path: `/members/${members[2].id}` };
     },
     height: 1500,
+  },
+  {
+    name: 'member-card-name-only',
+    async start() {
+      const { organiser, membershipIds } = await createPlayedClub('');
+      return { path: `/members/${membershipIds[1]}`, user: organiser };
+    },
+    height: 1100,
   },
 ];
