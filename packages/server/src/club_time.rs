@@ -74,7 +74,7 @@ pub fn convert_to_instant(
         .map(|local| local.to_utc())
 }
 
-/// Formats `date` as `1月10日（日）` or `Sun 10 Jan`.
+/// Formats `date` as `1月10日（日）` or `Sun, Jan 10`.
 pub fn format_date(date: NaiveDate, language: Language) -> String {
     match language {
         Language::Ja => {
@@ -89,6 +89,6 @@ pub fn format_date(date: NaiveDate, language: Language) -> String {
             };
             format!("{}月{}日（{weekday}）", date.month(), date.day())
         }
-        Language::En => date.format("%a %-d %b").to_string(),
+        Language::En => date.format("%a, %b %-d").to_string(),
     }
 }

@@ -74,7 +74,7 @@ pub fn format_title(content: &NotificationContent, language: Language) -> String
     }
 }
 
-/// Formats `context` as `Sunday Shuttle · Sun 10 Jan 19:00`, with the venue on a second line.
+/// Formats `context` as `Sunday Shuttle · Sun, Jan 10 19:00`, with the venue on a second line.
 pub fn format_body(context: &NotificationContext, language: Language) -> AppResult<String> {
     let mut body = context.club_name.to_owned();
     if let Some(starts_at) = context.starts_at {
