@@ -1,4 +1,4 @@
-import { createTestUser } from '../support/builders';
+import { createTestUser, setProExpiry } from '../support/builders';
 import { createPlayedClub } from '../support/games';
 import type { Scene } from './runner/scene';
 import { listSeededMembers } from './runner/seed';
@@ -20,6 +20,16 @@ export const scenes: Scene[] = [
     name: 'no-games',
     start: async () => ({ path: '/profile', user: (await createPlayedClub('')).organiser }),
     height: 1100,
+  },
+  {
+    name: 'displayed-title',
+    async start() {
+      const { organiser } = await createPlayedClub('WWW');
+      await setProExpiry(organiser);
+      await organiser.patch('/me', { displayName: '長谷川 あおい' });
+      await organiser.put('/me/displayed-title', { titleKey: 'first_win' });
+      return { path: '/profile', user: organiser };
+    },
   },
   { name: 'edit', start: '/profile/edit' },
   { name: 'avatar', start: '/profile/avatar' },

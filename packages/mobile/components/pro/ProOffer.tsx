@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -34,6 +35,12 @@ export function ProOffer({
 }: ProOfferProps): ReactElement {
   const { t } = useTranslation();
   const needsProClub = useMe().data?.isPro === true && scope === 'club';
+  const isLargeText = useIsLargeText();
+  const heading = (
+    <Text role="heading" variant="subheading">
+      {title}
+    </Text>
+  );
 
   function openPaywall(): void {
     onNavigate?.();
@@ -42,19 +49,18 @@ export function ProOffer({
 
   return (
     <Column gap="lg">
-      <Row gap="md">
+      <Row gap="md" justify="space-between">
         <IconTile icon={icon} tone="violet" size={44} />
-        <Text role="heading" variant="subheading" style={styles.fill}>
-          {title}
-        </Text>
+        {!isLargeText && <View style={styles.fill}>{heading}</View>}
         <Pill label={t('pro.badge')} tone="violet" icon="lock" filled />
       </Row>
+      {isLargeText && heading}
       <Column gap="sm">
         <Text variant="label" color="textSecondary">
           {description}
         </Text>
         {benefits.map((benefit) => (
-          <Row key={benefit} align="flex-start">
+          <Row key={benefit}>
             <Icon name="check" color="violet" />
             <Text variant="label" style={styles.fill}>
               {benefit}

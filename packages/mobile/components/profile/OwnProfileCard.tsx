@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { layout, radius, spacing } from '../../constants/theme';
 import type { Me } from '../../hooks/useMe';
 import { useTheme } from '../../hooks/useTheme';
+import { useTitleText } from '../../hooks/useTitleText';
 import type { Schemas } from '../../services/api/types';
 import { Avatar } from '../avatar/Avatar';
-import { PlayerName } from '../avatar/PlayerName';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
@@ -29,6 +29,8 @@ const AVATAR_SIZE = 84;
 export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { getTitleName } = useTitleText();
+  const titleName = me.titleKey && getTitleName(me.titleKey);
   const displayName = me.displayName ?? '';
   const standing = card?.standing;
   const nextTier = standing?.nextTier;
@@ -59,11 +61,13 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
             onPress={() => router.push('/profile/edit')}
             style={styles.name}
           >
-            <PlayerName
-              player={{ displayName, titleKey: card?.player.titleKey ?? null }}
-              variant="heading"
-            />
-            {me.isPro && <Pill label={t('pro.badge')} tone="violet" filled figure />}
+            <Row wrap gap="xs" style={styles.shrinkable}>
+              <Text variant="heading" numberOfLines={1} style={styles.shrinkable}>
+                {displayName}
+              </Text>
+              {me.isPro && <Pill label={t('pro.badge')} tone="violet" filled figure />}
+              {titleName && <Pill label={titleName} tone="warning" />}
+            </Row>
             <Icon name="forward" color="neutralGraphic" />
           </Touchable>
           {standing && <RatingSummary standing={standing} />}
@@ -81,6 +85,7 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
   name: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,7 @@ export const account = {
       detail: 'Your places in upcoming sessions go to the waitlist.',
     },
     history: {
-      title: 'Your records stay, unnamed',
+      title: 'Your history becomes anonymous',
       detail: 'Games and payments are kept, and nobody else’s rating changes.',
     },
     subscription: {

@@ -25,7 +25,7 @@ export const auth = {
   },
   welcome: {
     title: 'Welcome to Hanewa',
-    message: 'This is how your clubmates will see you. You can change it later.',
+    message: 'This is how your clubmates will see you.\nYou can change it later.',
     namePlaceholder: 'e.g. Misaki',
     shuffle: 'Shuffle',
     customize: 'Customise avatar',

@@ -24,7 +24,7 @@ export const notifications = {
     },
     denied: {
       title: 'Notifications are blocked',
-      message: 'They are off in the system settings, so reminders cannot reach this phone.',
+      message: 'They are turned off in this phone’s settings.',
     },
     unavailable: {
       title: 'Push is not available on this device',
@@ -35,7 +35,7 @@ export const notifications = {
     eveningBefore: { title: 'Evening before', description: 'At 19:00 the day before a session' },
     morningOf: { title: 'Morning of', description: 'At 7:00 on the day of a session' },
     promotion: { title: 'Waitlist', description: 'When you move up from the waitlist' },
-    nudge: { title: 'Nudge', description: '2 days before a session, if you have not replied' },
+    nudge: { title: 'Nudge', description: '2 days before, if still unanswered' },
     email: { title: 'Email', description: 'When a push cannot reach you' },
   },
 };

@@ -7,7 +7,7 @@ export const pro = {
   freeFeatures: 'Attendance, waitlist, pairing, scores and fees',
   activeUntil: 'Active until {{date}}',
   lapsed: 'Your PRO ended on {{date}}',
-  lapsedDetail: 'All your records are kept, and come back when you renew.',
+  lapsedDetail: 'Your records are kept for when you renew.',
   lock: {
     sample: 'Example',
     seePlans: 'See PRO',
@@ -18,11 +18,11 @@ export const pro = {
   benefits: {
     statistics: {
       title: 'Detailed statistics',
-      detail: 'Rating history and win rates by event, opponent and partner',
+      detail: 'Rating history, rivals and partners',
     },
     goals: {
       title: 'Goals and your year',
-      detail: 'The stake of each game, a monthly goal and a yearly summary',
+      detail: 'Stakes, a monthly goal, a yearly summary',
     },
     avatar: {
       title: 'Avatar parts and a title',
@@ -30,7 +30,7 @@ export const pro = {
     },
     schedule: {
       title: 'Weekly sessions, automatically',
-      detail: 'More templates, and sessions created 4 weeks ahead',
+      detail: 'More templates, planned 4 weeks ahead',
     },
     reminders: {
       title: 'No more chasing',
@@ -38,7 +38,7 @@ export const pro = {
     },
     accounts: {
       title: 'Dues and totals',
-      detail: 'Monthly dues, attendance totals, an activity image and CSV export',
+      detail: 'Monthly dues, reports and CSV export',
     },
     pairing: { title: 'Advanced pairing', detail: 'Favour partner variety or similar levels' },
   },

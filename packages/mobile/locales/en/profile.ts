@@ -39,7 +39,7 @@ export const profile = {
     opponents: 'vs {{first}} & {{second}}',
     partner: '{{date}} · with {{name}}',
     empty: 'No games yet',
-    emptyMessage: 'Results appear here once a score is entered.',
+    emptyMessage: 'Results will appear here.',
   },
   noClub: {
     title: 'Play your first game',
