@@ -1,3 +1,4 @@
+import { disconnectPage } from '../support/browser';
 import {
   createAttendedSession,
   createOpenSession,
@@ -56,7 +57,7 @@ export const scenes: Scene[] = [
       return { user: organiser, path: `/sessions/${session.id}?tab=fees` };
     },
     interact: async (page, { t }) => {
-      await page.context().setOffline(true);
+      await disconnectPage(page);
       await pressButton(page, t('fees.markAllPaid'));
     },
   },
@@ -103,7 +104,7 @@ export const scenes: Scene[] = [
     start: openSeededTool('arrears'),
     async interact(page) {
       await pressButton(page, '健太');
-      await page.context().setOffline(true);
+      await disconnectPage(page);
     },
   },
   {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { layout, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Charge } from '../../utils/charges';
 import { formatYen } from '../../utils/formatNumber';
 import { Avatar } from '../avatar/Avatar';
@@ -31,6 +32,7 @@ function describeStatus({ amount, method, player }: Charge, t: TFunction): strin
 
 export function ChargeRow({ charge, onTogglePaid, onOpen }: ChargeRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { player, isPaid } = charge;
   const name = player.displayName;
   const amount = formatYen(charge.amount);
@@ -51,7 +53,7 @@ export function ChargeRow({ charge, onTogglePaid, onOpen }: ChargeRowProps): Rea
             <Text variant="caption" color="textSecondary">
               {status}
             </Text>
-            <Icon name="edit" size="xs" color="neutralGraphic" />
+            {!isLargeText && <Icon name="edit" size="xs" color="neutralGraphic" />}
             {charge.isUnsent && <Pill label={t('offline.notSent')} tone="warning" />}
           </Row>
         </Column>

@@ -1,13 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
+import { layout, radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 interface PaymentInstructionsProps {
@@ -24,26 +24,29 @@ export function PaymentInstructions({ instructions }: PaymentInstructionsProps):
   }
 
   return (
-    <Row align="flex-start" style={[styles.box, { backgroundColor: colors.inset }]}>
-      <Column gap="xs" style={styles.texts}>
+    <View style={[styles.box, { backgroundColor: colors.inset }]}>
+      <Row justify="space-between" style={styles.header}>
         <Text variant="captionBold" color="textSecondary">
           {t('fees.instructions.title')}
         </Text>
-        <Text selectable>{instructions || t('fees.instructions.fallback')}</Text>
-      </Column>
-      {instructions !== '' && (
-        <IconButton
-          icon="copy"
-          color="primary"
-          label={t('fees.instructions.copy')}
-          onPress={copyInstructions}
-        />
-      )}
-    </Row>
+        {instructions !== '' && (
+          <View style={styles.copyButton}>
+            <IconButton
+              icon="copy"
+              color="primary"
+              label={t('fees.instructions.copy')}
+              onPress={copyInstructions}
+            />
+          </View>
+        )}
+      </Row>
+      <Text selectable>{instructions || t('fees.instructions.fallback')}</Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { padding: spacing.md, borderRadius: radius.md },
-  texts: { flex: 1 },
+  box: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, borderRadius: radius.md },
+  header: { minHeight: layout.touchTarget },
+  copyButton: { marginRight: -spacing.sm },
 });

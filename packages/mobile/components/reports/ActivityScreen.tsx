@@ -9,11 +9,11 @@ import { Button } from '../ui/Button';
 import { ListCard } from '../ui/ListCard';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ActivityImage } from './ActivityImage';
 import { NoSessionsState } from './NoSessionsState';
 import { PeriodPicker } from './PeriodPicker';
+import { SummaryImageSkeleton } from './SummaryImage';
 
 export function ActivityScreen({ club, heading }: ClubToolProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function ActivityScreen({ club, heading }: ClubToolProps): ReactElement {
         )
       }
     >
-      <QueryState query={query} skeleton={<Skeleton shape="card" height={480} />}>
+      <QueryState query={query} skeleton={<SummaryImageSkeleton height={470} />}>
         {(summary) =>
           hasSessions ? (
             <>

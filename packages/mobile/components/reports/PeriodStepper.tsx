@@ -28,7 +28,7 @@ export function PeriodStepper({
         disabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <Text role="heading" aria-live="polite" variant="subheading">
+      <Text role="heading" aria-live="polite" variant="subheading" compact>
         {label}
       </Text>
       <IconButton

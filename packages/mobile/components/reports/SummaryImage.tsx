@@ -6,6 +6,7 @@ import { radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Logo } from '../ui/Logo';
 import { ShuttleMark } from '../ui/ShuttleMark';
+import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { FontScalingContext } from '../ui/Text';
 import { ImageText } from './ImageText';
@@ -71,6 +72,14 @@ export function SummaryImage({
         </View>
       </View>
     </FontScalingContext>
+  );
+}
+
+export function SummaryImageSkeleton({ height }: { height: number }): ReactElement {
+  return (
+    <View style={styles.frame}>
+      <Skeleton shape="card" height={height} />
+    </View>
   );
 }
 

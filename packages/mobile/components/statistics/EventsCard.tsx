@@ -39,7 +39,7 @@ export function EventsCard({ total, events, showsStandings }: EventsCardProps): 
       </Row>
       {events.map(({ event, record, standing }) => (
         <Column key={event} gap="xs">
-          <Row justify="space-between" wrap>
+          <Row wrap>
             <Row wrap style={isLargeText ? styles.ownLine : styles.fill}>
               <Text variant="labelBold">{t(`board.events.${event}`)}</Text>
               <Text variant="caption" color="textSecondary">
@@ -73,5 +73,5 @@ export function EventsCard({ total, events, showsStandings }: EventsCardProps): 
 const styles = StyleSheet.create({
   fill: { flex: 1, rowGap: 0 },
   ownLine: { width: '100%', rowGap: 0 },
-  rate: { minWidth: 44 },
+  rate: { minWidth: 44, marginLeft: 'auto' },
 });

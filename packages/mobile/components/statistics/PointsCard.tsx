@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/types';
 import { formatDelta, formatNumber } from '../../utils/formatNumber';
 import { calculateAverageMargin, eventTones } from '../../utils/statistics';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 
@@ -30,23 +29,20 @@ export function PointsCard({ total, events }: PointsCardProps): ReactElement {
         {t('statistics.points.title')}
       </Text>
       {bars.map(({ label, points, color }) => (
-        <Row key={color}>
-          <Text variant="label" style={styles.label}>
-            {label}
-          </Text>
-          <View style={styles.fill}>
-            <ProgressBar
-              progress={points / Math.max(pointsFor, pointsAgainst)}
-              label={label}
-              color={color}
-              height={12}
-            />
-          </View>
-          <Text variant="figureLarge" align="right" style={styles.label}>
-            {(points / gameCount).toFixed(1)}
-          </Text>
-        </Row>
+        <Column key={color} gap="xs">
+          <Row justify="space-between">
+            <Text variant="labelBold">{label}</Text>
+            <Text variant="figureLarge">{(points / gameCount).toFixed(1)}</Text>
+          </Row>
+          <ProgressBar
+            progress={points / Math.max(pointsFor, pointsAgainst)}
+            label={label}
+            color={color}
+            height={8}
+          />
+        </Column>
       ))}
+      <Text variant="labelBold">{t('statistics.points.difference')}</Text>
       <Row align="stretch">
         {events.map(({ event, record }) => (
           <StatTile
@@ -54,7 +50,6 @@ export function PointsCard({ total, events }: PointsCardProps): ReactElement {
             label={t(`board.events.${event}`)}
             value={formatDelta(calculateAverageMargin(record), 1)}
             valueColor={eventTones[event]}
-            caption={t('statistics.points.difference')}
           />
         ))}
       </Row>
@@ -67,8 +62,3 @@ export function PointsCard({ total, events }: PointsCardProps): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  label: { minWidth: 52 },
-});

@@ -8,7 +8,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
 import { ListCard, ListCardItem } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
-import { QueryState } from '../ui/QueryState';
+import { QueryFallback } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScreenList } from '../ui/ScreenList';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -30,18 +31,25 @@ export function StatisticsScreen({ club }: StatisticsScreenProps): ReactElement 
   const { t } = useTranslation();
   const query = useStatistics(club.id);
   const [relation, setRelation] = useState<(typeof RELATIONS)[number]>('partners');
-  const people = query.data?.[relation] ?? [];
+  const heading = { title: t('statistics.title'), subtitle: club.name };
 
+  if (!query.data) {
+    return (
+      <Screen {...heading}>
+        <QueryFallback
+          query={query}
+          skeleton={[380, 140, 300].map((height) => (
+            <Skeleton key={height} height={height} shape="card" />
+          ))}
+        />
+      </Screen>
+    );
+  }
+
+  const people = query.data[relation];
   const header = (
     <>
-      <QueryState
-        query={query}
-        skeleton={[320, 140, 240].map((height) => (
-          <Skeleton key={height} height={height} shape="card" />
-        ))}
-      >
-        {(statistics) => <StatisticsCards clubId={club.id} statistics={statistics} />}
-      </QueryState>
+      <StatisticsCards clubId={club.id} statistics={query.data} />
       {people.length > 0 && (
         <>
           <SectionHeader title={t('statistics.people.label')} />
@@ -58,7 +66,7 @@ export function StatisticsScreen({ club }: StatisticsScreenProps): ReactElement 
   );
 
   return (
-    <ScreenFrame title={t('statistics.title')} subtitle={club.name}>
+    <ScreenFrame {...heading}>
       <ScreenList
         data={people}
         keyExtractor={(person) => person.player.membershipId}

@@ -5,10 +5,10 @@ import { useShareImage } from '../../hooks/useShareImage';
 import { useStatistics } from '../../hooks/useStatistics';
 import type { Schemas } from '../../services/api/types';
 import { PeriodStepper } from '../reports/PeriodStepper';
+import { SummaryImageSkeleton } from '../reports/SummaryImage';
 import { Button } from '../ui/Button';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { EmptyStatistics } from './StatisticsScreen';
 import { YearlySummaryImage } from './YearlySummaryImage';
 
@@ -51,7 +51,7 @@ export function YearlySummaryScreen({ club }: YearlySummaryScreenProps): ReactEl
         )
       }
     >
-      <QueryState query={query} skeleton={<Skeleton height={560} shape="card" />}>
+      <QueryState query={query} skeleton={<SummaryImageSkeleton height={608} />}>
         {({ player }) =>
           summary ? (
             <YearlySummaryImage

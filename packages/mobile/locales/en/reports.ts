@@ -8,8 +8,8 @@ export const reports = {
   },
   figures: {
     sessions: 'Sessions',
-    attendance: 'Total turnout',
-    average: 'Per session',
+    attendance: 'Turnout',
+    average: 'Average',
     players: 'Players',
     games: 'Games',
   },

@@ -12,9 +12,9 @@ export const dues = {
   settings: {
     title: '月会費の設定',
     amount: '1か月の金額',
-    amountHint: '今月の未払い分から反映されます。空欄にすると止まります。',
+    amountHint: '今月の未払い分から反映。空欄にすると停止します。',
     replacesFees: '練習の参加費を含める',
-    replacesFeesHint: 'オンにすると、練習ごとの参加費はビジターだけが払います。',
+    replacesFeesHint: 'オンなら、参加費はビジターのみ。',
   },
   exemptions: {
     title: '免除する人',

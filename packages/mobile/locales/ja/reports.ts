@@ -63,7 +63,7 @@ export const reports = {
     files: {
       roster: {
         name: '名簿',
-        description: '期間中に在籍した人の性別・役割・入会日・試合数など',
+        description: '在籍した人の役割・入会日・試合数など',
         action: '名簿を書き出す',
       },
       attendance: {
@@ -73,7 +73,7 @@ export const reports = {
       },
       fees: {
         name: '集金',
-        description: '参加費と月会費の金額・支払い方法・支払い日',
+        description: '参加費と月会費の金額・支払い状況',
         action: '集金を書き出す',
       },
     },
