@@ -88,6 +88,12 @@ test('attendance totals show how many sessions each member attended', async () =
   await waitFor(() => expect(screen.root).toHaveTextContent(/山田.*2 \/ 2.*Ren.*1 \/ 2.*0 \/ 2/));
 });
 
+test('attendance for all time names the year of the last visit', async () => {
+  await openReport('attendance');
+
+  expect(await screen.findAllByText(/^Last attended \w+ \d+, \d{4}$/)).toHaveLength(2);
+});
+
 test('the activity summary is shared as an image', async () => {
   const sharedFiles = await openReport('activity');
 

@@ -14,9 +14,14 @@ import { Text } from '../ui/Text';
 interface AttendanceRowProps {
   member: MemberAttendance;
   sessionCount: number;
+  showsYear?: boolean;
 }
 
-export function AttendanceRow({ member, sessionCount }: AttendanceRowProps): ReactElement {
+export function AttendanceRow({
+  member,
+  sessionCount,
+  showsYear = false,
+}: AttendanceRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { player, attendedCount, lastAttendedOn } = member;
@@ -24,7 +29,9 @@ export function AttendanceRow({ member, sessionCount }: AttendanceRowProps): Rea
   const details = [
     lastAttendedOn === null
       ? t('reports.attendance.neverAttended')
-      : t('reports.attendance.lastAttended', { date: formatDate(lastAttendedOn, language, 'day') }),
+      : t('reports.attendance.lastAttended', {
+          date: formatDate(lastAttendedOn, language, showsYear ? 'full' : 'day'),
+        }),
   ];
 
   return (

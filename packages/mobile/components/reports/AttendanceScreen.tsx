@@ -32,7 +32,11 @@ export function AttendanceScreen({ club, heading }: ClubToolProps): ReactElement
           }
           renderItem={({ item, index }) => (
             <ListCardItem isFirst={index === 0} isLast={index === members.length - 1}>
-              <AttendanceRow member={item} sessionCount={sessionCount} />
+              <AttendanceRow
+                member={item}
+                sessionCount={sessionCount}
+                showsYear={period.value.unit === 'all'}
+              />
             </ListCardItem>
           )}
         />

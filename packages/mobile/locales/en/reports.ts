@@ -77,7 +77,7 @@ export const reports = {
         action: 'Export fees',
       },
     },
-    note: 'The files open in Excel and Google Sheets with Japanese text intact.',
+    note: 'The files open in Excel and Google Sheets.',
     lock: {
       title: 'Records in Excel',
       description: "Take your records into the treasurer's report or the gym's paperwork.",
