@@ -99,6 +99,18 @@ test('the board names the avoid pairs that leave no game', async () => {
   expect(await screen.findByText(/Player 1 & Player 4|Player 4 & Player 1/)).toBeOnTheScreen();
 });
 
+test('the conflict notice opens the forbidden pairs', async () => {
+  const board = await createBoard(4);
+  const [firstId, ...otherIds] = board.membershipIds;
+  for (const otherId of otherIds) await board.addAvoidRule(firstId, otherId);
+  await board.renderScreen();
+  await pressControl('Generate round');
+
+  await pressControl('Edit');
+
+  expect(await screen.findByRole('tab', { name: 'Forbidden', selected: true })).toBeOnTheScreen();
+});
+
 test('a swap that joins an avoid pair warns and is allowed', async () => {
   const board = await createBoard(4);
   const [{ membershipIds }] = (await generateRound(board.organiser, board.session)).games;
@@ -124,7 +136,7 @@ test('a player who declines blocks the start until a resting player replaces the
   await board.renderScreen();
   expect(await screen.findByRole('button', { name: 'Start' })).toBeDisabled();
 
-  await pressControl(`${decliningName}, Not attending`);
+  await pressControl(`${decliningName}, Not coming`);
   await pressControl(restingName);
   await pressControl('Start');
 

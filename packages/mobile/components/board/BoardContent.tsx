@@ -12,6 +12,7 @@ import {
   findLastStartedRound,
   listPlannedRounds,
   listRunningGames,
+  type PairRule,
 } from '../../utils/board';
 import type { Board } from '../../utils/boardView';
 import { showToast } from '../../utils/toast';
@@ -45,6 +46,7 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
   const rules = rulesQuery.data ?? [];
   const [chosenTab, setChosenTab] = useState<RoundTab | null>(null);
   const [openSheet, setOpenSheet] = useState<BoardSheetName | null>(null);
+  const [ruleKind, setRuleKind] = useState<PairRule['kind']>('prefer');
 
   const startedRound = findLastStartedRound(board);
   const chosenRound = listPlannedRounds(board).find((round) => round.number === chosenTab);
@@ -63,6 +65,11 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
     );
     if (pairs) showToast(t('board.swap.avoidPair', { pairs }), 'info');
   });
+
+  function openAvoidRules(): void {
+    setRuleKind('avoid');
+    setOpenSheet('rules');
+  }
 
   function renderCourts(): ReactNode {
     const props = { sessionId, board, onEditAvailability: () => setOpenSheet('availability') };
@@ -93,7 +100,7 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
         rules={rules}
         pairing={pairing}
         isShowingPlan={plannedRound !== undefined}
-        onEditRules={() => setOpenSheet('rules')}
+        onEditRules={openAvoidRules}
       />
     </>
   );
@@ -162,6 +169,8 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
           pairing={pairing}
           openSheet={openSheet}
           onChange={setOpenSheet}
+          ruleKind={ruleKind}
+          onRuleKindChange={setRuleKind}
         />
       )}
     </Screen>

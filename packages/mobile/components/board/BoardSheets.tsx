@@ -7,6 +7,7 @@ import {
   useUpdatePairingSettings,
   type PairingMutation,
 } from '../../hooks/useBoardMutations';
+import type { PairRule } from '../../utils/board';
 import type { Board } from '../../utils/boardView';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
@@ -30,6 +31,9 @@ interface BoardSheetsProps {
   pairing: PairingMutation;
   openSheet: BoardSheetName | null;
   onChange: (sheet: BoardSheetName | null) => void;
+  /** The selected tab of the pair rules sheet. */
+  ruleKind: PairRule['kind'];
+  onRuleKindChange: (kind: PairRule['kind']) => void;
 }
 
 /** The settings sheet, and the sheets that it leads to. */
@@ -39,6 +43,8 @@ export function BoardSheets({
   pairing,
   openSheet,
   onChange,
+  ruleKind,
+  onRuleKindChange,
 }: BoardSheetsProps): ReactElement {
   const { t } = useTranslation();
   const updateSettings = useUpdatePairingSettings(sessionId);
@@ -100,7 +106,12 @@ export function BoardSheets({
         </View>
       </Sheet>
       <AvailabilitySheet {...sheetProps} visible={openSheet === 'availability'} />
-      <PairRulesSheet {...sheetProps} visible={openSheet === 'rules'} />
+      <PairRulesSheet
+        {...sheetProps}
+        visible={openSheet === 'rules'}
+        kind={ruleKind}
+        onKindChange={onRuleKindChange}
+      />
       <PlanAheadSheet {...sheetProps} visible={openSheet === 'plan'} pairing={pairing} />
       <PrioritySheet {...sheetProps} visible={openSheet === 'priority'} />
     </>

@@ -19,11 +19,21 @@ import { PlayerPicker } from './PlayerPicker';
 
 const KINDS = ['prefer', 'avoid'] as const;
 
-export function PairRulesSheet({ visible, onClose, board }: BoardSheetProps): ReactElement {
+interface PairRulesSheetProps extends BoardSheetProps {
+  kind: PairRule['kind'];
+  onKindChange: (kind: PairRule['kind']) => void;
+}
+
+export function PairRulesSheet({
+  visible,
+  onClose,
+  board,
+  kind,
+  onKindChange,
+}: PairRulesSheetProps): ReactElement {
   const { t } = useTranslation();
   const rulesQuery = usePairRules(board.clubId, board.isOrganiser);
   const setRule = useSetPairRule(board.clubId);
-  const [kind, setKind] = useState<PairRule['kind']>('prefer');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [firstMembershipId, secondMembershipId] = selectedIds;
   const attendees = listAttendees(board);
@@ -102,7 +112,7 @@ export function PairRulesSheet({ visible, onClose, board }: BoardSheetProps): Re
         label={t('board.rules.title')}
         options={KINDS.map((value) => ({ value, label: t(`board.rules.${value}.label`) }))}
         value={kind}
-        onChange={setKind}
+        onChange={onKindChange}
       />
       <Text variant="label" color="textSecondary">
         {t(`board.rules.${kind}.description`)}

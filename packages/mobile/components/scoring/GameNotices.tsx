@@ -6,6 +6,7 @@ import type { Schemas } from '../../services/api/types';
 import { formatDate } from '../../utils/formatDate';
 import type { Score } from '../../utils/score';
 import { Banner } from '../ui/Banner';
+import { EmptyState } from '../ui/EmptyState';
 
 interface GameNoticeProps {
   status: Schemas['GameStatus'];
@@ -27,7 +28,16 @@ export function GameNotice({
   if (isUnsent && status === 'final') {
     return <Banner message={t('scoring.notSent')} tone="warning" icon="queued" />;
   }
-  if (status === 'void') return <Banner message={t('scoring.voided')} tone="danger" icon="block" />;
+  if (status === 'void') {
+    return (
+      <EmptyState
+        icon="block"
+        tone="neutral"
+        title={t('scoring.voided')}
+        message={t('scoring.voidedDetail')}
+      />
+    );
+  }
   if (status === 'planned') {
     return <Banner message={t('scoring.notStarted')} tone="neutral" icon="time" />;
   }

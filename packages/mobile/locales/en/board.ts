@@ -67,7 +67,7 @@ export const board = {
     void: 'voided',
   },
   unavailable: {
-    notAttending: 'Not attending',
+    notAttending: 'Not coming',
     notArrived: 'From {{time}}',
     departed: 'Until {{time}}',
     onBreak: 'On a break',
@@ -173,7 +173,7 @@ export const board = {
   },
   errors: {
     not_enough_players: 'Need at least 4 players',
-    avoid_pairs_conflict: 'The forbidden pairs leave no possible game.',
+    avoid_pairs_conflict: 'Remove a forbidden pair or add a player.',
     round_started: 'This round has already started.',
     round_replaced: 'Another organiser has regenerated this round.',
     round_out_of_order: 'Start the earlier round first.',

@@ -25,6 +25,7 @@ export const scoring = {
   notStarted: 'This game has not started yet',
   readOnly: 'Organisers and attendees enter the score',
   voided: 'This game was voided',
+  voidedDetail: "It does not count towards anyone's record.",
   detailFailed: "Could not load this game's details",
   missingTitle: 'This game is no longer on the board',
   missingMessage: 'Its round may have been generated again.',

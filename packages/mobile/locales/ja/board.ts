@@ -171,7 +171,7 @@ export const board = {
   },
   errors: {
     not_enough_players: '4人以上必要です',
-    avoid_pairs_conflict: 'NGペアの設定により、試合を組めません。',
+    avoid_pairs_conflict: 'NGペアを外すか、参加者を増やしてください。',
     round_started: 'このラウンドはすでに始まっています。',
     round_replaced: 'このラウンドはほかの幹事が組み直しました。',
     round_out_of_order: '先に前のラウンドをスタートしてください。',

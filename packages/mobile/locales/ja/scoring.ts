@@ -25,6 +25,7 @@ export const scoring = {
   notStarted: 'この試合はまだ始まっていません',
   readOnly: 'スコアは幹事と参加者が登録できます',
   voided: 'この試合は無効になりました',
+  voidedDetail: '4人の戦績には含まれません。',
   detailFailed: '試合の詳細を読み込めませんでした',
   missingTitle: 'この試合は見つかりません',
   missingMessage: '組み合わせが作り直された可能性があります。',
