@@ -88,19 +88,14 @@ function RankingList({ club, filter, onShowAll }: RankingListProps): ReactElemen
   const entries = filterRanking(query.data ?? [], filter);
   const rows = entries.slice(PODIUM_SIZE);
 
-  const header = (
-    <>
-      <Podium entries={entries.slice(0, PODIUM_SIZE)} isLoading={query.isLoading} />
-      {entries.length === 0 && (
-        <View style={[styles.row, styles.fallback]}>
-          <QueryState query={query}>
-            {(ranking) =>
-              ranking.length === 0 ? <EmptyRanking /> : <EmptyFilter onShowAll={onShowAll} />
-            }
-          </QueryState>
-        </View>
-      )}
-    </>
+  const fallback = (
+    <View style={[styles.row, styles.fallback]}>
+      <QueryState query={query}>
+        {(ranking) =>
+          ranking.length === 0 ? <EmptyRanking /> : <EmptyFilter onShowAll={onShowAll} />
+        }
+      </QueryState>
+    </View>
   );
 
   return (
@@ -108,7 +103,10 @@ function RankingList({ club, filter, onShowAll }: RankingListProps): ReactElemen
       data={rows}
       keyExtractor={(entry) => entry.player.membershipId}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <Podium entries={entries.slice(0, PODIUM_SIZE)} isLoading={query.isLoading} />
+      }
+      ListEmptyComponent={entries.length === 0 ? fallback : null}
       onRefresh={query.refetch}
       renderItem={({ item, index }) => (
         <View style={styles.row}>
@@ -146,7 +144,7 @@ function EmptyFilter({ onShowAll }: Pick<RankingListProps, 'onShowAll'>): ReactE
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xxl },
+  content: { flexGrow: 1, paddingBottom: spacing.xxl },
   // The frame is wide so that the podium spans a tablet; the rows keep the usual width.
   row: {
     width: '100%',
@@ -155,5 +153,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   switcher: { flexShrink: 1, marginRight: spacing.sm },
-  fallback: { paddingVertical: spacing.sm },
+  fallback: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ export const ranking = {
   record: '{{winCount}}W {{lossCount}}L',
   entryLabel: 'Rank {{rank}}: {{name}}, rating {{rating}}, {{tier}}',
   emptyTitle: 'Nobody is ranked yet',
-  emptyMessage: 'Players appear here after their first scored game.',
+  emptyMessage: 'Players appear here after their first game.',
   emptyAction: 'See sessions',
   emptyFilter: {
     title: 'Nobody in this ranking yet',

@@ -124,7 +124,7 @@ export const board = {
     remove: '{{pair}}を削除',
     tooFewAttendees: '参加者が2人以上になると追加できます。',
     loadFailed: 'NGペアを確認できませんでした',
-    conflict: '次のNGペアがあるため、試合を組めません',
+    conflict: 'NGペアのため試合を組めません',
     prefer: {
       label: '固定ペア',
       description: '2人とも出るときは、できるだけペアにします。',
@@ -171,7 +171,7 @@ export const board = {
   },
   errors: {
     not_enough_players: '4人以上必要です',
-    avoid_pairs_conflict: 'NGペアを外すか、参加者を増やしてください。',
+    avoid_pairs_conflict: 'NGペアか参加者を見直してください。',
     round_started: 'このラウンドはすでに始まっています。',
     round_replaced: 'このラウンドはほかの幹事が組み直しました。',
     round_out_of_order: '先に前のラウンドをスタートしてください。',
