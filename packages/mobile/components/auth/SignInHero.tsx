@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
@@ -16,11 +17,12 @@ const FEATURES = [
   { key: 'fees', icon: 'wallet' },
 ] as const;
 
-/** On a shorter screen the feature list would push the email field out of view. */
+/** On a shorter screen, as with large text, the feature list would push the email field out of view. */
 const MIN_HEIGHT_FOR_FEATURES = 740;
 
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const availableHeight = useSafeAreaFrame().height - insets.top - insets.bottom;
 
@@ -35,7 +37,7 @@ export function SignInHero(): ReactElement {
           {t('auth.tagline')}
         </Text>
       </View>
-      {availableHeight >= MIN_HEIGHT_FOR_FEATURES && (
+      {!isLargeText && availableHeight >= MIN_HEIGHT_FOR_FEATURES && (
         <Column gap="xs" style={styles.features}>
           {FEATURES.map(({ key, icon }) => (
             <Row key={key}>

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AVATAR_VIEW_BOX, drawAvatar, type AvatarKeys } from '../../constants/artwork/avatar';
 import { layout, radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import {
   applyOption,
@@ -35,6 +36,7 @@ export function AvatarOptionTile({
   onPress,
 }: AvatarOptionTileProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const isTablet = useWindowDimensions().width >= layout.tabletBreakpoint;
   const names: Record<string, string> = t(`avatar.options.${category}`, { returnObjects: true });
@@ -49,7 +51,7 @@ export function AvatarOptionTile({
       aria-checked={isSelected}
       aria-label={isLocked ? t('avatar.lockedOption', { name }) : name}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { width: isLargeText ? '50%' : '25%' }]}
     >
       <View style={[styles.frame, isSelected && { borderColor: colors.primary }]}>
         <View style={styles.thumbnail}>
@@ -84,7 +86,7 @@ export function AvatarOptionTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '25%', alignItems: 'center', gap: spacing.xxs },
+  tile: { alignItems: 'center', gap: spacing.xxs },
   frame: {
     padding: spacing.xxs,
     borderWidth: 2,

@@ -8,6 +8,7 @@ import type { Tone } from '../../constants/colors';
 import type { IconName } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 import type { InboxItem } from '../../hooks/useInbox';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { useSelectedClubStore } from '../../store/selectedClubStore';
@@ -42,6 +43,7 @@ const APPEARANCES: Record<InboxItem['type'], { icon: IconName; tone: Tone }> = {
 
 export function InboxRow({ item }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const language = useLanguage();
   const selectClub = useSelectedClubStore((state) => state.selectClub);
@@ -62,8 +64,8 @@ export function InboxRow({ item }: InboxRowProps): ReactElement {
     >
       <IconTile {...APPEARANCES[item.type]} />
       <Column gap="xxs" style={styles.fill}>
-        <Row gap="xs" align="flex-start">
-          <Text variant="bodyBold" style={styles.fill}>
+        <Row gap="xs" align="flex-start" wrap={isLargeText}>
+          <Text variant="bodyBold" style={isLargeText ? styles.fullWidth : styles.fill}>
             {item.title}
           </Text>
           <Row gap="xs" style={styles.time}>
@@ -90,5 +92,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   fill: { flex: 1 },
+  fullWidth: { width: '100%' },
   time: { paddingTop: spacing.xxs },
 });

@@ -43,7 +43,7 @@ export function PaywallScreen(): ReactElement {
               loading={purchase.isPending}
               onPress={() => purchase.mutate(selectedOffer.planId)}
             />
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text variant="caption" color="textSecondary" align="center" compact>
               {t('pro.renewalSummary')}
             </Text>
           </>

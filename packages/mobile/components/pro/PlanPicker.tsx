@@ -53,11 +53,13 @@ export function PlanPicker({ offers, value, onChange }: PlanPickerProps): ReactE
                 name={isSelected ? 'success' : 'radioOff'}
                 color={isSelected ? 'violet' : 'neutralGraphic'}
               />
-              <Text variant="labelBold">{t(`pro.plans.${planId}`)}</Text>
+              <Text variant="labelBold" compact>
+                {t(`pro.plans.${planId}`)}
+              </Text>
             </Row>
             <View>
               <Text variant="figureDisplay">{formattedPrice}</Text>
-              <Text variant="caption" color="textSecondary">
+              <Text variant="caption" color="textSecondary" compact>
                 {t(`pro.plans.period.${planId}`)}
               </Text>
             </View>

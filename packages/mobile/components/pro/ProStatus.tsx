@@ -33,7 +33,7 @@ export function ProStatus({ me }: ProStatusProps): ReactElement {
           <Icon name="crown" size="xl" color="medalAmber" />
           <Avatar avatar={me.avatar} displayName="" size={76} ringColor={colors.gold} />
         </View>
-        <Text variant="heading" color="violet" align="center">
+        <Text variant="heading" color="violet" align="center" compact>
           {t('pro.tagline')}
         </Text>
         {me.isPro && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schemas } from '../../services/api/types';
 import { TierBadge } from '../avatar/TierBadge';
 import { IconTile } from '../ui/IconTile';
@@ -24,6 +25,7 @@ export function ClubRecordList({
   onSelect,
 }: ClubRecordListProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -41,13 +43,16 @@ export function ClubRecordList({
             }
             title={clubName}
             subtitle={[
+              isLargeText && standing?.rating,
               standing && t(`profile.tiers.${standing.tier}`),
               t('board.gameCount', { count: gamesPlayed }),
               !isCurrentMember && t('club.roles.visitor'),
             ]
               .filter(Boolean)
               .join(' · ')}
-            trailing={standing && <Text variant="figureLarge">{standing.rating}</Text>}
+            trailing={
+              standing && !isLargeText && <Text variant="figureLarge">{standing.rating}</Text>
+            }
             checked={clubId === selectedClubId}
             onPress={() => onSelect(clubId)}
           />

@@ -62,7 +62,7 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
             style={styles.name}
           >
             <Row wrap gap="xs" style={styles.shrinkable}>
-              <Text variant="heading" numberOfLines={1} style={styles.shrinkable}>
+              <Text variant="heading" numberOfLines={2} compact style={styles.shrinkable}>
                 {displayName}
               </Text>
               {me.isPro && <Pill label={t('pro.badge')} tone="violet" filled figure />}

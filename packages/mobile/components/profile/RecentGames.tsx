@@ -85,9 +85,9 @@ function RecentGameRow({ game }: { game: Schemas['RecentGame'] }): ReactElement 
       })}
       trailing={
         <View style={styles.score}>
-          <Text variant="figure">{`${game.pointsFor} – ${game.pointsAgainst}`}</Text>
+          <Text variant="figure" compact>{`${game.pointsFor} – ${game.pointsAgainst}`}</Text>
           {game.ratingDelta !== null && (
-            <Text variant="figureSmall" color={isWin ? 'success' : 'danger'}>
+            <Text compact variant="figureSmall" color={isWin ? 'success' : 'danger'}>
               {formatDelta(game.ratingDelta)}
             </Text>
           )}

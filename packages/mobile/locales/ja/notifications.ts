@@ -20,7 +20,7 @@ export const notifications = {
   status: {
     undetermined: {
       title: 'プッシュ通知はオフです',
-      message: 'オンにすると、くり上げや\nリマインダーがすぐに届きます。',
+      message: 'くり上げやリマインダーを\nすぐに受け取れます。',
     },
     denied: {
       title: '通知が許可されていません',
