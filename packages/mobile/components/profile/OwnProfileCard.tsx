@@ -61,7 +61,7 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
             onPress={() => router.push('/profile/edit')}
             style={styles.name}
           >
-            <Row wrap gap="xs" style={styles.shrinkable}>
+            <Row wrap style={[styles.shrinkable, styles.labels]}>
               <Text variant="heading" numberOfLines={2} compact style={styles.shrinkable}>
                 {displayName}
               </Text>
@@ -85,6 +85,7 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  labels: { rowGap: spacing.xxs },
   shrinkable: { flexShrink: 1 },
   name: {
     flexDirection: 'row',

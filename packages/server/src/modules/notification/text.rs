@@ -74,13 +74,14 @@ pub fn format_title(content: &NotificationContent, language: Language) -> String
     }
 }
 
-/// Formats `context` as `Sunday Shuttle · Sun, Jan 10 19:00`, with the venue on a second line.
+/// Formats `context` as `Sunday Shuttle · Sun, Jan 10 at 19:00`, with the venue on a second line.
 pub fn format_body(context: &NotificationContext, language: Language) -> AppResult<String> {
     let mut body = context.club_name.to_owned();
     if let Some(starts_at) = context.starts_at {
         let start = starts_at.with_timezone(&parse_time_zone(context.time_zone)?);
         let date = format_date(start.date_naive(), language);
-        body = format!("{body} · {date} {}", start.format("%-H:%M"));
+        let time = start.format(language.select("%-H:%M", "at %-H:%M"));
+        body = format!("{body} · {date} {time}");
     }
     if let Some(venue) = context.venue.filter(|venue| !venue.is_empty()) {
         body = format!("{body}\n{venue}");
