@@ -91,3 +91,12 @@ test('an owner must hand over their club before deleting the account', async () 
   expect(await screen.findByText('Hand over your clubs first')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
 });
+
+test('the account cannot be deleted while its clubs are unknown', async () => {
+  network.intercept((request, send) => (request.url.endsWith('/clubs') ? failRequest() : send()));
+
+  await renderApp({ user: await createTestUser(), path: '/delete-account' });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});

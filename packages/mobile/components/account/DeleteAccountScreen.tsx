@@ -12,8 +12,10 @@ import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
+import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
+import { SkeletonList } from '../ui/Skeleton';
 
 const CONSEQUENCES = [
   { key: 'profile', icon: 'person' },
@@ -50,7 +52,7 @@ export function DeleteAccountScreen(): ReactElement {
           label={t('account.title')}
           icon="delete"
           tone="danger"
-          disabled={ownedClubs.length > 0}
+          disabled={!clubs.data || ownedClubs.length > 0}
           onPress={() => setIsConfirming(true)}
         />
       }
@@ -63,6 +65,9 @@ export function DeleteAccountScreen(): ReactElement {
             subtitle={me.email}
           />
         </ListCard>
+      )}
+      {!clubs.data && (
+        <QueryFallback inline query={clubs} skeleton={<SkeletonList rowCount={1} />} />
       )}
       {ownedClubs.length > 0 && (
         <>

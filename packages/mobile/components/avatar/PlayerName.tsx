@@ -30,5 +30,5 @@ export function PlayerName({ player, variant = 'bodyBold', color }: PlayerNamePr
 
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
-  title: { maxWidth: '55%' },
+  title: { maxWidth: '60%' },
 });
