@@ -43,8 +43,8 @@ export function ClubRecordList({
             }
             title={clubName}
             subtitle={[
-              isLargeText && standing?.rating,
               standing && t(`profile.tiers.${standing.tier}`),
+              isLargeText && standing?.rating,
               t('board.gameCount', { count: gamesPlayed }),
               !isCurrentMember && t('club.roles.visitor'),
             ]
