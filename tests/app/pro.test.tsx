@@ -12,7 +12,7 @@ import {
   setReplies,
   submitScore,
 } from '../support/builders';
-import { failRequest, network } from './support/network';
+import { failRequest, network, respondWithServerError } from './support/network';
 import { pressControl, renderApp, restartApp } from './support/renderApp';
 
 const YEARLY_BUTTON = 'Subscribe for ¥3,800 a year';
@@ -141,7 +141,9 @@ test('the PRO club sheet offers a retry when the clubs fail to load', async () =
   const user = await createTestUser();
   await createTestClub(user);
   await setProExpiry(user);
-  network.intercept((request, send) => (request.url.endsWith('/clubs') ? failRequest() : send()));
+  network.intercept((request, send) =>
+    request.url.endsWith('/clubs') ? respondWithServerError() : send(),
+  );
   await renderApp({ user, path: '/pro' });
   await pressControl(/^PRO club/);
   await screen.findByRole('button', { name: 'Try again' });

@@ -2,7 +2,7 @@ import { enqueueWrite } from '@hanewa/mobile/services/writeQueue/writeQueue';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAttendedSession, createTestClub, createTestUser } from '../support/builders';
-import { failRequest, network } from './support/network';
+import { network, respondWithServerError } from './support/network';
 import { pressControl, renderApp } from './support/renderApp';
 
 async function chooseJapanese() {
@@ -33,7 +33,9 @@ test.each([
 ])('the settings that need %s offer a retry when it fails', async (path, expectedText) => {
   const user = await createTestUser();
   await createTestClub(user);
-  network.intercept((request, send) => (request.url.endsWith(path) ? failRequest() : send()));
+  network.intercept((request, send) =>
+    request.url.endsWith(path) ? respondWithServerError() : send(),
+  );
   await renderApp({ user, path: '/settings' });
   await screen.findByRole('button', { name: 'Try again' });
   network.intercept(null);
@@ -93,7 +95,9 @@ test('an owner must hand over their club before deleting the account', async () 
 });
 
 test('the account cannot be deleted while its clubs are unknown', async () => {
-  network.intercept((request, send) => (request.url.endsWith('/clubs') ? failRequest() : send()));
+  network.intercept((request, send) =>
+    request.url.endsWith('/clubs') ? respondWithServerError() : send(),
+  );
 
   await renderApp({ user: await createTestUser(), path: '/delete-account' });
 

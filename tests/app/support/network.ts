@@ -17,6 +17,11 @@ export function failRequest(): Promise<never> {
   return Promise.reject(new TypeError('Network request failed'));
 }
 
+/** Unlike `failRequest`, this leaves the server reachable, so the app does not refetch by itself. */
+export async function respondWithServerError(): Promise<Response> {
+  return new Response(JSON.stringify({ code: 'internal', message: 'Simulated' }), { status: 500 });
+}
+
 function reportNetworkState() {
   netInfoListeners.forEach((listener) => listener({ isConnected: isOnline }));
 }
