@@ -48,7 +48,7 @@ export function RoundTabs({ board, value, onChange }: RoundTabsProps): ReactElem
             { backgroundColor: colors[tab === value ? 'primary' : 'neutralTint'] },
           ]}
         >
-          <Text variant="labelBold" color={tab === value ? 'onFill' : 'neutral'}>
+          <Text variant="labelBold" color={tab === value ? 'onFill' : 'neutral'} compact>
             {tab === 'current' ? t('board.currentCourts') : t('board.round', { number: tab })}
           </Text>
         </Touchable>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '../../constants/theme';
 import { useClubs } from '../../hooks/useClubs';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRanking } from '../../hooks/useRanking';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSelectedClub } from '../../hooks/useSelectedClub';
@@ -27,6 +28,7 @@ type RankingFilter = (typeof FILTERS)[number];
 
 export function RankingScreen(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const clubsQuery = useClubs();
   const clubs = clubsQuery.data?.filter((candidate) => !candidate.hideRatings);
   const { club, selectClub } = useSelectedClub(clubs);
@@ -46,7 +48,7 @@ export function RankingScreen(): ReactElement {
       variant="hero"
       title={t('ranking.title')}
       actions={
-        <View style={styles.switcher}>
+        <View style={[styles.switcher, isLargeText && styles.narrowSwitcher]}>
           <ClubSwitcher clubs={clubs} club={club} onSelect={selectClub} variant="onPrimary" />
         </View>
       }
@@ -153,5 +155,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   switcher: { flexShrink: 1, marginRight: spacing.sm },
+  // Keeps the title on one line on a 360-point screen.
+  narrowSwitcher: { maxWidth: 160 },
   fallback: { flexGrow: 1 },
 });

@@ -9,7 +9,7 @@ export const ranking = {
   emptyAction: '練習の予定を見る',
   emptyFilter: {
     title: 'まだ該当する人がいません',
-    message: '性別を回答していない人は「全体」にだけ載ります。',
+    message: '性別を回答していない人は、\n「全体」にだけ載ります。',
     action: '全体を見る',
   },
   standings: {
