@@ -1,7 +1,7 @@
 export const dues = {
   title: '月会費',
-  notSaved_one: '{{count}}人分を保存できませんでした',
-  notSaved_other: '{{count}}人分を保存できませんでした',
+  notSaved_one: '{{count}}人分が未保存です',
+  notSaved_other: '{{count}}人分が未保存です',
   offline: '月会費はオフラインでは記録できません。つながってからもう一度どうぞ。',
   empty: {
     offTitle: '月会費は設定されていません',

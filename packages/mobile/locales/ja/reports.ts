@@ -68,7 +68,7 @@ export const reports = {
       },
       attendance: {
         name: '出欠',
-        description: '練習ごとの日時・会場と、一人ひとりの回答',
+        description: '練習の日時・会場と、全員の回答',
         action: '出欠を書き出す',
       },
       fees: {
