@@ -8,6 +8,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Json } from '../support/apiClient';
 import {
+  createAttendedSession,
   createOpenSession,
   createTestMember,
   getReplyState,
@@ -320,4 +321,16 @@ test('the list of unsent writes says whose reply waits, and what it is', async (
   await pressControl(/1 change not sent yet/);
 
   expect(await screen.findByText('Aoi: Absent')).toBeOnTheScreen();
+});
+
+test('the list of unsent writes names the member of a queued payment', async () => {
+  const { organiser, session } = await createAttendedSession(['Rin']);
+  await renderApp({ user: organiser, path: `/sessions/${session.id}?tab=fees` });
+  await screen.findByText('Collected');
+  network.setOnline(false);
+  await pressControl(/^Mark Rin paid/);
+
+  await pressControl(/1 change not sent yet/);
+
+  expect(await screen.findByText('Rin: Paid')).toBeOnTheScreen();
 });
