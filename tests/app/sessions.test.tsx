@@ -10,6 +10,7 @@ import {
   setProExpiry,
   type TestUser,
 } from '../support/builders';
+import { failRequest, network } from './support/network';
 import { fillField, pressControl, renderApp } from './support/renderApp';
 
 /** A day of the month after next, which is in the future in every time zone. */
@@ -78,6 +79,30 @@ describe('editor', () => {
 
     expect(await screen.findByText(/4 to 200/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('North Gym')).toBeOnTheScreen();
+  });
+
+  test('warns of a duplicate after the response to a publication was lost', async () => {
+    const { organiser, editorPath } = await createEmptyClub();
+    await renderApp({ user: organiser, path: editorPath });
+    await fillField(/^Venue/, 'North Gym');
+    network.intercept((request, send) =>
+      request.method === 'POST' ? send().then(failRequest) : send(),
+    );
+
+    await pressControl('Publish and share');
+
+    expect(await screen.findByText(/already has a session at this time/)).toBeOnTheScreen();
+  });
+
+  test('trims the venue in the share text', async () => {
+    const { organiser, editorPath } = await createEmptyClub();
+    const { sharing } = await renderApp({ user: organiser, path: editorPath });
+
+    await fillField(/^Venue/, '  North Gym ');
+    await pressControl('Publish and share');
+
+    await screen.findByRole('tab', { name: 'Replies' });
+    expect(sharing.sharedTexts[0].split('\n')).toContain('Venue: North Gym');
   });
 
   test('warns that a session on a past date closes by itself', async () => {

@@ -1,10 +1,9 @@
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { api, unwrap } from '../services/api/client';
 import type { Schemas } from '../services/api/types';
 import { getWeekday } from '../utils/calendar';
 import type { SessionSettings } from '../utils/sessionForm';
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export interface Publication {
   /** In ascending order. */
@@ -18,9 +17,14 @@ export interface Publication {
 export function usePublishSessions(
   clubId: string,
 ): UseMutationResult<Schemas['CreatedSessions'] | null, Error, Publication> {
+  const queryClient = useQueryClient();
   const params = { path: { clubId } };
 
-  return useInvalidatingMutation(async ({ dates, settings, weeklyTemplateName }: Publication) => {
+  async function publishSessions({
+    dates,
+    settings,
+    weeklyTemplateName,
+  }: Publication): Promise<Schemas['CreatedSessions'] | null> {
     const [date, ...additionalDates] = dates;
     if (weeklyTemplateName === undefined) {
       const body = { ...settings, date, additionalDates };
@@ -35,5 +39,11 @@ export function usePublishSessions(
     };
     const saved = await unwrap(api.POST('/api/v1/clubs/{clubId}/templates', { params, body }));
     return saved.createdSessions;
+  }
+
+  return useMutation({
+    mutationFn: publishSessions,
+    // Also after a failure: a request whose response was lost may have created the sessions.
+    onSettled: () => void queryClient.invalidateQueries(),
   });
 }

@@ -47,6 +47,7 @@ export function convertToFormValues(settings: SessionSettings): SettingsFormValu
 export function convertToSettings(values: SettingsFormValues): SessionSettings {
   return {
     ...values,
+    venue: values.venue.trim(),
     capacity: parseInteger(values.capacity),
     fee: parseInteger(values.fee) ?? 0,
     visitorFee: parseInteger(values.visitorFee),

@@ -27,6 +27,7 @@ import { Screen } from '../ui/Screen';
 import { navigateBack } from '../ui/ScreenHeader';
 import { Row } from '../ui/Stack';
 import { DatesField } from './DatesField';
+import { ExistingSessionBanner } from './ExistingSessionBanner';
 import { PastSessionBanner } from './PastSessionBanner';
 import { SettingsFields } from './SettingsFields';
 import { WeeklyRepeatRow } from './WeeklyRepeatRow';
@@ -124,12 +125,18 @@ export function NewSessionForm({
       title={t('session.create')}
       subtitle={club.name}
       footer={
-        <Button
-          label={getSubmitLabel()}
-          icon={isRecordOnly ? 'check' : 'send'}
-          loading={publish.isPending}
-          onPress={() => void submitForm()}
-        />
+        <>
+          {/* A weekly series skips such a date. */}
+          {!isWeekly && !publish.isSuccess && (
+            <ExistingSessionBanner clubId={club.id} dates={dates} control={form.control} />
+          )}
+          <Button
+            label={getSubmitLabel()}
+            icon={isRecordOnly ? 'check' : 'send'}
+            loading={publish.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
       }
     >
       {templates.length > 0 && (

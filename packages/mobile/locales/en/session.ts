@@ -96,7 +96,7 @@ export const session = {
     close: {
       label: 'Close session',
       title: 'Close this session?',
-      message: 'Replies end and each attendee is billed. You can reopen it later.',
+      message: 'Replies close and each attendee is billed. You can reopen it later.',
       done: 'Session closed',
       unsentWarning:
         'Some changes are not sent yet. Replies that arrive after closing are refused.',
@@ -137,6 +137,7 @@ export const session = {
         'A session that ended over 3 hours ago closes right away. Reopen it from its menu to enter attendance.',
       submit: 'Save as a record',
     },
+    alreadyPublished: '{{date}} already has a session at this time and venue.',
     hasSession: 'has a session',
     venuePlaceholder: 'e.g. Central Gym, hall 2',
     noLimit: 'No limit',
