@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { sendReply } from '../../hooks/useReplies';
 import type { SessionDetail } from '../../hooks/useSession';
 import { useSessionRoster, type RosterEntry } from '../../hooks/useSessionRoster';
+import type { ReplyChoice } from '../../utils/replyView';
 import { isOrganiser } from '../../utils/roles';
 import { isParticipant } from '../../utils/sessionRules';
 import { ListCardItem } from '../ui/ListCard';
@@ -24,12 +26,14 @@ interface ReplyListProps {
 }
 
 const SECTION_STATES = ['waitlisted', 'undecided', 'notReplied', 'absent'] as const;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function ReplyList({ session, onRefresh, children }: ReplyListProps): ReactElement {
   const { t } = useTranslation();
   const roster = useSessionRoster(session);
   // The id outlives the sheet's closing, so that its content stays during the animation.
   const [sheet, setSheet] = useState({ membershipId: '', isOpen: false });
+  const lastQuickReplyAtRef = useRef(0);
   const canOrganise = isOrganiser(session.myRole);
   const canReplyForOthers = canOrganise && session.status === 'open';
 
@@ -45,6 +49,14 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
     if (canReplyForOthers) return () => setSheet({ membershipId, isOpen: true });
     if (session.myRole === 'visitor' || player.role === 'visitor') return undefined;
     return () => router.push(`/members/${membershipId}`);
+  }
+
+  /** An answered row leaves its section, so the second tap of a double tap hits the next row. */
+  function sendQuickReply({ player }: RosterEntry, choice: ReplyChoice): void {
+    const nowMs = Date.now();
+    if (Math.abs(nowMs - lastQuickReplyAtRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastQuickReplyAtRef.current = nowMs;
+    sendReply(session.id, player.membershipId, choice);
   }
 
   return (
@@ -76,9 +88,10 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
             )}
             <ListCardItem isFirst={index === 0} isLast={index === count - 1}>
               <ReplyRow
-                session={session}
                 entry={entry}
-                canReplyForOthers={canReplyForOthers}
+                onQuickReply={
+                  canReplyForOthers ? (choice) => sendQuickReply(entry, choice) : undefined
+                }
                 onPress={getPressHandler(entry)}
               />
             </ListCardItem>

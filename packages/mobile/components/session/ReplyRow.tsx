@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { sendReply } from '../../hooks/useReplies';
-import type { SessionDetail } from '../../hooks/useSession';
 import type { RosterEntry } from '../../hooks/useSessionRoster';
-import { getChoice } from '../../utils/replyView';
+import { getChoice, type ReplyChoice } from '../../utils/replyView';
 import { Avatar } from '../avatar/Avatar';
 import { PlayerName } from '../avatar/PlayerName';
 import { IconButton } from '../ui/IconButton';
@@ -16,21 +14,20 @@ import { Row } from '../ui/Stack';
 import { ReplyPill } from './ReplyPill';
 
 interface ReplyRowProps {
-  session: SessionDetail;
   entry: RosterEntry;
-  canReplyForOthers: boolean;
+  /** Adds attend and decline buttons while the entry has no reply. */
+  onQuickReply?: (choice: ReplyChoice) => void;
   onPress?: () => void;
 }
 
 export function ReplyRow({
-  session,
   entry: { player, reply },
-  canReplyForOthers,
+  onQuickReply,
   onPress,
 }: ReplyRowProps): ReactElement {
   const { t } = useTranslation();
   const name = player.displayName;
-  const hasQuickReplies = canReplyForOthers && getChoice(reply) === null;
+  const hasQuickReplies = onQuickReply !== undefined && getChoice(reply) === null;
 
   return (
     <Row gap="xxs" style={hasQuickReplies && styles.withQuickReplies}>
@@ -64,13 +61,13 @@ export function ReplyRow({
             color="primary"
             background="primaryWash"
             label={t('session.proxy.markAttending', { name })}
-            onPress={() => sendReply(session.id, player.membershipId, 'attending')}
+            onPress={() => onQuickReply('attending')}
           />
           <IconButton
             icon="absent"
             color="textSecondary"
             label={t('session.proxy.markAbsent', { name })}
-            onPress={() => sendReply(session.id, player.membershipId, 'absent')}
+            onPress={() => onQuickReply('absent')}
           />
         </>
       )}
