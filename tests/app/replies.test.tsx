@@ -6,8 +6,10 @@ import {
   addNameOnlyMembers,
   createAttendedSession,
   createPlayerNames,
+  createTestClub,
   createTestMember,
   createTestSession,
+  createTestUser,
   generateRound,
   getClubDate,
   setReplies,
@@ -37,7 +39,7 @@ function findSelectedButton(name: string) {
   return screen.findByRole('button', { name, selected: true });
 }
 
-test('acceptance check 2: the fifth member to attend four places is waitlisted #1', async () => {
+test('acceptance check 2: the fifth attendee at capacity 4 is waitlisted #1', async () => {
   const { member, path } = await createSessionOfFour(4);
   await renderApp({ user: member, path });
 
@@ -85,7 +87,7 @@ test('Home shows a promotion without a refresh', async () => {
   expect(await findSelectedButton('Attending')).toBeOnTheScreen();
 });
 
-test('giving up a place that others wait for asks first', async () => {
+test('withdrawing while the waitlist is not empty needs confirmation', async () => {
   const { organiser, member, session, path } = await createSessionOfFour(3);
   const { myMembershipId } = await organiser.get(path);
   await setReplies(organiser, session, [member.membershipId, myMembershipId]);
@@ -99,7 +101,7 @@ test('giving up a place that others wait for asks first', async () => {
   await waitForStoredState(organiser, path, 'attending');
 });
 
-test('a queued "attending" promises no place, and is waitlisted once sent', async () => {
+test('a queued "attending" is not counted as attending, and is waitlisted once sent', async () => {
   const { organiser, club, member, session, path } = await createSessionOfFour(3);
   await renderApp({ user: member, path });
   await screen.findByText('3 / 4');
@@ -171,6 +173,43 @@ test('an organiser marks a member who has not replied with one tap', async () =>
   expect(await screen.findByRole('button', { name: 'Misaki, Attending' })).toBeOnTheScreen();
 });
 
+test('a double tap on a quick reply does not answer for the next member', async () => {
+  const { organiser, path } = await createSessionOfFour(0);
+  await renderApp({ user: organiser, path });
+  const buttons = await screen.findAllByRole('button', { name: /^Mark .* as absent$/ });
+  // Freezes the clock, so that the interval between the taps does not depend on the machine's load.
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+  buttons.forEach((button) => fireEvent.press(button));
+  nowSpy.mockRestore();
+
+  await screen.findByRole('heading', { name: 'Absent' });
+  await waitForIdleQueries();
+  expect((await organiser.get(path)).replies).toHaveLength(1);
+});
+
+test('a session that has started shows its attendee count instead of its vacancy count', async () => {
+  const { organiser } = await createAttendedSession(['Rin'], {
+    date: getClubDate(0),
+    startTime: '00:00',
+    endTime: '23:59',
+    capacity: 4,
+  });
+
+  await renderApp({ user: organiser, path: '/upcoming' });
+
+  expect(await screen.findByText(/23:59 · 1 attending/)).toBeOnTheScreen();
+});
+
+test('the empty upcoming list prompts an organiser to publish a session', async () => {
+  const organiser = await createTestUser();
+  await createTestClub(organiser);
+
+  await renderApp({ user: organiser, path: '/upcoming' });
+
+  expect(await screen.findByText(/^Publish one/)).toBeOnTheScreen();
+});
+
 test("an organiser changes an attendee's reply", async () => {
   const { organiser, path } = await createSessionOfFour(1);
   await renderApp({ user: organiser, path });
@@ -181,7 +220,7 @@ test("an organiser changes an attendee's reply", async () => {
   await waitFor(async () => expect((await organiser.get(path)).replies[0].state).toBe('absent'));
 });
 
-test('an organiser adds a walk-in guest by name', async () => {
+test('an organiser adds a guest by name', async () => {
   const { organiser, path } = await createSessionOfFour(0);
   await renderApp({ user: organiser, path });
 

@@ -75,7 +75,7 @@ function IssuedAddress({ url }: { url: string }): ReactElement {
   }
 
   return (
-    <Column gap="sm">
+    <Column>
       <Card background="inset">
         <Text variant="caption" selectable>
           {url}
@@ -84,8 +84,10 @@ function IssuedAddress({ url }: { url: string }): ReactElement {
       <Text variant="caption" color="textSecondary">
         {t('home.feed.instructions')}
       </Text>
-      <Button label={t('home.feed.open')} icon="calendarAdd" onPress={openCalendarApp} />
-      <Button label={t('home.feed.copy')} icon="copy" variant="secondary" onPress={copyAddress} />
+      <Column gap="sm">
+        <Button label={t('home.feed.open')} icon="calendarAdd" onPress={openCalendarApp} />
+        <Button label={t('home.feed.copy')} icon="copy" variant="secondary" onPress={copyAddress} />
+      </Column>
     </Column>
   );
 }

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { layout } from '../../constants/theme';
 import { useCalendarFeed } from '../../hooks/useCalendarFeed';
 import { ListRow } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
 import { Sheet } from '../ui/Sheet';
-import { SkeletonList } from '../ui/Skeleton';
+import { Skeleton } from '../ui/Skeleton';
 import { CalendarSubscription } from './CalendarSubscription';
 
 export function CalendarSubscriptionRow(): ReactElement {
@@ -27,7 +28,11 @@ export function CalendarSubscriptionRow(): ReactElement {
         title={t('home.feed.title')}
         subtitle={t('home.feed.description')}
       >
-        <QueryState query={query} skeleton={<SkeletonList rowCount={1} />}>
+        <QueryState
+          inline
+          query={query}
+          skeleton={<Skeleton shape="card" height={layout.controlHeight} />}
+        >
           {({ createdAt }) => <CalendarSubscription createdAt={createdAt} />}
         </QueryState>
       </Sheet>

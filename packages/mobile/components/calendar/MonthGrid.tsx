@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import {
   getMonth,
@@ -38,22 +39,25 @@ export function MonthGrid({
   marksByDate,
 }: MonthGridProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
+  const thisMonthAction = {
+    label: t('home.calendar.thisMonth'),
+    onPress: () => onMonthChange(getMonth(today)),
+  };
 
   return (
     <Card padded={false} style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="subheading" style={styles.title}>
+        <Text role="heading" aria-live="polite" variant="subheading" compact style={styles.title}>
           {formatDate(month, language, 'yearMonth')}
         </Text>
-        {month !== getMonth(today) && (
-          <Button
-            label={t('home.calendar.thisMonth')}
-            variant="text"
-            size="small"
-            onPress={() => onMonthChange(getMonth(today))}
-          />
-        )}
+        {month !== getMonth(today) &&
+          (isLargeText ? (
+            <IconButton icon="undo" color="primary" {...thisMonthAction} />
+          ) : (
+            <Button variant="text" size="small" {...thisMonthAction} />
+          ))}
         <IconButton
           icon="back"
           color="textSecondary"

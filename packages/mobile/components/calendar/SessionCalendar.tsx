@@ -70,7 +70,7 @@ export function SessionCalendar({
       {query.data || daySessions.length > 0 ? (
         <DaySessions date={selectedDate} sessions={daySessions} />
       ) : (
-        <QueryFallback query={query} skeleton={<SkeletonList rowCount={1} />} />
+        <QueryFallback inline query={query} skeleton={<SkeletonList rowCount={1} />} />
       )}
     </>
   );

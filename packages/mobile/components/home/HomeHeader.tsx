@@ -35,10 +35,10 @@ export function HomeHeader({ nowMs }: HomeHeaderProps): ReactElement {
         <Skeleton shape="circle" width={AVATAR_SIZE} height={AVATAR_SIZE} />
       )}
       <View style={styles.texts}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" compact numberOfLines={1}>
           {t(`home.greetings.${getDayPart(new Date(nowMs).getHours())}`)}
         </Text>
-        <Text role="heading" variant="subheading" numberOfLines={1}>
+        <Text role="heading" variant="subheading" compact numberOfLines={1}>
           {me?.displayName ? t('home.name', { name: me.displayName }) : t('common.appName')}
         </Text>
       </View>

@@ -6,12 +6,14 @@ import { useNow } from '../../hooks/useNow';
 import { useUpcomingSessions, type SessionSummary } from '../../hooks/useSessionLists';
 import { formatIsoDate } from '../../utils/formatDate';
 import { hasEnded } from '../../utils/sessionRules';
+import { MonthGridSkeleton } from '../calendar/MonthGridSkeleton';
 import { SessionCalendar } from '../calendar/SessionCalendar';
 import { NoClubsState } from '../club/NoClubsState';
 import { BalanceCard } from '../fees/BalanceCard';
+import { SessionCardSkeleton } from '../session/SessionSkeletons';
 import { QueryFallback } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
+import { SkeletonList } from '../ui/Skeleton';
 import { HomeHeader } from './HomeHeader';
 import { NextSessionCard } from './NextSessionCard';
 import { NoSessionsCard } from './NoSessionsCard';
@@ -50,8 +52,9 @@ function HomeContent({ nowMs }: { nowMs: number }): ReactElement {
   if (!clubs || !sessions) {
     const skeleton = (
       <>
-        <Skeleton shape="card" height={176} />
-        <Skeleton shape="card" height={320} />
+        <SessionCardSkeleton />
+        <MonthGridSkeleton />
+        <SkeletonList rowCount={1} />
       </>
     );
     return <QueryFallback query={clubs ? sessionsQuery : clubsQuery} skeleton={skeleton} />;
@@ -68,7 +71,7 @@ function HomeContent({ nowMs }: { nowMs: number }): ReactElement {
   const nextSession = findNextSession(sessions, nowMs);
   return (
     <>
-      {nextSession ? <NextSessionCard session={nextSession} /> : <NoSessionsCard clubs={clubs} />}
+      {nextSession ? <NextSessionCard session={nextSession} /> : <NoSessionsCard />}
       <SessionCalendar
         today={formatIsoDate(new Date(nowMs))}
         upcomingSessions={sessions}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLiveSummary } from '../../hooks/useLiveSummary';
 import { useNow } from '../../hooks/useNow';
@@ -33,6 +34,7 @@ const PREVIEW_AVATAR_COUNT = 3;
 
 export function NextSessionCard({ session }: NextSessionCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const language = useLanguage();
   const nowMs = useNow();
@@ -53,7 +55,12 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactElement
       <Touchable onPress={() => router.push(`/sessions/${session.id}`)} style={styles.summary}>
         <Row>
           <Pill label={dayName} tone="primary" />
-          <Text variant="labelBold" color="onHero" numberOfLines={1} style={styles.fill}>
+          <Text
+            variant="labelBold"
+            color="onHero"
+            numberOfLines={isLargeText ? 2 : 1}
+            style={styles.fill}
+          >
             {session.clubName}
           </Text>
           <Icon name="forward" color="onHero" />
@@ -70,19 +77,26 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactElement
         </Row>
         <Row gap="xs">
           <Icon name="venue" size="sm" color="onHero" />
-          <Text variant="label" color="onHero" numberOfLines={2} style={styles.fill}>
+          <Text
+            variant="label"
+            color="onHero"
+            numberOfLines={isLargeText ? 4 : 2}
+            style={styles.fill}
+          >
             {session.venue}
           </Text>
-          <View style={styles.avatars}>
-            {attendees?.slice(0, PREVIEW_AVATAR_COUNT).map((attendee) => (
-              <View
-                key={attendee.membershipId}
-                style={[styles.avatar, { borderColor: colors.hero }]}
-              >
-                <Avatar avatar={attendee.avatar} displayName={attendee.displayName} size={24} />
-              </View>
-            ))}
-          </View>
+          {!isLargeText && (
+            <View style={styles.avatars}>
+              {attendees?.slice(0, PREVIEW_AVATAR_COUNT).map((attendee) => (
+                <View
+                  key={attendee.membershipId}
+                  style={[styles.avatar, { borderColor: colors.hero }]}
+                >
+                  <Avatar avatar={attendee.avatar} displayName={attendee.displayName} size={24} />
+                </View>
+              ))}
+            </View>
+          )}
           <Text variant="captionBold" color="onHero">
             {session.capacity === null
               ? t('session.attendeeCount', { count: session.attendingCount })

@@ -2,26 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Club } from '../../hooks/useClubs';
-import { isOrganiser } from '../../utils/roles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useOrganisedClubs } from '../../hooks/useOrganisedClubs';
 import { NewSessionButton } from '../session/NewSessionButton';
 import { Card } from '../ui/Card';
 import { Illustration } from '../ui/Illustration';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-interface NoSessionsCardProps {
-  clubs: Club[];
-}
-
-export function NoSessionsCard({ clubs }: NoSessionsCardProps): ReactElement {
+export function NoSessionsCard(): ReactElement {
   const { t } = useTranslation();
-  const canCreate = clubs.some(({ role }) => isOrganiser(role));
+  const isLargeText = useIsLargeText();
+  const canCreate = useOrganisedClubs().length > 0;
 
   return (
     <Card>
       <Row gap="md">
-        <Illustration name="calendar" width={96} />
+        {!isLargeText && <Illustration name="calendar" width={96} />}
         <Column gap="xxs" style={styles.texts}>
           <Text variant="bodyBold">{t('home.empty.title')}</Text>
           <Text variant="caption" color="textSecondary">

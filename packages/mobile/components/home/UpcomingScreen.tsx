@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useNow } from '../../hooks/useNow';
+import { useOrganisedClubs } from '../../hooks/useOrganisedClubs';
 import { useUpcomingSessions } from '../../hooks/useSessionLists';
 import { getMonth } from '../../utils/calendar';
 import { formatDate } from '../../utils/formatDate';
@@ -12,6 +13,7 @@ import { canReply } from '../../utils/sessionRules';
 import { NewSessionButton } from '../session/NewSessionButton';
 import { ReplyButtons } from '../session/ReplyButtons';
 import { SessionRow } from '../session/SessionRow';
+import { SessionCardSkeleton } from '../session/SessionSkeletons';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
@@ -31,19 +33,21 @@ export function UpcomingScreen({ clubId }: UpcomingScreenProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const nowMs = useNow();
+  const canCreate = useOrganisedClubs().length > 0;
   const query = useUpcomingSessions();
   const sessions = query.data?.filter((session) => !clubId || session.clubId === clubId) ?? [];
 
   if (sessions.length === 0) {
+    const skeleton = [0, 1, 2].map((index) => <SessionCardSkeleton key={index} />);
     return (
       <Screen title={t('home.upcoming.title')} onRefresh={query.refetch}>
-        <QueryState query={query}>
+        <QueryState query={query} skeleton={skeleton}>
           {() => (
             <>
               <EmptyState
                 illustration={<Illustration name="calendar" />}
                 title={t('home.empty.title')}
-                message={t('home.empty.memberMessage')}
+                message={t(canCreate ? 'home.empty.organiserMessage' : 'home.empty.memberMessage')}
               />
               <NewSessionButton label={t('session.create')} size="large" />
             </>
@@ -66,7 +70,7 @@ export function UpcomingScreen({ clubId }: UpcomingScreenProps): ReactElement {
             {getMonth(session.date) !== getMonth(sessions[index - 1]?.date ?? '') && (
               <SectionHeader title={formatDate(session.date, language, 'yearMonth')} />
             )}
-            <Card padded={false}>
+            <Card padded={false} style={styles.card}>
               <SessionRow session={session} title={session.clubName} subtitle={session.venue} />
               {canReply(session, nowMs) && (
                 <View style={styles.buttons}>
@@ -83,5 +87,6 @@ export function UpcomingScreen({ clubId }: UpcomingScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   item: { paddingBottom: spacing.md },
-  buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  card: { paddingVertical: spacing.xs },
+  buttons: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

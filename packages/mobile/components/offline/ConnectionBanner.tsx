@@ -61,7 +61,7 @@ export function ConnectionBanner(): ReactElement | null {
   const bar = (
     <View aria-live="polite" style={[styles.bar, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} size="sm" color={tone} />
-      <Text variant="captionBold" color={tone} style={styles.message}>
+      <Text variant="captionBold" color={tone} compact style={styles.message}>
         {message}
       </Text>
       {isLink && <Icon name="forward" size="sm" color={tone} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SessionDetail } from '../../hooks/useSession';
 import type { RosterEntry } from '../../hooks/useSessionRoster';
 import { Button } from '../ui/Button';
@@ -32,11 +33,13 @@ export function AttendeeCard({
   getPressHandler,
 }: AttendeeCardProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { capacity } = session;
   const count = attendees.length;
-  const tileStyle = width / fontScale >= SIX_COLUMN_MIN_WIDTH ? styles.sixth : styles.fifth;
+  const regularTileStyle = width >= SIX_COLUMN_MIN_WIDTH ? styles.sixth : styles.fifth;
+  const tileStyle = isLargeText ? styles.third : regularTileStyle;
 
   return (
     <Card>
@@ -87,4 +90,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   sixth: { width: '16.6%' },
   fifth: { width: '19.9%' },
+  third: { width: '33.3%' },
 });

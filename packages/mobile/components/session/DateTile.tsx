@@ -22,10 +22,10 @@ export function DateTile({ date }: DateTileProps): ReactElement {
       aria-label={formatDate(date, language)}
       style={[styles.tile, { backgroundColor: colors.primaryWash }]}
     >
-      <Text variant="captionBold" color="primary">
+      <Text variant="captionBold" color="primary" compact>
         {formatDate(date, language, 'weekday')}
       </Text>
-      <Text variant="figureLarge" color="primary">
+      <Text variant="figureLarge" color="primary" compact>
         {formatDate(date, language, 'dayOfMonth')}
       </Text>
     </View>

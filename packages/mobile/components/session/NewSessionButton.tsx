@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useClubs } from '../../hooks/useClubs';
-import { isOrganiser } from '../../utils/roles';
+import { useOrganisedClubs } from '../../hooks/useOrganisedClubs';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';
 
@@ -22,7 +21,7 @@ export function NewSessionButton({
   size = 'small',
 }: NewSessionButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const clubs = useClubs().data?.filter(({ role }) => isOrganiser(role)) ?? [];
+  const clubs = useOrganisedClubs();
   const [isChoosing, setIsChoosing] = useState(false);
   const [firstClub] = clubs;
   if (!firstClub) return null;

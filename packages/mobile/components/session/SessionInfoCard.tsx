@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useOwnReply } from '../../hooks/useReplies';
 import type { SessionDetail } from '../../hooks/useSession';
@@ -27,6 +28,7 @@ interface SessionInfoCardProps {
 /** When, where and for how much, with the viewer's own reply. */
 export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const nowMs = useNow();
   const reply = useOwnReply(session);
   const { status, myReply, visitorFee } = session;
@@ -91,7 +93,11 @@ export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement
         {!canReply(session, nowMs) && !isVisitor && status !== 'cancelled' && (
           <Row wrap>
             <ReplyPill reply={reply} />
-            <Text variant="caption" color="textSecondary" style={styles.fill}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={isLargeText ? styles.fullWidth : styles.fill}
+            >
               {getClosedMessage()}
             </Text>
           </Row>
@@ -109,4 +115,4 @@ export function SessionInfoCard({ session }: SessionInfoCardProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, fullWidth: { width: '100%' } });

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useNow } from '../../hooks/useNow';
 import { useOwnReply } from '../../hooks/useReplies';
 import type { SessionSummary } from '../../hooks/useSessionLists';
 import { formatTimeRange } from '../../utils/formatDate';
-import { isFull } from '../../utils/sessionRules';
+import { hasStarted, isFull } from '../../utils/sessionRules';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
@@ -23,12 +24,13 @@ interface SessionRowProps {
 
 export function SessionRow({ session, title, subtitle }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNow();
   const reply = useOwnReply(session);
   const { status, capacity, attendingCount } = session;
 
   function describeAttendance(): string | null {
     if (status === 'cancelled') return null;
-    if (status === 'closed' || capacity === null) {
+    if (status === 'closed' || capacity === null || hasStarted(session, nowMs)) {
       return t('session.attendeeCount', { count: attendingCount });
     }
     if (isFull(session)) return t('session.full');

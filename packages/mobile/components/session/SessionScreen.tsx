@@ -16,10 +16,10 @@ import { MarkAllPaidButton } from '../fees/MarkAllPaidButton';
 import { Screen } from '../ui/Screen';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Skeleton } from '../ui/Skeleton';
 import { ReplyList } from './ReplyList';
 import { SessionActions } from './SessionActions';
 import { SessionInfoCard } from './SessionInfoCard';
+import { SessionDetailSkeleton } from './SessionSkeletons';
 
 type SessionTab = 'replies' | 'board' | 'fees';
 
@@ -43,12 +43,9 @@ export function SessionScreen({ sessionId, tab }: SessionScreenProps): ReactElem
   useLiveSession(session && isParticipant(session) ? sessionId : undefined);
 
   if (!session) {
-    const skeleton = [212, 44, 200].map((height) => (
-      <Skeleton key={height} shape="card" height={height} />
-    ));
     return (
       <Screen title={t('session.title')}>
-        <ClubQueryFallback query={query} skeleton={skeleton} />
+        <ClubQueryFallback query={query} skeleton={<SessionDetailSkeleton />} />
       </Screen>
     );
   }

@@ -35,7 +35,7 @@ export function UpcomingClubSessions({ clubId }: UpcomingClubSessionsProps): Rea
         title={t('home.upcoming.title')}
         action={sessions.length > 0 ? seeAllAction : undefined}
       />
-      <QueryState query={query} skeleton={<SkeletonList rowCount={2} />}>
+      <QueryState inline query={query} skeleton={<SkeletonList rowCount={2} />}>
         {() => (
           <ListCard>
             {sessions.slice(0, VISIBLE_COUNT).map((session) => (

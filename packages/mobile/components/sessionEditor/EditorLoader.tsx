@@ -22,11 +22,18 @@ interface EditorLoaderProps {
   clubId: string;
   /** The screen's title while it loads. */
   title: string;
+  /** False for a template's form. */
+  hasDates?: boolean;
   children: (data: EditorData) => ReactElement;
 }
 
 /** Mounts a form only once its initial values are known. */
-export function EditorLoader({ clubId, title, children }: EditorLoaderProps): ReactElement {
+export function EditorLoader({
+  clubId,
+  title,
+  hasDates,
+  children,
+}: EditorLoaderProps): ReactElement {
   const clubQuery = useClub(clubId);
   const defaultsQuery = useSessionDefaults(clubId);
   const templatesQuery = useTemplates(clubId);
@@ -37,7 +44,7 @@ export function EditorLoader({ clubId, title, children }: EditorLoaderProps): Re
     const pendingQuery = [clubQuery, defaultsQuery].find(({ data }) => !data) ?? templatesQuery;
     return (
       <Screen title={title}>
-        <QueryFallback query={pendingQuery} skeleton={<EditorSkeleton />} />
+        <QueryFallback query={pendingQuery} skeleton={<EditorSkeleton hasDates={hasDates} />} />
       </Screen>
     );
   }

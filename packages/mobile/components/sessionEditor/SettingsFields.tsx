@@ -3,6 +3,7 @@ import { Controller, useFormState, useWatch, type UseFormReturn } from 'react-ho
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createIntegerRules, createTextRules } from '../../utils/form';
 import type { SettingsFormValues } from '../../utils/sessionForm';
 import { Card } from '../ui/Card';
@@ -33,6 +34,7 @@ export function SettingsFields({
   children,
 }: SettingsFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const numberFieldStyle = useIsLargeText() ? styles.fullWidth : styles.half;
   const { control } = form;
   const { errors, defaultValues } = useFormState({ control });
   const typedVenue = useWatch({ control, name: 'venue' });
@@ -81,7 +83,7 @@ export function SettingsFields({
             />
           )}
         />
-        <Row gap="md" align="flex-start">
+        <Row gap="md" align="flex-start" wrap>
           <FormTextField
             control={control}
             name="capacity"
@@ -90,7 +92,7 @@ export function SettingsFields({
             optional
             placeholder={t('session.editor.noLimit')}
             keyboardType="number-pad"
-            style={styles.half}
+            style={numberFieldStyle}
           />
           <FormTextField
             control={control}
@@ -100,7 +102,7 @@ export function SettingsFields({
             placeholder="0"
             prefix="¥"
             keyboardType="number-pad"
-            style={styles.half}
+            style={numberFieldStyle}
           />
         </Row>
       </Card>
@@ -136,4 +138,4 @@ export function SettingsFields({
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flex: 1 }, fullWidth: { width: '100%' } });

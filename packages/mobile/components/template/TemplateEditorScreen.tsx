@@ -18,7 +18,11 @@ export function TemplateEditorScreen({
   const { t } = useTranslation();
 
   return (
-    <EditorLoader clubId={clubId} title={t('template.title')}>
+    <EditorLoader
+      clubId={clubId}
+      title={t(templateId ? 'template.edit' : 'template.create')}
+      hasDates={false}
+    >
       {({ club, templates, latestSettings }) => {
         const template = templates.find(({ id }) => id === templateId);
         if (templateId && !template) return <Redirect href={`/clubs/${clubId}/templates`} />;

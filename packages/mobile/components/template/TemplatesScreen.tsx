@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Club } from '../../hooks/useClubs';
 import { useTemplates } from '../../hooks/useTemplates';
 import { ProLock } from '../pro/ProLock';
+import { SessionCardSkeleton } from '../session/SessionSkeletons';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
@@ -37,7 +38,7 @@ export function TemplatesScreen({ club }: TemplatesScreenProps): ReactElement {
         )
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SessionCardSkeleton buttonCount={1} />}>
         {(templates) => (
           <>
             {templates.length === 0 && (

@@ -5,7 +5,7 @@ export const template = {
   editNamed: 'Edit {{name}}',
   deleteNamed: 'Delete {{name}}',
   deleteTitle: 'Delete “{{name}}”?',
-  deleteMessage: 'It creates no more sessions. The ones it has already created stay.',
+  deleteMessage: 'Any weekly repeat stops. Sessions that already exist are kept.',
   deleted: 'Template deleted',
   saved: 'Template saved',
   name: 'Template name',

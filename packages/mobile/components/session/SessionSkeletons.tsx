@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../../constants/theme';
+import { Card } from '../ui/Card';
+import { Skeleton, SkeletonList } from '../ui/Skeleton';
+import { Column, Row } from '../ui/Stack';
+
+interface TileRowSkeletonProps {
+  tileCount: number;
+  height: number;
+}
+
+/** Buttons, figures or fields that share a row equally. */
+export function TileRowSkeleton({ tileCount, height }: TileRowSkeletonProps): ReactElement {
+  return (
+    <Row>
+      {Array.from({ length: tileCount }, (_, index) => (
+        <View key={index} style={styles.tile}>
+          <Skeleton shape="card" height={height} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** A card with a title, a time and a venue over a row of buttons. */
+export function SessionCardSkeleton({ buttonCount = 3 }: { buttonCount?: number }): ReactElement {
+  return (
+    <Card>
+      <Column gap="sm">
+        <Skeleton width="40%" height={16} />
+        <Skeleton width="55%" height={26} />
+        <Skeleton width="45%" height={14} />
+      </Column>
+      <TileRowSkeleton tileCount={buttonCount} height={layout.touchTarget} />
+    </Card>
+  );
+}
+
+export function SessionDetailSkeleton(): ReactElement {
+  return (
+    <>
+      <Card>
+        <Skeleton width="55%" height={28} />
+        <Skeleton width="45%" height={14} />
+        <TileRowSkeleton tileCount={3} height={60} />
+        <TileRowSkeleton tileCount={3} height={layout.touchTarget} />
+      </Card>
+      <Skeleton shape="card" height={layout.touchTarget} />
+      <SkeletonList rowCount={4} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flex: 1 } });
