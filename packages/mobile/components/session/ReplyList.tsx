@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { sendReply } from '../../hooks/useReplies';
 import type { SessionDetail } from '../../hooks/useSession';
 import { useSessionRoster, type RosterEntry } from '../../hooks/useSessionRoster';
-import type { ReplyChoice } from '../../utils/replyView';
 import { isOrganiser } from '../../utils/roles';
 import { isParticipant } from '../../utils/sessionRules';
 import { ListCardItem } from '../ui/ListCard';
@@ -17,6 +15,7 @@ import { ApplicationList } from '../visitors/ApplicationList';
 import { AttendeeCard } from './AttendeeCard';
 import { ProxyReplySheet } from './ProxyReplySheet';
 import { ReplyRow } from './ReplyRow';
+import { useQuickReply } from './useQuickReply';
 
 interface ReplyListProps {
   session: SessionDetail;
@@ -26,14 +25,13 @@ interface ReplyListProps {
 }
 
 const SECTION_STATES = ['waitlisted', 'undecided', 'notReplied', 'absent'] as const;
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function ReplyList({ session, onRefresh, children }: ReplyListProps): ReactElement {
   const { t } = useTranslation();
   const roster = useSessionRoster(session);
   // The id outlives the sheet's closing, so that its content stays during the animation.
   const [sheet, setSheet] = useState({ membershipId: '', isOpen: false });
-  const lastQuickReplyAtRef = useRef(0);
+  const sendQuickReply = useQuickReply(session.id);
   const canOrganise = isOrganiser(session.myRole);
   const canReplyForOthers = canOrganise && session.status === 'open';
 
@@ -49,14 +47,6 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
     if (canReplyForOthers) return () => setSheet({ membershipId, isOpen: true });
     if (session.myRole === 'visitor' || player.role === 'visitor') return undefined;
     return () => router.push(`/members/${membershipId}`);
-  }
-
-  /** An answered row leaves its section, so the second tap of a double tap hits the next row. */
-  function sendQuickReply({ player }: RosterEntry, choice: ReplyChoice): void {
-    const nowMs = Date.now();
-    if (Math.abs(nowMs - lastQuickReplyAtRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
-    lastQuickReplyAtRef.current = nowMs;
-    sendReply(session.id, player.membershipId, choice);
   }
 
   return (
@@ -90,7 +80,9 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
               <ReplyRow
                 entry={entry}
                 onQuickReply={
-                  canReplyForOthers ? (choice) => sendQuickReply(entry, choice) : undefined
+                  canReplyForOthers
+                    ? (choice) => sendQuickReply(entry.player.membershipId, choice)
+                    : undefined
                 }
                 onPress={getPressHandler(entry)}
               />

@@ -3,6 +3,7 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useClubTime } from '../../hooks/useClubTime';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { useUpdateSession, type SessionDetail } from '../../hooks/useSession';
 import { showFormError } from '../../utils/form';
 import { hasPassed } from '../../utils/localTime';
@@ -28,6 +29,7 @@ interface EditSessionFormProps {
 
 export function EditSessionForm({ session }: EditSessionFormProps): ReactElement {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardVisible();
   // A refetch must not turn someone else's change into a difference that this form then reverts.
   const [original] = useState(session);
   const [date, setDate] = useState(original.date);
@@ -59,7 +61,9 @@ export function EditSessionForm({ session }: EditSessionFormProps): ReactElement
       subtitle={session.clubName}
       footer={
         <>
-          {isAnnounced && <Banner icon="notifications" message={t('session.editor.willNotify')} />}
+          {isAnnounced && !isKeyboardVisible && (
+            <Banner icon="notifications" message={t('session.editor.willNotify')} />
+          )}
           <Button
             label={t('common.save')}
             loading={update.isPending}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useUpcomingSessions } from '../../hooks/useSessionLists';
 import { formatDate } from '../../utils/formatDate';
@@ -21,6 +22,7 @@ export function ExistingSessionBanner({
   control,
 }: ExistingSessionBannerProps): ReactElement | null {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardVisible();
   const language = useLanguage();
   const [startTime, venue] = useWatch({ control, name: ['startTime', 'venue'] });
   const existingSession = useUpcomingSessions().data?.find(
@@ -31,7 +33,8 @@ export function ExistingSessionBanner({
       session.startTime === startTime &&
       session.venue === venue.trim(),
   );
-  if (!existingSession) return null;
+  // Pinned above the keyboard, the banner would leave no room for the focused field.
+  if (!existingSession || isKeyboardVisible) return null;
 
   const date = formatDate(existingSession.date, language);
   return (
