@@ -170,7 +170,7 @@ async fn acknowledges_a_repeated_write_after_replies_closed(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn fifty_simultaneous_replies_fill_twelve_places_and_number_the_rest(pool: PgPool) {
+async fn fifty_simultaneous_replies_fill_the_capacity_and_waitlist_the_rest(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
     let session = club.create_session(json!({ "capacity": 12 })).await;
     let mut members = Vec::new();

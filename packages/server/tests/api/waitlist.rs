@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::support::{ResponseExt, TestApp, TestMember, TestSession};
 
-/// Four attendees in four places, with `first` and then `second` waitlisted.
+/// Four attendees at capacity 4, with `first` and then `second` waitlisted.
 struct FullSession {
     app: TestApp,
     session: TestSession,
@@ -131,7 +131,7 @@ async fn repeated_attending_keeps_the_position(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn repeated_attending_keeps_the_place(pool: PgPool) {
+async fn repeated_attending_keeps_the_attending_state(pool: PgPool) {
     let session = FullSession::create(pool).await;
 
     session
@@ -171,7 +171,7 @@ async fn rejoining_the_waitlist_goes_to_its_end(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn raised_capacity_promotes_into_the_new_places(pool: PgPool) {
+async fn raised_capacity_promotes_into_the_vacancies(pool: PgPool) {
     let session = FullSession::create(pool).await;
 
     session.update_settings(json!({ "capacity": 5 })).await;

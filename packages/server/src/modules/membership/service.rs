@@ -10,7 +10,7 @@ use super::schema::UpdateMemberRequest;
 use crate::enums::{Gender, MemberRole};
 use crate::error::{AppError, AppResult};
 use crate::extractors::ClubMember;
-use crate::modules::reply::service::release_upcoming_places;
+use crate::modules::reply::service::delete_upcoming_replies;
 use crate::state::AppState;
 
 pub async fn update_member(
@@ -94,7 +94,7 @@ pub async fn remove_memberships(
     membership_ids: &[Uuid],
     now: DateTime<Utc>,
 ) -> AppResult<()> {
-    release_upcoming_places(connection, membership_ids, now).await?;
+    delete_upcoming_replies(connection, membership_ids, now).await?;
     sqlx::query!(
         "WITH removed AS (
              UPDATE memberships SET

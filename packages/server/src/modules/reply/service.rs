@@ -109,8 +109,8 @@ pub async fn admit_attendee(
 }
 
 /// Deletes the replies of `membership_ids` to sessions that have not started, promotes into the
-/// freed places, and returns the sessions that changed. Call it before locking the memberships.
-pub async fn release_upcoming_places(
+/// vacancies, and returns the sessions that changed. Call it before locking the memberships.
+pub async fn delete_upcoming_replies(
     connection: &mut PgConnection,
     membership_ids: &[Uuid],
     now: DateTime<Utc>,
@@ -154,8 +154,8 @@ pub fn require_open_session(session: &LockedSession) -> AppResult<()> {
     }
 }
 
-/// Someone outside the club gets a place only from an organiser: replying cannot replace the
-/// approval, or take back a place that was given up.
+/// Someone outside the club is admitted only by an organiser: their own reply cannot replace the
+/// approval, or undo their withdrawal.
 fn require_admission(stored_state: Option<ReplyState>, is_by_organiser: bool) -> AppResult<()> {
     match stored_state {
         Some(ReplyState::Attending | ReplyState::Waitlisted) => Ok(()),
@@ -177,8 +177,8 @@ async fn decide_attending_state(
     let Some(capacity) = session.capacity.filter(|_| now < session.starts_at) else {
         return Ok(ReplyState::Attending);
     };
-    let has_place = sqlx::query_scalar!(
-        r#"SELECT count(*) < $3 OR bool_or(membership_id = $2) AS "has_place!"
+    let can_attend = sqlx::query_scalar!(
+        r#"SELECT count(*) < $3 OR bool_or(membership_id = $2) AS "can_attend!"
            FROM replies WHERE session_id = $1 AND state = 'attending'"#,
         session.id,
         membership_id,
@@ -186,7 +186,7 @@ async fn decide_attending_state(
     )
     .fetch_one(connection)
     .await?;
-    Ok(if has_place {
+    Ok(if can_attend {
         ReplyState::Attending
     } else {
         ReplyState::Waitlisted

@@ -1,4 +1,4 @@
-//! The waitlist invariant: before the start, a session with a free place has nobody waiting, and
+//! The waitlist invariant: before the start, a session with a vacancy has nobody waiting, and
 //! positions run from 1 without gaps. Every change of replies or capacity restores it in the same
 //! transaction, under the session's lock.
 
@@ -10,7 +10,7 @@ use crate::error::AppResult;
 use crate::modules::notification::content::NotificationContent;
 use crate::modules::notification::service::{Notification, enqueue_notifications};
 
-/// Promotes into the free places of each locked session, in waitlist order, and renumbers the rest.
+/// Promotes into the vacancies of each locked session, in waitlist order, and renumbers the rest.
 /// A session that has started or is not open is only renumbered.
 pub async fn rebalance_waitlists(
     connection: &mut PgConnection,
