@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { disconnectPage } from '../support/browser';
 import { createAttendedSession, createOpenSession, createStartedRound } from '../support/builders';
 import { pressButton } from './runner/interactions';
 import type { Scene, SceneContext } from './runner/scene';
@@ -15,7 +16,7 @@ async function openSessionAsOrganiser() {
 }
 
 async function replyOffline(page: Page, { t }: SceneContext) {
-  await page.context().setOffline(true);
+  await disconnectPage(page);
   await page.getByRole('button', { name: t('session.states.attending'), exact: true }).click();
 }
 
@@ -41,16 +42,13 @@ function createRefusedScoreScene(): Scene {
       return { path: `/sessions/${session.id}/games/${game.id}`, user: organiser };
     },
     async interact(page, { t }) {
-      await page.context().setOffline(true);
+      await disconnectPage(page);
       await page.getByRole('radio', { name: '21', exact: true }).click();
       await page.getByRole('radio', { name: '15', exact: true }).click();
       await pressButton(page, t('scoring.submit'));
+      await page.getByText(t('offline.queuedToast')).waitFor();
       await voidGame();
       await page.context().setOffline(false);
-      await page
-        .getByText(t('offline.refusedCount', { count: 1 }))
-        .last()
-        .waitFor();
       await page.goto('/unsent');
       await page.getByText(t('offline.refusedHint')).waitFor();
     },

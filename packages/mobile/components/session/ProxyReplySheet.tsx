@@ -34,7 +34,7 @@ export function ProxyReplySheet({
     session,
     membershipId,
     reply,
-    confirmationTitle: t('session.proxy.giveUpTitle', { name }),
+    confirmationTitle: t('session.proxy.withdrawalTitle', { name }),
   });
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useNow } from '../../hooks/useNow';
 import { useOwnReply } from '../../hooks/useReplies';
 import type { SessionSummary } from '../../hooks/useSessionLists';
@@ -22,7 +23,7 @@ interface ReplyButtonsProps {
 }
 
 /** On a narrower screen only the selected button has an icon, so that all three fit on a line. */
-const ALL_ICONS_MIN_WIDTH = 375;
+const ALL_ICONS_MIN_WIDTHS = { ja: 375, en: 420 };
 
 const pageVariants = { selected: 'filled', idle: 'secondary' } as const;
 const heroVariants = { selected: 'heroFilled', idle: 'hero' } as const;
@@ -40,10 +41,11 @@ export function ReplyButtons({
   hasNote = true,
 }: ReplyButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const nowMs = useNow();
   const reply = useOwnReply(session);
   const { width, fontScale } = useWindowDimensions();
-  const hasIdleIcons = width / fontScale >= ALL_ICONS_MIN_WIDTH;
+  const hasIdleIcons = width / fontScale >= ALL_ICONS_MIN_WIDTHS[language];
   const variants = onHero ? heroVariants : pageVariants;
   const currentChoice = getChoice(reply);
 
@@ -56,7 +58,7 @@ export function ReplyButtons({
     session,
     membershipId: session.myMembershipId,
     reply,
-    confirmationTitle: t('session.giveUp.title'),
+    confirmationTitle: t('session.withdrawal.title'),
   });
 
   return (

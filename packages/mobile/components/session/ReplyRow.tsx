@@ -36,7 +36,9 @@ export function ReplyRow({
           leading={
             <>
               {reply.waitPosition !== null && (
-                <Pill label={String(reply.waitPosition)} tone="violet" figure />
+                <Row justify="center" style={styles.position}>
+                  <Pill label={String(reply.waitPosition)} tone="violet" figure />
+                </Row>
               )}
               <Avatar avatar={player.avatar} displayName={name} size={36} />
             </>
@@ -77,5 +79,7 @@ export function ReplyRow({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Digits differ in width, which would move the avatars out of line.
+  position: { minWidth: 28 },
   withQuickReplies: { paddingRight: spacing.sm },
 });

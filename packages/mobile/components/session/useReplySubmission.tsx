@@ -48,9 +48,9 @@ export function useReplySubmission({
       visible={unconfirmedChoice !== null}
       onClose={() => setUnconfirmedChoice(null)}
       title={confirmationTitle}
-      message={t('session.giveUp.message', { count: session.waitlistCount })}
-      confirmLabel={t('session.giveUp.confirm')}
-      cancelLabel={t('session.giveUp.keep')}
+      message={t('session.withdrawal.message', { count: session.waitlistCount })}
+      confirmLabel={t('session.withdrawal.confirm')}
+      cancelLabel={t('session.withdrawal.keep')}
       destructive
       onConfirm={confirmChoice}
     />

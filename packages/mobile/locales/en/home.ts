@@ -8,7 +8,7 @@ export const home = {
   openBoard: 'Open the board',
   empty: {
     title: 'No upcoming sessions',
-    organiserMessage: 'Publish one, and members reply with a single tap.',
+    organiserMessage: 'Publish one, and members reply in one tap.',
     memberMessage: 'New sessions will appear here.',
   },
   calendar: {

@@ -63,7 +63,7 @@ export const session = {
     targetPoints: 'Game format',
     hasDeuce: 'Play deuce',
   },
-  giveUp: {
+  withdrawal: {
     title: 'Give up your place?',
     message_one:
       '{{count}} person is waiting. A freed place goes to them, and attending again means joining the waitlist.',
@@ -81,7 +81,7 @@ export const session = {
     openCard: 'View profile',
     markAttending: 'Mark {{name}} as attending',
     markAbsent: 'Mark {{name}} as absent',
-    giveUpTitle: 'Give up {{name}}’s place?',
+    withdrawalTitle: 'Give up {{name}}’s place?',
   },
   guest: {
     title: 'Add a guest',

@@ -63,7 +63,7 @@ export const session = {
     targetPoints: 'ゲーム形式',
     hasDeuce: 'デュースあり',
   },
-  giveUp: {
+  withdrawal: {
     title: '参加を取り消しますか？',
     message_one:
       '{{count}}名がキャンセル待ちです。枠は先頭の人に渡るため、参加に戻すときは最後に並び直します。',
@@ -81,7 +81,7 @@ export const session = {
     openCard: 'プロフィールを見る',
     markAttending: '{{name}}さんを参加にする',
     markAbsent: '{{name}}さんを不参加にする',
-    giveUpTitle: '{{name}}さんの参加を取り消しますか？',
+    withdrawalTitle: '{{name}}さんの参加を取り消しますか？',
   },
   guest: {
     title: 'ゲストを追加',
