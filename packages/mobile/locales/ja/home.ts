@@ -28,7 +28,7 @@ export const home = {
     title: 'カレンダー連携',
     description: '不参加以外の練習を、ふだん使っているカレンダーアプリに自動で表示します。',
     active: '連携中',
-    activeSince: '{{date}}に発行したURLが有効です。',
+    activeSince: '{{date}}発行のURLが有効です',
     replaceWarning:
       '再発行または停止すると、今のURLは使えなくなり、カレンダーは更新されなくなります。',
     issue: '連携用のURLを発行する',

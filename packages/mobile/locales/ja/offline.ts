@@ -16,7 +16,7 @@ export const offline = {
   openBoard: '組み合わせを開く',
   discard: '破棄する',
   discardTitle: 'この記録を破棄しますか？',
-  discardMessage: 'この端末から削除され、サーバーには送信されません。',
+  discardMessage: 'この端末から削除され、送信されません。',
   enteredAt: '{{time}} に入力',
   writes: {
     memberChange: '{{name}}さん：{{change}}',

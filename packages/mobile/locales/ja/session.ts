@@ -37,8 +37,8 @@ export const session = {
   banners: {
     cancelled: 'この練習は中止になりました。',
     closed: 'この練習は終了しました。',
-    reopenHint: '終了しました。出欠を直すには、右上のメニューから再開してください。',
-    repliesClosed: '回答は締め切りました。変更は幹事に伝えてください。',
+    reopenHint: 'この練習は終了しました。\nメニューから再開すると、出欠を直せます。',
+    repliesClosed: '回答は締め切りました。\n変更は幹事に伝えてください。',
   },
   tabs: {
     label: '表示する内容',
