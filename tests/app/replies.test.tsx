@@ -1,5 +1,5 @@
 import { queryClient } from '@hanewa/mobile/services/queryClient';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { anonymousClient } from '../support/apiClient';
 import {
@@ -173,19 +173,26 @@ test('an organiser marks a member who has not replied with one tap', async () =>
   expect(await screen.findByRole('button', { name: 'Misaki, Attending' })).toBeOnTheScreen();
 });
 
-test('a double tap on a quick reply does not answer for the next member', async () => {
+test('the second tap of a double tap on a quick reply cannot answer for the next member', async () => {
   const { organiser, path } = await createSessionOfFour(0);
   await renderApp({ user: organiser, path });
-  const buttons = await screen.findAllByRole('button', { name: /^Mark .* as absent$/ });
-  // Freezes the clock, so that the interval between the taps does not depend on the machine's load.
-  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-
-  buttons.forEach((button) => fireEvent.press(button));
-  nowSpy.mockRestore();
-
-  await screen.findByRole('heading', { name: 'Absent' });
+  const button = await screen.findByRole('button', { name: 'Mark Organiser as absent' });
+  const getNextButton = () => screen.getByRole('button', { name: 'Mark Misaki as absent' });
   await waitForIdleQueries();
-  expect((await organiser.get(path)).replies).toHaveLength(1);
+  // Offline no request needs real timers, and fake ones keep a slow render from ending the guard.
+  network.setOnline(false);
+  jest.useFakeTimers();
+
+  try {
+    fireEvent.press(button);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(getNextButton()).toBeDisabled();
+
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(getNextButton()).toBeEnabled();
+  } finally {
+    jest.useRealTimers();
+  }
 });
 
 test('a session that has started shows its attendee count instead of its vacancy count', async () => {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** True for `durationMs` after `value` changes, and false on the first render. */
-export function useHasRecentlyChanged(value: boolean, durationMs: number): boolean {
+export function useHasRecentlyChanged(value: boolean | number, durationMs: number): boolean {
   const [settledValue, setSettledValue] = useState(value);
 
   useEffect(() => {

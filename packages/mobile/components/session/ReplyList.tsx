@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useHasRecentlyChanged } from '../../hooks/useHasRecentlyChanged';
+import { sendReply } from '../../hooks/useReplies';
 import type { SessionDetail } from '../../hooks/useSession';
 import { useSessionRoster, type RosterEntry } from '../../hooks/useSessionRoster';
 import { isOrganiser } from '../../utils/roles';
@@ -15,7 +17,6 @@ import { ApplicationList } from '../visitors/ApplicationList';
 import { AttendeeCard } from './AttendeeCard';
 import { ProxyReplySheet } from './ProxyReplySheet';
 import { ReplyRow } from './ReplyRow';
-import { useQuickReply } from './useQuickReply';
 
 interface ReplyListProps {
   session: SessionDetail;
@@ -25,13 +26,13 @@ interface ReplyListProps {
 }
 
 const SECTION_STATES = ['waitlisted', 'undecided', 'notReplied', 'absent'] as const;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function ReplyList({ session, onRefresh, children }: ReplyListProps): ReactElement {
   const { t } = useTranslation();
   const roster = useSessionRoster(session);
   // The id outlives the sheet's closing, so that its content stays during the animation.
   const [sheet, setSheet] = useState({ membershipId: '', isOpen: false });
-  const sendQuickReply = useQuickReply(session.id);
   const canOrganise = isOrganiser(session.myRole);
   const canReplyForOthers = canOrganise && session.status === 'open';
 
@@ -40,6 +41,9 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
       .filter(({ reply }) => reply.state === state)
       .map((entry, index, section) => ({ entry, state, index, count: section.length })),
   );
+  // An answered row leaves its section, so the second tap of a double tap would hit the next row.
+  const unrepliedCount = rows.filter(({ state }) => state === 'notReplied').length;
+  const haveRowsMoved = useHasRecentlyChanged(unrepliedCount, DOUBLE_TAP_INTERVAL_MS);
   const sheetEntry = roster.find(({ player }) => player.membershipId === sheet.membershipId);
 
   function getPressHandler({ player }: RosterEntry): (() => void) | undefined {
@@ -81,9 +85,10 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
                 entry={entry}
                 onQuickReply={
                   canReplyForOthers
-                    ? (choice) => sendQuickReply(entry.player.membershipId, choice)
+                    ? (choice) => sendReply(session.id, entry.player.membershipId, choice)
                     : undefined
                 }
+                areQuickRepliesDisabled={haveRowsMoved}
                 onPress={getPressHandler(entry)}
               />
             </ListCardItem>

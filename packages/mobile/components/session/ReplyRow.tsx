@@ -17,12 +17,14 @@ interface ReplyRowProps {
   entry: RosterEntry;
   /** Adds attend and decline buttons while the entry has no reply. */
   onQuickReply?: (choice: ReplyChoice) => void;
+  areQuickRepliesDisabled: boolean;
   onPress?: () => void;
 }
 
 export function ReplyRow({
   entry: { player, reply },
   onQuickReply,
+  areQuickRepliesDisabled,
   onPress,
 }: ReplyRowProps): ReactElement {
   const { t } = useTranslation();
@@ -63,12 +65,14 @@ export function ReplyRow({
             color="primary"
             background="primaryWash"
             label={t('session.proxy.markAttending', { name })}
+            disabled={areQuickRepliesDisabled}
             onPress={() => onQuickReply('attending')}
           />
           <IconButton
             icon="absent"
             color="textSecondary"
             label={t('session.proxy.markAbsent', { name })}
+            disabled={areQuickRepliesDisabled}
             onPress={() => onQuickReply('absent')}
           />
         </>
