@@ -37,7 +37,7 @@ export const session = {
   banners: {
     cancelled: 'この練習は中止になりました。',
     closed: 'この練習は終了しました。',
-    reopenHint: 'この練習は終了しました。\nメニューから再開すると、出欠を直せます。',
+    reopenHint: 'この練習は終了しました。\n出欠はメニューから再開して直せます。',
     repliesClosed: '回答は締め切りました。\n変更は幹事に伝えてください。',
   },
   tabs: {
