@@ -1,7 +1,7 @@
 //! Today's session and the coming ones, which between them show every reply state.
 
 use chrono::Weekday::{Sat, Sun, Wed};
-use chrono::{DateTime, Datelike, Days, Timelike};
+use chrono::{DateTime, Datelike, Days, TimeDelta, Timelike};
 use chrono_tz::Tz;
 use serde_json::json;
 
@@ -10,16 +10,19 @@ use super::client::Client;
 use super::people::{APPLICANT_PROFILE, Person, create_person};
 
 /// A full session with a waitlist, and some fees collected. It starts at 19:00, or at the next
-/// full hour when that has passed.
+/// full hour when that has passed. In the last hour of the day it is tomorrow's.
 pub async fn publish_todays_session(circle: &Circle, now: DateTime<Tz>) -> anyhow::Result<()> {
-    let start_hour = (now.hour() + 1).clamp(19, 23);
+    let earliest_start = now + TimeDelta::hours(1);
+    let start_hour = earliest_start.hour().max(19);
     let end_time = if start_hour < 22 {
         format!("{}:00", start_hour + 2)
     } else {
         "23:59".to_owned()
     };
     let times = json!({ "startTime": format!("{start_hour}:00"), "endTime": end_time });
-    let session_path = circle.publish_session(now.date_naive(), times).await?;
+    let session_path = circle
+        .publish_session(earliest_start.date_naive(), times)
+        .await?;
 
     circle
         .set_replies(&session_path, (0..10).chain([16, 17, 10, 11]), "attending")
