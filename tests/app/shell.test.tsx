@@ -5,7 +5,7 @@ import { RefreshControl } from 'react-native';
 
 import { createOpenSession, createTestUser } from '../support/builders';
 import { setAppState } from './support/appProcess';
-import { network } from './support/network';
+import { network, respondWithServerError } from './support/network';
 import { pressControl, renderApp, restartApp, waitForIdleQueries } from './support/renderApp';
 
 const CRASH_TITLE = 'This screen ran into a problem';
@@ -144,4 +144,19 @@ test('an expired token leads to the sign-in screen with the reason', async () =>
   await renderApp({ user });
 
   expect(await screen.findByText('Please sign in again.')).toBeOnTheScreen();
+});
+
+test('a load error stays on screen while its query is fetched again', async () => {
+  const user = await createTestUser();
+  const isInboxRequest = (request: Request) => request.url.endsWith('/me/notifications');
+  network.intercept((request, send) =>
+    isInboxRequest(request) ? respondWithServerError() : send(),
+  );
+  await renderApp({ user, path: '/notifications' });
+  await screen.findByRole('button', { name: 'Try again' });
+  network.intercept(() => new Promise(() => undefined));
+
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Try again', busy: true })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** Returns `value`, or the last one that was not null: a sheet keeps its content while it closes. */
+/** Returns `value`, or the last one that was not null, such as the content of a closing sheet. */
 export function useLastDefined<Value>(value: Value | null): Value | null {
   const [lastValue, setLastValue] = useState(value);
   if (value !== null && value !== lastValue) setLastValue(value);

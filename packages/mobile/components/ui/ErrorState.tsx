@@ -6,10 +6,11 @@ import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   error: unknown;
+  isRetrying: boolean;
   onRetry: () => void;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, isRetrying, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -18,7 +19,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
       tone="danger"
       title={t('common.loadFailed')}
       message={translateError(error)}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      action={{ label: t('common.retry'), icon: 'refresh', loading: isRetrying, onPress: onRetry }}
     />
   );
 }

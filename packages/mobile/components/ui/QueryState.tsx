@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { translateError } from '../../utils/translateError';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
@@ -10,7 +11,9 @@ import { SkeletonList } from './Skeleton';
 import { Column } from './Stack';
 
 interface QueryFallbackProps {
-  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => Promise<unknown> };
+  query: Pick<UseQueryResult, 'error' | 'errorUpdateCount' | 'fetchStatus'> & {
+    refetch: () => Promise<unknown>;
+  };
   skeleton?: ReactNode;
   /** Reports a failure in a banner, for a section that shares its screen with others. */
   inline?: boolean;
@@ -20,6 +23,9 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton, inline }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
   const retry = (): void => void query.refetch();
+  // A refetch clears `query.error`, so a poll would alternate the error with the skeleton.
+  const lastError = useLastDefined(query.error);
+  const isRetrying = query.fetchStatus === 'fetching';
 
   if (query.fetchStatus === 'paused') {
     return inline ? (
@@ -33,17 +39,17 @@ export function QueryFallback({ query, skeleton, inline }: QueryFallbackProps): 
       />
     );
   }
-  if (query.error) {
+  if (lastError && query.errorUpdateCount > 0) {
     return inline ? (
       <Banner
         icon="error"
         tone="danger"
         message={t('common.loadFailed')}
-        detail={translateError(query.error)}
-        action={{ label: t('common.retry'), onPress: retry }}
+        detail={translateError(lastError)}
+        action={{ label: t(isRetrying ? 'common.loading' : 'common.retry'), onPress: retry }}
       />
     ) : (
-      <ErrorState error={query.error} onRetry={retry} />
+      <ErrorState error={lastError} isRetrying={isRetrying} onRetry={retry} />
     );
   }
   return (
