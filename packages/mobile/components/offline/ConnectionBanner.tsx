@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import type { IconName } from '../../constants/icons';
 import { radius, spacing } from '../../constants/theme';
+import { useMe } from '../../hooks/useMe';
 import { useRefusedWrites, useUnsentWrites } from '../../hooks/usePendingWrites';
 import { useTheme } from '../../hooks/useTheme';
 import { useWriteQueueStore } from '../../services/writeQueue/writeQueueStore';
@@ -27,6 +28,7 @@ function useBannerContent(): BannerContent | null {
   const isStalled = useWriteQueueStore((state) => state.isStalled);
   const unsentCount = useUnsentWrites().length;
   const refusedCount = useRefusedWrites().length;
+  const hasSavedData = Boolean(useMe().data?.displayName);
   const unsentMessage = t('offline.unsentCount', { count: unsentCount });
 
   if (!isOnline || !isServerReachable) {
@@ -35,7 +37,7 @@ function useBannerContent(): BannerContent | null {
     return {
       tone: 'warning',
       icon: isOnline ? 'serverUnreachable' : 'offline',
-      message: `${cause} · ${detail}`,
+      message: hasSavedData || unsentCount > 0 ? `${cause} · ${detail}` : cause,
       hasDetails: unsentCount + refusedCount > 0,
     };
   }
