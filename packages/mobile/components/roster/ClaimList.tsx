@@ -110,7 +110,7 @@ function ClaimRequestCard({ clubId, claim: { claimant, claimed } }: ClaimItemPro
           </Text>
         </View>
       </Row>
-      <Row>
+      <Row align="stretch">
         <Button
           label={t('roster.claim.reject')}
           variant="secondary"

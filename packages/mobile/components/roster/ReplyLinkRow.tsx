@@ -47,6 +47,7 @@ export function ReplyLinkRow({ club, member }: ReplyLinkRowProps): ReactElement 
   function revokeLink(): void {
     revokeLinks.mutate(undefined, {
       onSuccess() {
+        setIsSheetVisible(false);
         setIsConfirmingRevocation(false);
         showToast(t('roster.replyLink.revoked'));
       },

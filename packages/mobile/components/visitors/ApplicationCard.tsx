@@ -73,7 +73,7 @@ export function ApplicationCard({
           {message}
         </Text>
       )}
-      <Row>
+      <Row align="stretch">
         {!isRejected && (
           <Button
             label={t('visitors.review.reject')}

@@ -59,7 +59,7 @@ export const club = {
     title: 'Join with code',
     heading: 'Enter your invite code',
     invited: 'You are invited to a club',
-    message: 'Once you join, your name and avatar appear on the club’s roster.',
+    message: 'Members will see your name and avatar.',
     hint: '8 characters. You can also paste the invite link.',
     invalidLength: 'Enter all 8 characters',
     submit: 'Join',

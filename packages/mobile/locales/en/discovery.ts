@@ -2,8 +2,7 @@ export const discovery = {
   title: 'Find sessions',
   intro: {
     title: 'Play with a club near you',
-    message:
-      'See sessions within 30\u00a0km that welcome visitors. Your location is used for the search and never stored.',
+    message: 'See sessions within 30\u00a0km that welcome visitors. Your location is never stored.',
     useLocation: 'Search near me',
     choosePrefecture: 'Search by prefecture',
   },
@@ -55,13 +54,13 @@ export const discovery = {
     hint: 'Add your location to appear in searches within 30 km.',
     useLocation: 'Use my location',
     located: 'Location set',
-    rounded: 'It is stored only to about 1 km.',
+    rounded: 'Rounded to about 1 km.',
     clear: 'Remove',
   },
   report: {
     action: 'Report listing',
     title: 'Report this listing',
-    subtitle: 'We review every report. The club is never told who sent it.',
+    subtitle: 'The club is never told who reported it.',
     reasons: {
       spam: 'Spam or soliciting',
       inappropriate: 'Inappropriate content',

@@ -31,11 +31,11 @@ export const roster = {
   },
   level: {
     label: 'Starting rating',
-    hint: 'Can be set until the first game, so that the first evening is already balanced.',
-    beginner: 'Beginner',
+    hint: 'Balances their first games. Fixed once they have played.',
+    beginner: 'New',
     novice: 'Novice',
-    intermediate: 'Intermediate',
-    advanced: 'Advanced',
+    intermediate: 'Average',
+    advanced: 'Strong',
   },
   actions: {
     title: 'Manage member',
@@ -89,7 +89,7 @@ export const roster = {
     title: 'Find yourself on the roster',
     message:
       'If your name is already listed, pick it. Once an organiser confirms, its record becomes yours.',
-    empty: 'Nobody is listed by name only.',
+    empty: 'Everyone on the roster already uses the app.',
     submit: 'This is me',
     skip: 'I am not listed',
     sent: 'Sent to the organisers to confirm',

@@ -18,7 +18,7 @@ export const visitors = {
   stateDetail: {
     pendingVisitor: 'We will notify you when an organiser answers.',
     rejected: 'The organisers could not take you this time.',
-    attending: 'You are joining as a visitor. See you at the gym.',
+    attending: 'You are joining as a visitor. See you there.',
     waitlisted: 'You are approved, and move up when a place opens.',
     undecided: 'You do not have a place yet.',
     absent: 'You are not joining this session.',

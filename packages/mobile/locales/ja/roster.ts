@@ -41,7 +41,7 @@ export const roster = {
     title: 'メンバーの管理',
     edit: 'メンバー情報を編集',
     editSummary: '名前・性別・初期レート',
-    restoreHint: '同じ名前と性別で追加し直すと、記録は元に戻ります。',
+    restoreHint: '同じ名前と性別で追加し直すと、\n記録は元に戻ります。',
     setLevel: '初期レートを設定',
     makeAdmin: '幹事にする',
     makeAdminMessage:
@@ -52,7 +52,7 @@ export const roster = {
       '{{name}}さんが代表になり、あなたは幹事になります。元に戻せるのは{{name}}さんだけです。',
     roleChanged: '{{name}}さんは{{role}}になりました',
     remove: 'クラブから外す',
-    removeTitle: '{{name}}さんをクラブから外しますか？',
+    removeTitle: '{{name}}さんを\nクラブから外しますか？',
     removeMessage:
       'これからの練習の参加は取り消され、キャンセル待ちの人がくり上がります。試合と集金の記録は残ります。',
     rejoinHint:
@@ -69,8 +69,7 @@ export const roster = {
     share: 'リンクを送る',
     revoke: 'リンクを無効にする',
     revokeTitle: 'リンクを無効にしますか？',
-    revokeMessage:
-      'これまでに送ったリンクはすべて使えなくなります。{{name}}さんの回答済みの出欠は残ります。',
+    revokeMessage: '送ったリンクはすべて使えなくなります。\n{{name}}さんの回答は残ります。',
     revokeConfirm: '無効にする',
     revoked: 'リンクを無効にしました',
     shareMessage:
@@ -94,12 +93,12 @@ export const roster = {
     submit: 'これは自分です',
     skip: '名簿にはいません',
     sent: '幹事に確認を依頼しました',
-    pending: '「{{name}}」の引き継ぎを幹事が確認中です',
+    pending: '「{{name}}」の引き継ぎを\n幹事が確認中です',
     withdraw: '取り消す',
     requests: '本人確認の依頼',
     request: '名簿の「{{name}}」さんですか？',
     approve: '本人です',
-    reject: 'ちがいます',
+    reject: '違います',
     rejected: '申請を見送りました',
   },
   import: {

@@ -61,7 +61,7 @@ export const visitors = {
   },
   blockClub: {
     action: 'クラブをブロック',
-    title: '「{{name}}」をブロックしますか？',
+    title: '「{{name}}」を\nブロックしますか？',
     message:
       'このクラブの募集が表示されなくなり、承認待ちの申し込みは取り消されます。設定から解除できます。',
     listTitle: 'ブロック中のクラブ',
