@@ -30,19 +30,20 @@ function openLockedTool(route: string): Scene['start'] {
   };
 }
 
-function openTodaysFees(account: 'organiser' | 'member'): Scene['start'] {
+function openNextSessionFees(account: 'organiser' | 'member'): Scene['start'] {
   return async (context: SceneContext) => {
-    const today = getClubDate();
-    const [session] = await context.organiser.get(`/me/sessions?from=${today}&to=${today}`);
+    const [session] = await context.organiser.get(
+      `/me/sessions?from=${getClubDate()}&to=${getClubDate(1)}`,
+    );
     return { user: context[account], path: `/sessions/${session.id}?tab=fees` };
   };
 }
 
 export const scenes: Scene[] = [
-  { name: 'panel', start: openTodaysFees('organiser') },
+  { name: 'panel', start: openNextSessionFees('organiser') },
   {
     name: 'panel-sheet',
-    start: openTodaysFees('organiser'),
+    start: openNextSessionFees('organiser'),
     interact: (page, { t }) =>
       page
         .getByRole('button', { name: `${t('fees.methods.cash')} · ` })
@@ -68,7 +69,7 @@ export const scenes: Scene[] = [
       return { user: organiser, path: `/sessions/${session.id}?tab=fees` };
     },
   },
-  { name: 'own-fee', start: openTodaysFees('member') },
+  { name: 'own-fee', start: openNextSessionFees('member') },
   {
     name: 'own-fee-paid',
     async start() {
