@@ -68,7 +68,7 @@ async fn refuses_to_delete_the_owner_of_a_club(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn promotes_the_next_person_into_the_freed_place(pool: PgPool) {
+async fn promotes_the_next_person_into_the_vacancy(pool: PgPool) {
     let club = TestApp::new(pool).create_club().await;
     let member = club.add_member("Misaki").await;
     let session = club.create_session(json!({ "capacity": 4 })).await;

@@ -12,7 +12,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(delete_account))
 }
 
-/// Deletes the account, frees its places and anonymises its history. The owner of a club must
+/// Deletes the account, withdraws its replies and anonymises its history. The owner of a club must
 /// first transfer or delete it.
 #[utoipa::path(delete, path = "/me", tag = "account", responses((status = 204)))]
 async fn delete_account(State(state): State<AppState>, user: AuthUser) -> AppResult<StatusCode> {

@@ -34,7 +34,7 @@ async fn submit_application(
     ))
 }
 
-/// Withdraws the caller's application, and frees their place if they had one.
+/// Withdraws the caller's application, which leaves a vacancy if they were attending.
 #[utoipa::path(delete, path = "/sessions/{sessionId}/applications/mine", tag = "application",
     params(("sessionId" = Uuid, Path)), responses((status = 204)))]
 async fn withdraw_application(

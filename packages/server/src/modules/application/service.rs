@@ -94,7 +94,7 @@ pub async fn withdraw_application(state: &AppState, viewer: &SessionViewer) -> A
     let session = lock_session(&mut transaction, viewer.session_id).await?;
     match find_reply_state(&mut transaction, session.id, viewer.membership_id).await? {
         Some(ReplyState::Rejected) => return Err(create_rejected_error()),
-        // From the start an attendee is billed, so only a visitor without a place may still leave.
+        // From the start an attendee is billed, so only a visitor who is not attending may still leave.
         Some(ReplyState::Attending) => require_upcoming_session(&session, now)?,
         _ => {}
     }

@@ -51,10 +51,10 @@ async fn submit_score(
     )
     .await?;
     transaction.commit().await?;
-    clear_withdrawn_displayed_titles(&state.pool, game_id).await?;
     state
         .events
         .publish(participant.session_id, EventKind::Board);
+    clear_withdrawn_displayed_titles(&state.pool, game_id).await?;
     Ok(Json(get_game_detail(&state, &participant, game_id).await?))
 }
 
@@ -69,7 +69,7 @@ async fn void_game(
     let mut transaction = state.pool.begin().await?;
     service::void_game(&mut transaction, organiser.session_id, game_id, state.now()).await?;
     transaction.commit().await?;
-    clear_withdrawn_displayed_titles(&state.pool, game_id).await?;
     state.events.publish(organiser.session_id, EventKind::Board);
+    clear_withdrawn_displayed_titles(&state.pool, game_id).await?;
     Ok(StatusCode::NO_CONTENT)
 }

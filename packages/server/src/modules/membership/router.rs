@@ -75,7 +75,7 @@ async fn set_member_role(
     Ok(StatusCode::NO_CONTENT)
 }
 
-/// Removes a member. Their upcoming places are freed, and their history stays.
+/// Removes a member. Their upcoming replies are withdrawn, and their history stays.
 #[utoipa::path(delete, path = "/clubs/{clubId}/members/{membershipId}", tag = "membership",
     params(MemberPath), responses((status = 204)))]
 async fn remove_member(

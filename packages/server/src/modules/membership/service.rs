@@ -87,7 +87,7 @@ pub async fn remove_member(
     Ok(())
 }
 
-/// Takes entries off their rosters and frees their places; their history stays. None may be an
+/// Takes entries off their rosters and withdraws their replies; their history stays. None may be an
 /// owner. After the commit, publish a club change, which closes their sockets.
 pub async fn remove_memberships(
     connection: &mut PgConnection,

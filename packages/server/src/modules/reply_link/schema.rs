@@ -21,7 +21,7 @@ pub struct ReplyLinkStatus {
 pub struct ReplyForm {
     pub session_id: Uuid,
     pub state: ReplyChoice,
-    /// The member has agreed to give their place to someone who is waiting.
+    /// The member has agreed to withdraw although someone is waitlisted.
     #[serde(default)]
     pub is_confirmed: bool,
 }
