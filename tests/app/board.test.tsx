@@ -11,8 +11,8 @@ import {
   setReplies,
   submitScore,
 } from '../support/builders';
-import { failRequest, network } from './support/network';
-import { pressControl, renderApp } from './support/renderApp';
+import { failRequestsTo, network } from './support/network';
+import { pressControl, renderApp, waitForIdleQueries } from './support/renderApp';
 
 async function createBoard(playerCount: number, courtCount = 2) {
   const names = createPlayerNames(playerCount);
@@ -26,12 +26,6 @@ async function createBoard(playerCount: number, courtCount = 2) {
     addAvoidRule: (firstId: string, secondId: string) =>
       organiser.put(`/clubs/${club.id}/pair-rules/${firstId}/${secondId}`, { kind: 'avoid' }),
   };
-}
-
-function failRequestsTo(...pathSuffixes: string[]) {
-  network.intercept((request, send) =>
-    pathSuffixes.some((suffix) => request.url.endsWith(suffix)) ? failRequest() : send(),
-  );
 }
 
 function findCourt(courtNumber: number, [a, b, c, d]: string[]) {
@@ -339,6 +333,18 @@ test.each([
 
   const name = new RegExp(`^Player 1, ${toggle}, ${time}`);
   expect(await screen.findByRole('checkbox', { name })).toBeChecked();
+});
+
+test('dismissing the time picker does not mark the player late', async () => {
+  await (await createBoard(4)).renderScreen();
+  await pressControl('Late, early, break');
+  await pressControl('Player 1, Late', 'checkbox');
+
+  fireEvent(await screen.findByRole('radio', { name: 'Minute 30' }), 'accessibilityEscape');
+
+  await screen.findByRole('checkbox', { name: 'Player 1, Late' });
+  await waitForIdleQueries();
+  expect(network.requests).not.toContainEqual(expect.stringContaining('/availability/'));
 });
 
 test('the second tap of a double tap on "Next round" cannot start that round', async () => {

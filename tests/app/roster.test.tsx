@@ -7,7 +7,7 @@ import {
   createTestMember,
   createTestUser,
 } from '../support/builders';
-import { failRequest, network } from './support/network';
+import { failRequestsTo, network } from './support/network';
 import { fillField, pressControl, renderApp, waitForIdleQueries } from './support/renderApp';
 
 async function createRoster(nameOnlyNames: string[] = []) {
@@ -17,10 +17,6 @@ async function createRoster(nameOnlyNames: string[] = []) {
   const listMemberNames = async () =>
     (await owner.get(`/clubs/${club.id}/members`)).map(({ displayName }: Json) => displayName);
   return { owner, club, membershipIds, listMemberNames };
-}
-
-function failRequestsTo(pathSuffix: string) {
-  network.intercept((request, send) => (request.url.endsWith(pathSuffix) ? failRequest() : send()));
 }
 
 test('an added name-only member appears on the roster with their starting rating', async () => {

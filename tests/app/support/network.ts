@@ -64,6 +64,12 @@ export const network = {
   },
 };
 
+export function failRequestsTo(...pathSuffixes: string[]) {
+  network.intercept((request, send) =>
+    pathSuffixes.some((suffix) => request.url.endsWith(suffix)) ? failRequest() : send(),
+  );
+}
+
 export async function waitForPendingRequests() {
   while (pendingResponses.size > 0) await Promise.allSettled(pendingResponses);
 }

@@ -18,7 +18,6 @@ const TIME_FIELDS = { late: 'arrivalTime', early: 'departureTime' } as const;
 interface TimePrompt {
   player: BoardPlayer;
   kind: keyof typeof TIME_FIELDS;
-  /** Saved when the prompt closes. */
   time: string;
 }
 
@@ -53,7 +52,7 @@ export function AvailabilitySheet({
     }
   }
 
-  function closePrompt(): void {
+  function savePrompt(): void {
     if (prompt) saveAvailability(prompt.player, { [TIME_FIELDS[prompt.kind]]: prompt.time });
     setPrompt(null);
   }
@@ -79,7 +78,8 @@ export function AvailabilitySheet({
       {shownPrompt && (
         <TimePickerSheet
           visible={prompt !== null}
-          onClose={closePrompt}
+          onClose={() => setPrompt(null)}
+          onDone={savePrompt}
           title={t(`board.availability.${shownPrompt.kind}Prompt`, {
             name: shownPrompt.player.displayName,
           })}

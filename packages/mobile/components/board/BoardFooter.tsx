@@ -6,8 +6,6 @@ import type { Board, BoardRound } from '../../utils/boardView';
 import { NextRoundAction } from './NextRoundAction';
 import { PlannedRoundActions } from './PlannedRoundActions';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 interface BoardFooterProps {
   sessionId: string;
   board: Board;
@@ -22,9 +20,9 @@ export function BoardFooter({
   onShowRound,
   ...props
 }: BoardFooterProps): ReactElement {
-  // "Next round" and "Start" replace each other in one position, and a start cannot be undone, so
-  // the second tap of a double tap must not press the new button.
-  const isDisabled = useHasRecentlyChanged(plannedRound !== undefined, DOUBLE_TAP_INTERVAL_MS);
+  // "Next round", "Discard" and "Start" replace each other in one position, and a start cannot be
+  // undone, so the second tap of a double tap must not press the new button.
+  const isDisabled = useHasRecentlyChanged(plannedRound?.number ?? 0);
 
   return plannedRound ? (
     <PlannedRoundActions {...props} round={plannedRound} isDisabled={isDisabled} />

@@ -70,6 +70,7 @@ export function PlannedRoundActions({
             label={t('board.plan.discard')}
             variant="secondary"
             tone="neutral"
+            disabled={isDisabled}
             loading={discardRound.isPending}
             onPress={() => discardRound.mutate(round.id)}
             style={buttonStyle}

@@ -26,7 +26,6 @@ interface ReplyListProps {
 }
 
 const SECTION_STATES = ['waitlisted', 'undecided', 'notReplied', 'absent'] as const;
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function ReplyList({ session, onRefresh, children }: ReplyListProps): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
   );
   // An answered row leaves its section, so the second tap of a double tap would hit the next row.
   const unrepliedCount = rows.filter(({ state }) => state === 'notReplied').length;
-  const haveRowsMoved = useHasRecentlyChanged(unrepliedCount, DOUBLE_TAP_INTERVAL_MS);
+  const haveRowsMoved = useHasRecentlyChanged(unrepliedCount);
   const sheetEntry = roster.find(({ player }) => player.membershipId === sheet.membershipId);
 
   function getPressHandler({ player }: RosterEntry): (() => void) | undefined {

@@ -59,15 +59,25 @@ interface TimePickerSheetProps {
   /** `HH:MM`. */
   value: string;
   onChange: (value: string) => void;
+  /** Called by the Done button in place of `onClose`. */
+  onDone?: () => void;
 }
 
-export function TimePickerSheet({ value, onChange, ...sheet }: TimePickerSheetProps): ReactElement {
+export function TimePickerSheet({
+  value,
+  onChange,
+  onDone,
+  ...sheet
+}: TimePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const hour = value.slice(0, 2);
   const minute = value.slice(3, 5);
 
   return (
-    <Sheet {...sheet} footer={<Button label={t('common.done')} onPress={sheet.onClose} />}>
+    <Sheet
+      {...sheet}
+      footer={<Button label={t('common.done')} onPress={onDone ?? sheet.onClose} />}
+    >
       <Text variant="figureHero" color="primary" align="center">
         {formatTime(value)}
       </Text>
