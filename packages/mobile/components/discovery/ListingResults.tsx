@@ -58,6 +58,7 @@ export function ListingResults({ area, onChoosePrefecture }: ListingResultsProps
   const isOpenedListingAvailable = listings.some(
     ({ sessionId }) => sessionId === openedListing?.sessionId,
   );
+  if (step !== null && !isOpenedListingAvailable) setStep(null);
 
   function openListing(listing: Listing): void {
     if (listing.isMember) return router.push(`/sessions/${listing.sessionId}`);
@@ -117,7 +118,7 @@ export function ListingResults({ area, onChoosePrefecture }: ListingResultsProps
         <ListingSheets
           key={openedListing.sessionId}
           listing={openedListing}
-          step={isOpenedListingAvailable ? step : null}
+          step={step}
           onStepChange={setStep}
         />
       )}
