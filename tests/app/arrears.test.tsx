@@ -48,14 +48,23 @@ test('a settlement can be undone', async () => {
   expect(await screen.findByText(/ and 1 more$/)).toBeOnTheScreen();
 });
 
-test('offline, a settlement waits with its reason and keeps its selection', async () => {
+async function selectDebtAndDisconnect() {
   const { organiser, path } = await createDebtor();
   await renderApp({ user: organiser, path });
   await pressControl(/Aoi/);
   await pressControl(/Session on/, 'checkbox');
   network.setOnline(false);
   await screen.findByRole('button', { name: 'Mark ¥500 paid', disabled: true });
+}
+
+test('offline, a settlement says that it needs a connection', async () => {
+  await selectDebtAndDisconnect();
+
   expect(screen.getAllByText('This needs a connection.')).not.toHaveLength(0);
+});
+
+test('a settlement keeps its selection until the connection returns', async () => {
+  await selectDebtAndDisconnect();
 
   network.setOnline(true);
   await pressControl('Mark ¥500 paid');

@@ -1,5 +1,6 @@
 import type { Schemas } from '../services/api/types';
 import type { Board, BoardGame, BoardPlayer, BoardRound } from './boardView';
+import { convertToMinutes, convertToTime } from './localTime';
 import { getTeamSlots, TEAMS } from './score';
 
 export const PLAYERS_PER_COURT = 4;
@@ -83,16 +84,6 @@ export function listAttendees(board: Board): BoardPlayer[] {
 
 export function listAvailablePlayers(board: Board): BoardPlayer[] {
   return listOffCourtPlayers(board, []).resting;
-}
-
-function convertToMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
-}
-
-function convertToTime(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
 }
 
 export function estimateRemainingRoundCount(board: Board): number {

@@ -17,3 +17,14 @@ export function getLocalTime(instantMs: number, utcOffsetMinutes: number | undef
 export function hasPassed({ date, time }: LocalTime, now: LocalTime): boolean {
   return date === now.date ? time <= now.time : date < now.date;
 }
+
+/** `HH:MM` to minutes since midnight. */
+export function convertToMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+export function convertToTime(minutes: number): string {
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}

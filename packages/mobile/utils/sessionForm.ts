@@ -1,4 +1,5 @@
 import type { Schemas } from '../services/api/types';
+import { convertToMinutes, convertToTime } from './localTime';
 import { parseInteger } from './text';
 
 export type SessionSettings = Schemas['SessionSettings'];
@@ -62,11 +63,6 @@ export function pickChanges<Values extends object>(before: Values, after: Values
   return Object.fromEntries(changes) as Partial<Values>;
 }
 
-function convertToMinutes(time: string): number {
-  const [hour = 0, minute = 0] = time.split(':').map(Number);
-  return hour * 60 + minute;
-}
-
 /** The end time that keeps the session's length when it starts at `newStartTime`. */
 export function shiftEndTime(
   { startTime, endTime }: Pick<SessionSettings, 'startTime' | 'endTime'>,
@@ -75,7 +71,5 @@ export function shiftEndTime(
   const duration = convertToMinutes(endTime) - convertToMinutes(startTime);
   if (duration <= 0) return endTime;
   const minutes = Math.min(convertToMinutes(newStartTime) + duration, LAST_MINUTE_OF_DAY);
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  return convertToTime(minutes);
 }

@@ -8,7 +8,6 @@ import { MAX_AMOUNT } from '../../utils/charges';
 import { createIntegerRules, showFormError } from '../../utils/form';
 import { parseInteger } from '../../utils/text';
 import type { ClubToolProps } from '../fees/ClubToolGate';
-import { SummaryListSkeleton } from '../fees/SummaryListSkeleton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardGuard } from '../ui/DiscardGuard';
@@ -21,6 +20,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScreenList } from '../ui/ScreenList';
 import { SectionHeader } from '../ui/SectionHeader';
+import { SummaryListSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { ExemptionRow } from './ExemptionRow';
 

@@ -11,7 +11,6 @@ import { BulkPaymentButton } from '../fees/BulkPaymentButton';
 import { ChargeList } from '../fees/ChargeList';
 import type { ClubToolProps } from '../fees/ClubToolGate';
 import { COLLECTION_SUMMARY_HEIGHT } from '../fees/CollectionSummary';
-import { SummaryListSkeleton } from '../fees/SummaryListSkeleton';
 import { PeriodStepper } from '../reports/PeriodStepper';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
@@ -20,6 +19,7 @@ import { Illustration } from '../ui/Illustration';
 import { QueryState } from '../ui/QueryState';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFrame } from '../ui/ScreenFrame';
+import { SummaryListSkeleton } from '../ui/Skeleton';
 
 /** Keeps the pinned footer short when "Mark all paid" fails for a whole club. */
 const MAX_FAILED_NAME_COUNT = 6;

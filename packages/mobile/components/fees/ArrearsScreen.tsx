@@ -12,13 +12,13 @@ import { QueryState } from '../ui/QueryState';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScreenList } from '../ui/ScreenList';
+import { SummaryListSkeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ArrearsRow } from './ArrearsRow';
 import type { ClubToolProps } from './ClubToolGate';
 import { RemindAllButton } from './RemindAllButton';
 import { SettleSheet } from './SettleSheet';
-import { SummaryListSkeleton } from './SummaryListSkeleton';
 
 export function ArrearsScreen({ club, heading }: ClubToolProps): ReactElement {
   const { t } = useTranslation();

@@ -6,11 +6,10 @@ import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
 import { QueryFallback } from '../ui/QueryState';
 import { ScreenBody } from '../ui/ScreenBody';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SummaryListSkeleton } from '../ui/Skeleton';
 import { ChargeList } from './ChargeList';
 import { COLLECTION_SUMMARY_HEIGHT } from './CollectionSummary';
 import { OwnFeeCard } from './OwnFeeCard';
-import { SummaryListSkeleton } from './SummaryListSkeleton';
 
 interface FeePanelProps {
   sessionId: string;

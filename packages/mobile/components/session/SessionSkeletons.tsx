@@ -1,28 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/theme';
 import { Card } from '../ui/Card';
-import { Skeleton, SkeletonList } from '../ui/Skeleton';
-import { Column, Row } from '../ui/Stack';
-
-interface TileRowSkeletonProps {
-  tileCount: number;
-  height: number;
-}
-
-/** Buttons, figures or fields that share a row equally. */
-export function TileRowSkeleton({ tileCount, height }: TileRowSkeletonProps): ReactElement {
-  return (
-    <Row>
-      {Array.from({ length: tileCount }, (_, index) => (
-        <View key={index} style={styles.tile}>
-          <Skeleton shape="card" height={height} />
-        </View>
-      ))}
-    </Row>
-  );
-}
+import { Skeleton, SkeletonList, TileRowSkeleton } from '../ui/Skeleton';
+import { Column } from '../ui/Stack';
 
 /** A card with a title, a time and a venue over a row of buttons. */
 export function SessionCardSkeleton({ buttonCount = 3 }: { buttonCount?: number }): ReactElement {
@@ -52,5 +33,3 @@ export function SessionDetailSkeleton(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flex: 1 } });

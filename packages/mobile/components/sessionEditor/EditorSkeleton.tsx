@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { layout } from '../../constants/theme';
 import { MonthGridSkeleton } from '../calendar/MonthGridSkeleton';
-import { TileRowSkeleton } from '../session/SessionSkeletons';
 import { Card } from '../ui/Card';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, TileRowSkeleton } from '../ui/Skeleton';
 
 interface EditorSkeletonProps {
   /** False for a template, which has a name instead. */

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -66,7 +66,40 @@ export function SkeletonList({ rowCount = 5 }: SkeletonListProps): ReactElement 
   );
 }
 
+interface SummaryListSkeletonProps {
+  summaryHeight: number;
+}
+
+/** Stands in for a summary card above a list of people. */
+export function SummaryListSkeleton({ summaryHeight }: SummaryListSkeletonProps): ReactElement {
+  return (
+    <>
+      <Skeleton shape="card" height={summaryHeight} />
+      <SkeletonList />
+    </>
+  );
+}
+
+interface TileRowSkeletonProps {
+  tileCount: number;
+  height: number;
+}
+
+/** Buttons, figures or fields that share a row equally. */
+export function TileRowSkeleton({ tileCount, height }: TileRowSkeletonProps): ReactElement {
+  return (
+    <Row>
+      {Array.from({ length: tileCount }, (_, index) => (
+        <View key={index} style={styles.tile}>
+          <Skeleton shape="card" height={height} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   lines: { flex: 1 },
+  tile: { flex: 1 },
 });
