@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OwnClubGate } from '../components/profile/OwnClubGate';
-import { TitlesScreen } from '../components/titles/TitlesScreen';
+import { TitlesScreen, TitlesSkeleton } from '../components/titles/TitlesScreen';
 
 export default function TitlesRoute(): ReactElement {
   const { t } = useTranslation();
   return (
-    <OwnClubGate title={t('titles.title')}>{(club) => <TitlesScreen club={club} />}</OwnClubGate>
+    <OwnClubGate title={t('titles.title')} skeleton={<TitlesSkeleton />}>
+      {(club) => <TitlesScreen club={club} />}
+    </OwnClubGate>
   );
 }

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { StatisticsGate } from '../../components/statistics/StatisticsGate';
-import { StatisticsScreen } from '../../components/statistics/StatisticsScreen';
+import { StatisticsScreen, StatisticsSkeleton } from '../../components/statistics/StatisticsScreen';
 
 export default function StatisticsRoute(): ReactElement {
-  return <StatisticsGate>{(club) => <StatisticsScreen club={club} />}</StatisticsGate>;
+  const { t } = useTranslation();
+  return (
+    <StatisticsGate title={t('statistics.title')} skeleton={<StatisticsSkeleton />}>
+      {(club) => <StatisticsScreen club={club} />}
+    </StatisticsGate>
+  );
 }

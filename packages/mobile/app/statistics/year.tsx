@@ -1,8 +1,17 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { StatisticsGate } from '../../components/statistics/StatisticsGate';
-import { YearlySummaryScreen } from '../../components/statistics/YearlySummaryScreen';
+import {
+  YearlySummaryScreen,
+  YearlySummarySkeleton,
+} from '../../components/statistics/YearlySummaryScreen';
 
 export default function YearlySummaryRoute(): ReactElement {
-  return <StatisticsGate>{(club) => <YearlySummaryScreen club={club} />}</StatisticsGate>;
+  const { t } = useTranslation();
+  return (
+    <StatisticsGate title={t('statistics.year.title')} skeleton={<YearlySummarySkeleton />}>
+      {(club) => <YearlySummaryScreen club={club} />}
+    </StatisticsGate>
+  );
 }

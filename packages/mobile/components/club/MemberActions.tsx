@@ -13,6 +13,7 @@ import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { QueryFallback } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
+import { SkeletonList } from '../ui/Skeleton';
 
 /** An organiser's actions on one member. Anyone else gets nothing. */
 export function MemberActions({ clubId, membershipId }: MemberPath): ReactElement | null {
@@ -20,15 +21,15 @@ export function MemberActions({ clubId, membershipId }: MemberPath): ReactElemen
   const club = useClub(clubId).data;
   const members = useMembers(clubId);
   if (!club || !isOrganiser(club.role)) return null;
-  if (members.isLoadingError) {
+  if (!members.data) {
     return (
       <>
         <SectionHeader title={t('roster.actions.title')} />
-        <QueryFallback query={members} inline />
+        <QueryFallback query={members} inline skeleton={<SkeletonList rowCount={3} />} />
       </>
     );
   }
-  const member = members.data?.find(({ id }) => id === membershipId);
+  const member = members.data.find(({ id }) => id === membershipId);
   if (!member) return null;
 
   const isNameOnly = member.userId === null;

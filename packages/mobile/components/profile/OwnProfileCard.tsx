@@ -12,6 +12,7 @@ import { Avatar } from '../avatar/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
+import { Skeleton } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -22,11 +23,12 @@ interface OwnProfileCardProps {
   me: Me;
   /** Undefined while it loads, and for a user without a club. */
   card: Schemas['MemberCard'] | undefined;
+  isCardLoading: boolean;
 }
 
 const AVATAR_SIZE = 84;
 
-export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement {
+export function OwnProfileCard({ me, card, isCardLoading }: OwnProfileCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { getTitleName } = useTitleText();
@@ -71,7 +73,8 @@ export function OwnProfileCard({ me, card }: OwnProfileCardProps): ReactElement 
             <Icon name="forward" color="neutralGraphic" />
           </Touchable>
           {standing && <RatingSummary standing={standing} />}
-          {!nextTier && (
+          {isCardLoading && <Skeleton width="70%" height={32} />}
+          {!isCardLoading && !nextTier && (
             <Text variant="caption" color="textSecondary">
               {caption}
             </Text>

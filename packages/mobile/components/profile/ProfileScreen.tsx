@@ -50,7 +50,7 @@ export function ProfileScreen(): ReactElement {
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      {me && <OwnProfileCard me={me} card={card} />}
+      {me && <OwnProfileCard me={me} card={card} isCardLoading={cardsQuery.isLoading} />}
       <QueryState query={cardsQuery} skeleton={<ProfileSkeleton />}>
         {(cards) =>
           card ? (

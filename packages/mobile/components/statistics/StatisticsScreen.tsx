@@ -27,6 +27,10 @@ interface StatisticsScreenProps {
 
 const RELATIONS = ['partners', 'opponents'] as const;
 
+export function StatisticsSkeleton(): ReactElement[] {
+  return [380, 140, 300].map((height) => <Skeleton key={height} height={height} shape="card" />);
+}
+
 export function StatisticsScreen({ club }: StatisticsScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useStatistics(club.id);
@@ -36,12 +40,7 @@ export function StatisticsScreen({ club }: StatisticsScreenProps): ReactElement 
   if (!query.data) {
     return (
       <Screen {...heading}>
-        <QueryFallback
-          query={query}
-          skeleton={[380, 140, 300].map((height) => (
-            <Skeleton key={height} height={height} shape="card" />
-          ))}
-        />
+        <QueryFallback query={query} skeleton={<StatisticsSkeleton />} />
       </Screen>
     );
   }

@@ -16,6 +16,10 @@ interface YearlySummaryScreenProps {
   club: Schemas['Club'];
 }
 
+export function YearlySummarySkeleton(): ReactElement {
+  return <SummaryImageSkeleton height={608} />;
+}
+
 export function YearlySummaryScreen({ club }: YearlySummaryScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useStatistics(club.id);
@@ -51,7 +55,7 @@ export function YearlySummaryScreen({ club }: YearlySummaryScreenProps): ReactEl
         )
       }
     >
-      <QueryState query={query} skeleton={<SummaryImageSkeleton height={608} />}>
+      <QueryState query={query} skeleton={<YearlySummarySkeleton />}>
         {({ player }) =>
           summary ? (
             <YearlySummaryImage

@@ -6,8 +6,8 @@ import { useTitles } from '../../hooks/useTitles';
 import { groupTitles, TITLE_COUNT, type TitleEntry } from '../../utils/titles';
 import { QueryFallback } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Skeleton } from '../ui/Skeleton';
 import { MEDAL_ROW_LENGTH, MedalGrid, type MedalGridItem } from './MedalGrid';
+import { MedalRowSkeleton } from './MedalRowSkeleton';
 import { TitleSheet } from './TitleSheet';
 
 interface TitleShelfProps {
@@ -26,7 +26,7 @@ export function TitleShelf({ clubId, membershipId, isOwn = false }: TitleShelfPr
     return (
       <>
         <SectionHeader title={t('titles.title')} />
-        <QueryFallback inline query={query} skeleton={<Skeleton height={104} shape="card" />} />
+        <QueryFallback inline query={query} skeleton={<MedalRowSkeleton />} />
       </>
     );
   }

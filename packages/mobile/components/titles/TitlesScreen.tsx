@@ -21,24 +21,25 @@ interface TitlesScreenProps {
   club: Schemas['Club'];
 }
 
+export function TitlesSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton shape="card" height={92} />
+      <Skeleton width={120} height={20} />
+      <Skeleton shape="card" height={200} />
+      <Skeleton width={120} height={20} />
+      <SkeletonList rowCount={4} />
+    </>
+  );
+}
+
 export function TitlesScreen({ club }: TitlesScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useTitles(club.id, club.membershipId);
 
   return (
     <Screen title={t('titles.title')} subtitle={club.name} onRefresh={query.refetch}>
-      <QueryState
-        query={query}
-        skeleton={
-          <>
-            <Skeleton shape="card" height={92} />
-            <Skeleton width={120} height={20} />
-            <Skeleton shape="card" height={200} />
-            <Skeleton width={120} height={20} />
-            <SkeletonList rowCount={4} />
-          </>
-        }
-      >
+      <QueryState query={query} skeleton={<TitlesSkeleton />}>
         {(collection) => <TitleSections collection={collection} />}
       </QueryState>
     </Screen>

@@ -28,7 +28,7 @@ pub fn format_title(content: &NotificationContent, language: Language) -> String
             &format!("{name}さんがくり上がりました。ご本人に伝えてください"),
             &format!("{name} moved up from the waitlist. Please let them know"),
         ),
-        Content::SessionCreated { count: 1 } => select("新しい練習が追加されました", "New session"),
+        Content::SessionCreated { count: 1 } => select("練習が追加されました", "New session"),
         Content::SessionCreated { count } => select(
             &format!("練習が{count}件追加されました"),
             &format!("{count} new sessions"),
