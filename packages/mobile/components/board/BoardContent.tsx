@@ -15,6 +15,7 @@ import {
   type PairRule,
 } from '../../utils/board';
 import type { Board } from '../../utils/boardView';
+import { hasLoadFailed } from '../../utils/queryStatus';
 import { showToast } from '../../utils/toast';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
@@ -148,7 +149,7 @@ export function BoardContent({ sessionId, board, onRefresh }: BoardContentProps)
       onRefresh={onRefresh}
     >
       {isLargeText && notices}
-      {plannedRound && rulesQuery.isLoadingError && (
+      {plannedRound && hasLoadFailed(rulesQuery) && (
         <Banner
           tone="danger"
           icon="error"

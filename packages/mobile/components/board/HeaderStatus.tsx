@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { Pill } from '../ui/Pill';
 
 interface HeaderStatusProps {
   status: 'live' | 'planned';
 }
 
-export function HeaderStatus({ status }: HeaderStatusProps): ReactElement {
+export function HeaderStatus({ status }: HeaderStatusProps): ReactElement | null {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const isLive = status === 'live';
+  if (isLive && !isOnline) return null;
 
   return (
     <Pill

@@ -14,13 +14,15 @@ interface ClubToolGateProps {
   title: string;
   /** Shown in place of a PRO tool while the club lacks the organiser tools. */
   lock?: ReactNode;
+  /** Defaults to a list. */
+  skeleton?: ReactNode;
   children: (props: ClubToolProps) => ReactElement;
 }
 
 /** Renders a tool for the organisers of the route's club. */
-export function ClubToolGate({ title, lock, children }: ClubToolGateProps): ReactElement {
+export function ClubToolGate({ title, lock, skeleton, children }: ClubToolGateProps): ReactElement {
   return (
-    <ClubRoute title={title} isOrganiserOnly>
+    <ClubRoute title={title} skeleton={skeleton} isOrganiserOnly>
       {(club) => {
         const props = { club, heading: { title, subtitle: club.name } };
         if (!lock || club.hasOrganiserTools) return children(props);

@@ -22,6 +22,10 @@ import { PaymentInstructions } from './PaymentInstructions';
 
 const INSTRUCTIONS_RULES = createTextRules({ maxLength: 1000 });
 
+export function FeeSettingsSkeleton(): ReactElement {
+  return <Skeleton shape="card" height={200} />;
+}
+
 export function FeeSettingsScreen({ club, heading }: ClubToolProps): ReactElement {
   const { t } = useTranslation();
   const query = usePaymentSettings(club.id);
@@ -53,7 +57,7 @@ export function FeeSettingsScreen({ club, heading }: ClubToolProps): ReactElemen
         )
       }
     >
-      <QueryState query={query} skeleton={<Skeleton shape="card" height={200} />}>
+      <QueryState query={query} skeleton={<FeeSettingsSkeleton />}>
         {() => (
           <>
             <Card>

@@ -10,11 +10,12 @@ import { useRanking } from '../../hooks/useRanking';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSelectedClub } from '../../hooks/useSelectedClub';
 import type { Schemas } from '../../services/api/types';
+import { hasLoadFailed } from '../../utils/queryStatus';
 import { ClubSwitcher } from '../club/ClubSwitcher';
 import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
 import { ListCardItem } from '../ui/ListCard';
-import { QueryState } from '../ui/QueryState';
+import { QueryFallback, QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScreenList } from '../ui/ScreenList';
@@ -34,6 +35,16 @@ export function RankingScreen(): ReactElement {
   const { club, selectClub } = useSelectedClub(clubs);
   const [filter, setFilter] = useState<RankingFilter>('all');
 
+  if (clubsQuery.isLoading && !hasLoadFailed(clubsQuery)) {
+    return (
+      <ScreenFrame wide variant="hero" title={t('ranking.title')}>
+        <Podium entries={[]} isLoading />
+        <View style={[styles.row, styles.fallback]}>
+          <QueryFallback query={clubsQuery} />
+        </View>
+      </ScreenFrame>
+    );
+  }
   if (!clubs || !club) {
     return (
       <Screen variant="tab" title={t('ranking.title')} onRefresh={clubsQuery.refetch}>

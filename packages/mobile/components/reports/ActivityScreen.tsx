@@ -15,6 +15,10 @@ import { NoSessionsState } from './NoSessionsState';
 import { PeriodPicker } from './PeriodPicker';
 import { SummaryImageSkeleton } from './SummaryImage';
 
+export function ActivitySkeleton(): ReactElement {
+  return <SummaryImageSkeleton height={470} />;
+}
+
 export function ActivityScreen({ club, heading }: ClubToolProps): ReactElement {
   const { t } = useTranslation();
   const period = useReportPeriod(club.id);
@@ -39,7 +43,7 @@ export function ActivityScreen({ club, heading }: ClubToolProps): ReactElement {
         )
       }
     >
-      <QueryState query={query} skeleton={<SummaryImageSkeleton height={470} />}>
+      <QueryState query={query} skeleton={<ActivitySkeleton />}>
         {(summary) =>
           hasSessions ? (
             <>

@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { PeriodPicker } from './PeriodPicker';
@@ -18,6 +19,10 @@ const FILES = [
   { kind: 'attendance', icon: 'calendarCheck' },
   { kind: 'fees', icon: 'fee' },
 ] as const;
+
+export function ExportSkeleton(): ReactElement[] {
+  return FILES.map(({ kind }) => <Skeleton key={kind} shape="card" height={140} />);
+}
 
 export function ExportScreen({ club, heading }: ClubToolProps): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApproveClaim, useClaims, useDeleteClaim, type Claim } from '../../hooks/useClaims';
 import type { Club } from '../../hooks/useClubs';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { hasLoadFailed } from '../../utils/queryStatus';
 import { isOrganiser } from '../../utils/roles';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { Avatar } from '../avatar/Avatar';
@@ -38,10 +39,10 @@ export function ClaimList({ club }: ClaimListProps): ReactElement {
   const canDecide = isOrganiser(club.role);
   const ClaimItem = canDecide ? ClaimRequestCard : OwnClaimBanner;
 
-  if (canDecide && claims.isLoadingError) {
+  if (canDecide && hasLoadFailed(claims)) {
     return (
       <>
-        <SectionHeader title={t('roster.claim.requests')} />
+        <SectionHeader title={t('roster.claim.requestsTitle')} />
         <QueryFallback query={claims} inline />
       </>
     );

@@ -9,6 +9,7 @@ import {
   useReplyLinkStatus,
   useRevokeReplyLinks,
 } from '../../hooks/useReplyLink';
+import { hasLoadFailed } from '../../utils/queryStatus';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -90,7 +91,7 @@ export function ReplyLinkRow({ club, member }: ReplyLinkRowProps): ReactElement 
       >
         <Text color="neutral">{t('roster.replyLink.message', { name })}</Text>
         {isActive && <Banner tone="success" icon="link" message={t('roster.replyLink.active')} />}
-        {status.isLoadingError && <QueryFallback query={status} inline />}
+        {hasLoadFailed(status) && <QueryFallback query={status} inline />}
       </Sheet>
       <ConfirmSheet
         visible={isConfirmingRevocation}

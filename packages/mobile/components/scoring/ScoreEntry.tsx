@@ -6,6 +6,7 @@ import { useMe } from '../../hooks/useMe';
 import { useScoreDraft } from '../../hooks/useScoreDraft';
 import { hasRatings, isGameInProgress } from '../../utils/board';
 import type { Board, BoardGame } from '../../utils/boardView';
+import { hasLoadFailed } from '../../utils/queryStatus';
 import {
   getTeamSlots,
   isSameScore,
@@ -159,7 +160,7 @@ export function ScoreEntry({ sessionId, board, roundNumber, game }: ScoreEntryPr
         canScore={board.canScore}
         isUnsent={game.isUnsent}
       />
-      {detailQuery.isLoadingError && <DetailErrorBanner onRetry={detailQuery.refetch} />}
+      {hasLoadFailed(detailQuery) && <DetailErrorBanner onRetry={detailQuery.refetch} />}
       {savedScore && (
         <ResultSheet
           sessionId={sessionId}

@@ -45,7 +45,10 @@ export function SessionScreen({ sessionId, tab }: SessionScreenProps): ReactElem
   if (!session) {
     return (
       <Screen title={t('session.title')}>
-        <ClubQueryFallback query={query} skeleton={<SessionDetailSkeleton />} />
+        <ClubQueryFallback
+          query={query}
+          skeleton={<SessionDetailSkeleton hasInfoCard={tab !== 'board' && tab !== 'fees'} />}
+        />
       </Screen>
     );
   }

@@ -19,15 +19,17 @@ export function SessionCardSkeleton({ buttonCount = 3 }: { buttonCount?: number 
   );
 }
 
-export function SessionDetailSkeleton(): ReactElement {
+export function SessionDetailSkeleton({ hasInfoCard }: { hasInfoCard: boolean }): ReactElement {
   return (
     <>
-      <Card>
-        <Skeleton width="55%" height={28} />
-        <Skeleton width="45%" height={14} />
-        <TileRowSkeleton tileCount={3} height={60} />
-        <TileRowSkeleton tileCount={3} height={layout.touchTarget} />
-      </Card>
+      {hasInfoCard && (
+        <Card>
+          <Skeleton width="55%" height={28} />
+          <Skeleton width="45%" height={14} />
+          <TileRowSkeleton tileCount={3} height={60} />
+          <TileRowSkeleton tileCount={3} height={layout.touchTarget} />
+        </Card>
+      )}
       <Skeleton shape="card" height={layout.touchTarget} />
       <SkeletonList rowCount={4} />
     </>

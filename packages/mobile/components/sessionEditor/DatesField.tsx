@@ -6,9 +6,11 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useUpcomingSessions } from '../../hooks/useSessionLists';
 import { getMonth } from '../../utils/calendar';
 import { formatDate } from '../../utils/formatDate';
+import { hasLoadFailed } from '../../utils/queryStatus';
 import type { DayMark } from '../calendar/DayCell';
 import { MonthGrid } from '../calendar/MonthGrid';
 import { Field } from '../ui/Field';
+import { QueryFallback } from '../ui/QueryState';
 
 interface DatesFieldProps {
   clubId: string;
@@ -31,7 +33,7 @@ export function DatesField({
   const language = useLanguage();
   const today = useClubTime(clubId).date;
   const [month, setMonth] = useState(getMonth(dates[0] ?? today));
-  const { data: sessions = [] } = useUpcomingSessions();
+  const sessionsQuery = useUpcomingSessions();
 
   const mark: DayMark = {
     key: 'session',
@@ -40,7 +42,7 @@ export function DatesField({
     label: t('session.editor.hasSession'),
   };
   const marksByDate = new Map(
-    sessions
+    (sessionsQuery.data ?? [])
       .filter((session) => session.clubId === clubId && session.status === 'open')
       .map((session) => [session.date, [mark]]),
   );
@@ -60,6 +62,7 @@ export function DatesField({
         onDatePress={onDatePress}
         marksByDate={marksByDate}
       />
+      {hasLoadFailed(sessionsQuery) && <QueryFallback query={sessionsQuery} inline />}
     </Field>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApplications } from '../../hooks/useApplications';
+import { hasLoadFailed } from '../../utils/queryStatus';
 import { QueryFallback } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Column } from '../ui/Stack';
@@ -18,7 +19,7 @@ export function ApplicationList({ sessionId, clubId }: ApplicationListProps): Re
   const query = useApplications(sessionId);
   const applications = query.data;
 
-  if (query.isLoadingError) {
+  if (hasLoadFailed(query)) {
     return (
       <Column>
         <SectionHeader title={t('visitors.review.title')} />

@@ -96,6 +96,7 @@ export const roster = {
     pending: 'An organiser will confirm that you are {{name}}',
     withdraw: 'Withdraw',
     requests: 'Waiting for your confirmation',
+    requestsTitle: 'Roster requests',
     request: 'Says they are “{{name}}” on the roster',
     approve: 'Confirm',
     reject: 'Decline',

@@ -96,6 +96,7 @@ export const roster = {
     pending: '「{{name}}」の引き継ぎを\n幹事が確認中です',
     withdraw: '取り消す',
     requests: '本人確認の依頼',
+    requestsTitle: '名簿の確認依頼',
     request: '名簿の「{{name}}」さんですか？',
     approve: '本人です',
     reject: '違います',
