@@ -39,7 +39,7 @@ export function RankingScreen(): ReactElement {
     return (
       <ScreenFrame wide variant="hero" title={t('ranking.title')}>
         <Podium entries={[]} isLoading />
-        <View style={[styles.row, styles.fallback]}>
+        <View style={[styles.row, styles.skeleton]}>
           <QueryFallback query={clubsQuery} />
         </View>
       </ScreenFrame>
@@ -169,4 +169,5 @@ const styles = StyleSheet.create({
   // Keeps the title on one line on a 360-point screen.
   narrowSwitcher: { maxWidth: 160 },
   fallback: { flexGrow: 1 },
+  skeleton: { paddingTop: spacing.md },
 });
