@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -60,6 +61,16 @@ export function FeePanel({ sessionId, isOrganiser }: FeePanelProps): ReactElemen
           illustration={<Illustration name="fees" />}
           title={t(isOrganiser ? 'fees.empty.organiserTitle' : 'fees.empty.memberTitle')}
           message={t(isOrganiser ? 'fees.empty.organiserMessage' : 'fees.empty.memberMessage')}
+          // An organiser has this action in the footer.
+          action={
+            isOrganiser
+              ? undefined
+              : {
+                  label: t('board.seeReplies'),
+                  icon: 'people',
+                  onPress: () => router.setParams({ tab: 'replies' }),
+                }
+          }
         />
       )}
     </ScreenBody>

@@ -20,7 +20,7 @@ export function PointsCard({ total, events }: PointsCardProps): ReactElement {
   const { pointsFor, pointsAgainst, gameCount } = total;
   const bars = [
     { label: t('statistics.points.for'), points: pointsFor, color: 'teamAGraphic' },
-    { label: t('statistics.points.against'), points: pointsAgainst, color: 'teamBGraphic' },
+    { label: t('statistics.points.against'), points: pointsAgainst, color: 'teamB' },
   ] as const;
 
   return (

@@ -35,7 +35,7 @@ function ToastCard({ type, params }: ToastCardProps): ReactElement | null {
   return (
     <View
       aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}
+      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.borderStrong }]}
     >
       <Icon name={type} color={iconColors[type]} />
       <Text variant="labelBold" style={[styles.message, isLargeText && styles.fullRowMessage]}>
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
     width: '92%',
-    maxWidth: layout.contentMaxWidth,
+    maxWidth: layout.contentMaxWidth - 2 * spacing.lg,
     minHeight: layout.controlHeight,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,

@@ -12,7 +12,7 @@ export const dues = {
   settings: {
     title: 'Dues settings',
     amount: 'Amount per month',
-    amountHint: "Applies from this month's unpaid dues. Leave it empty to stop dues.",
+    amountHint: "Also updates this month's unpaid dues. Leave it empty to stop dues.",
     replacesFees: 'Dues replace session fees',
     replacesFeesHint: 'When on, only visitors pay per session.',
   },

@@ -28,10 +28,10 @@ export const reports = {
     rate: "{{name}}'s attendance rate",
     lock: {
       title: 'Turnout at a glance',
-      description: 'See who came how often, without counting.',
+      description: 'See how often each member comes.',
       periods: 'By month, year or fiscal year',
       rates: "Each member's count and rate",
-      lastAttended: 'Spot who has not been for a while',
+      lastAttended: 'Spot who has not come lately',
     },
   },
   activity: {
@@ -63,7 +63,7 @@ export const reports = {
     files: {
       roster: {
         name: 'Roster',
-        description: 'Each member of the period, with their role, join date and games',
+        description: 'Members in this period, with role, join date and games',
         action: 'Export roster',
       },
       attendance: {

@@ -32,7 +32,7 @@ export const titles = {
     first_upset: { name: 'Big Upset', condition: 'Beat a team rated 150 or more above yours' },
     upsets_5: {
       name: 'Giant Killer',
-      condition: 'Beat teams rated 150 or more above yours 5 times',
+      condition: 'Win 5 games against teams rated 150 or more above yours',
     },
     sessions_10: { name: 'Familiar Face', condition: 'Play at 10 sessions' },
     sessions_50: { name: 'Club Pillar', condition: 'Play at 50 sessions' },

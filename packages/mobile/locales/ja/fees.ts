@@ -30,7 +30,7 @@ export const fees = {
     allPaid_other: '{{count}}人を支払い済みにしました',
   },
   empty: {
-    organiserTitle: '集金する人がいません',
+    organiserTitle: '集金の対象者はいません',
     organiserMessage: '出欠が「参加」の人がここに並びます。',
     memberTitle: 'お支払いはありません',
     memberMessage: '参加が決まると、金額と支払い方法が\nここに表示されます。',

@@ -74,7 +74,7 @@ export const reports = {
       fees: {
         name: '集金',
         description: '参加費と月会費の金額・支払い状況',
-        action: '集金を書き出す',
+        action: '集金記録を書き出す',
       },
     },
     note: 'Excelやスプレッドシートでそのまま開けます。',

@@ -29,7 +29,7 @@ export const statistics = {
     standingRule: '順位は、3試合以上したメンバーの勝率順です。',
   },
   points: {
-    title: '1試合あたりの得点',
+    title: '1試合あたりの得失点',
     for: '得点',
     against: '失点',
     difference: '平均得失点',
@@ -63,7 +63,7 @@ export const statistics = {
     peakRating: '最高レート',
     monthlyGames: '月ごとの試合数',
     bestPartner: 'ベストパートナー',
-    titles: '獲得した称号 {{titleCount}}',
+    titles: '獲得した称号 {{titleCount}}個',
     share: '画像をシェア',
   },
 };
