@@ -195,6 +195,17 @@ test('the second tap of a double tap on a quick reply cannot answer for the next
   }
 });
 
+test('a reply from another phone leaves the quick replies enabled', async () => {
+  const { organiser, member, session, path } = await createSessionOfFour(0);
+  await renderApp({ user: organiser, path });
+  await screen.findByRole('button', { name: 'Mark Misaki as absent' });
+
+  await setReplies(member, session, [member.membershipId]);
+
+  await waitFor(() => expect(screen.queryByLabelText('Mark Misaki as absent')).toBeNull());
+  expect(screen.getByRole('button', { name: 'Mark Organiser as absent' })).toBeEnabled();
+});
+
 test('a session that has started shows its attendee count instead of its vacancy count', async () => {
   const { organiser } = await createAttendedSession(['Rin'], {
     date: getClubDate(0),

@@ -8,6 +8,7 @@ import { useHasRecentlyChanged } from '../../hooks/useHasRecentlyChanged';
 import { sendReply } from '../../hooks/useReplies';
 import type { SessionDetail } from '../../hooks/useSession';
 import { useSessionRoster, type RosterEntry } from '../../hooks/useSessionRoster';
+import type { ReplyChoice } from '../../utils/replyView';
 import { isOrganiser } from '../../utils/roles';
 import { isParticipant } from '../../utils/sessionRules';
 import { ListCardItem } from '../ui/ListCard';
@@ -41,9 +42,19 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
       .map((entry, index, section) => ({ entry, state, index, count: section.length })),
   );
   // An answered row leaves its section, so the second tap of a double tap would hit the next row.
-  const unrepliedCount = rows.filter(({ state }) => state === 'notReplied').length;
-  const haveRowsMoved = useHasRecentlyChanged(unrepliedCount);
+  // Only quick replies count: a reply from another phone must not make a tap go unanswered.
+  const [quickReplyIds, setQuickReplyIds] = useState<string[]>([]);
+  const movedRowCount = roster.filter(
+    ({ player, reply }) =>
+      reply.state !== 'notReplied' && quickReplyIds.includes(player.membershipId),
+  ).length;
+  const areQuickRepliesDisabled = useHasRecentlyChanged(quickReplyIds.length + movedRowCount);
   const sheetEntry = roster.find(({ player }) => player.membershipId === sheet.membershipId);
+
+  function sendQuickReply({ player }: RosterEntry, choice: ReplyChoice): void {
+    setQuickReplyIds([...quickReplyIds, player.membershipId]);
+    sendReply(session.id, player.membershipId, choice);
+  }
 
   function getPressHandler({ player }: RosterEntry): (() => void) | undefined {
     const { membershipId } = player;
@@ -83,11 +94,9 @@ export function ReplyList({ session, onRefresh, children }: ReplyListProps): Rea
               <ReplyRow
                 entry={entry}
                 onQuickReply={
-                  canReplyForOthers
-                    ? (choice) => sendReply(session.id, entry.player.membershipId, choice)
-                    : undefined
+                  canReplyForOthers ? (choice) => sendQuickReply(entry, choice) : undefined
                 }
-                areQuickRepliesDisabled={haveRowsMoved}
+                areQuickRepliesDisabled={areQuickRepliesDisabled}
                 onPress={getPressHandler(entry)}
               />
             </ListCardItem>
