@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/jest-preset');
 
 const [nodeModulesPattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
@@ -20,7 +22,7 @@ module.exports = {
     ...otherIgnorePatterns,
   ],
   // Each worker renders the whole app, and shares the CPU with the server and PostgreSQL.
-  maxWorkers: 2,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   workerIdleMemoryLimit: '1GB',
   testTimeout: 600_000,
 };

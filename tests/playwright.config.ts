@@ -5,6 +5,7 @@ export default defineConfig({
   outputDir: '../test-results',
   globalSetup: './browser/support/globalSetup.ts',
   reporter: 'list',
+  fullyParallel: true,
   workers: 2,
   timeout: 600_000,
   expect: { timeout: 20_000 },

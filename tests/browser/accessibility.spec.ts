@@ -40,28 +40,41 @@ test('the welcome screen is accessible', async ({ openApp }) => {
   expect(await listViolations(page)).toEqual([]);
 });
 
-test('the tabs and the account screens are accessible', async ({ openApp }) => {
-  const { organiser, club } = await signInSeededOrganiser();
+test.describe('as the seeded organiser', () => {
+  // A new sign-in code replaces the previous one, so these tests must not run at the same time.
+  test.describe.configure({ mode: 'default' });
 
-  await expectAccessibleScreens(await openApp(organiser), [
-    ...['/', '/upcoming', '/club', '/ranking', '/find', '/profile'],
-    ...['/profile/edit', '/profile/avatar', `/members/${club.membershipId}`],
-    ...['/titles', '/statistics', '/statistics/year'],
-    ...['/notifications', '/unsent', '/settings', '/pro', '/delete-account', '/clubs/new', '/join'],
-  ]);
-});
+  test('the tabs and the account screens are accessible', async ({ openApp }) => {
+    const { organiser, club } = await signInSeededOrganiser();
 
-test("an organiser's club screens are accessible", async ({ openApp }) => {
-  const { organiser, club } = await signInSeededOrganiser();
-  const routes = [
-    ...['settings', 'edit', 'import', 'transfer', 'tools', 'templates', 'templates/new'],
-    ...['arrears', 'fee-settings', 'due-settings', ...PRO_TOOL_ROUTES],
-  ];
+    await expectAccessibleScreens(await openApp(organiser), [
+      ...['/', '/upcoming', '/club', '/ranking', '/find', '/profile'],
+      ...['/profile/edit', '/profile/avatar', `/members/${club.membershipId}`],
+      ...['/titles', '/statistics', '/statistics/year'],
+      ...[
+        '/notifications',
+        '/unsent',
+        '/settings',
+        '/pro',
+        '/delete-account',
+        '/clubs/new',
+        '/join',
+      ],
+    ]);
+  });
 
-  await expectAccessibleScreens(await openApp(organiser), [
-    `/sessions/new?clubId=${club.id}`,
-    ...routes.map((route) => `/clubs/${club.id}/${route}`),
-  ]);
+  test("an organiser's club screens are accessible", async ({ openApp }) => {
+    const { organiser, club } = await signInSeededOrganiser();
+    const routes = [
+      ...['settings', 'edit', 'import', 'transfer', 'tools', 'templates', 'templates/new'],
+      ...['arrears', 'fee-settings', 'due-settings', ...PRO_TOOL_ROUTES],
+    ];
+
+    await expectAccessibleScreens(await openApp(organiser), [
+      `/sessions/new?clubId=${club.id}`,
+      ...routes.map((route) => `/clubs/${club.id}/${route}`),
+    ]);
+  });
 });
 
 test('the paywall and the PRO locks are accessible', async ({ openApp }) => {
